@@ -1,0 +1,73 @@
+"""The kind of fact that a question asks for, and the kinds that a sentence states."""
+
+import re
+from enum import IntFlag, auto
+
+
+class AnswerType(IntFlag):
+    NONE = 0
+    AMOUNT = auto()
+    DURATION = auto()
+    TIME = auto()
+    NUMBER = auto()
+    PROCEDURE = auto()
+
+
+_NUMBER = r"(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fifteen|thirty|sixty)"
+_TIME_UNIT = r"(?:minute|hour|day|night|week|month|year)"
+
+_STATEMENT_PATTERNS = {
+    AnswerType.AMOUNT: re.compile(
+        r"[$%]|\d/\d|\b(?:cents?|dollars?|percent|free|half|no (?:charge|cost|fee))\b"
+    ),
+    AnswerType.DURATION: re.compile(
+        rf"\b(?:{_NUMBER}\)?[ -](?:\w+ )?{_TIME_UNIT}|(?:same|next|every|each) (?:\w+ )?"
+        rf"{_TIME_UNIT}|immediately|right away|until|annually|monthly|weekly|quarterly)"
+    ),
+    AnswerType.TIME: re.compile(
+        r"\d ?[ap]\.?m\b|\d(?:st|nd|rd|th)\b|\b(?:noon|midnight|sunset|dark|before|after|once"
+        r"|when|day of|(?:mon|tues|wednes|thurs|fri|satur|sun|week)days?|january|february|march"
+        r"|april|may \d+|june|july|august|september|october|november|december)\b"
+    ),
+    AnswerType.NUMBER: re.compile(rf"\d|\b(?:{_NUMBER}|unlimited|once|twice)\b"),
+}
+
+# The first pattern that matches decides.
+_QUESTION_PATTERNS = [
+    (
+        re.compile(
+            r"\bhow (?:long|soon|fast|quick|quickly|often|early|late|far (?:ahead|in|out)"
+            rf"|much (?:time|notice)|many (?:\w+ )?{_TIME_UNIT}s)\b|\bdeadline\b"
+        ),
+        AnswerType.DURATION | AnswerType.TIME,
+    ),
+    (
+        re.compile(r"\bhow much\b|\bwhat percent|\bwhat (?:\w+ ){0,4}(?:cost|fee|rate|charge)s?\b"),
+        AnswerType.AMOUNT,
+    ),
+    (
+        re.compile(r"\bhow (?:many|big|large|high|old)\b|\b(?:maximum|minimum|max)\b"),
+        AnswerType.NUMBER,
+    ),
+    (
+        re.compile(r"^(?:by )?when\b|\bwhen (?:do|does|is|are|can|will)\b|\bwhat (?:time|day)\b"),
+        AnswerType.DURATION | AnswerType.TIME,
+    ),
+    (
+        re.compile(r"\bhow (?:do|can|should) (?:i|we|you)\b|\bhow to\b|\b(?:steps|procedure)\b"),
+        AnswerType.PROCEDURE,
+    ),
+]
+
+
+def detect_expected_types(question: str) -> AnswerType:
+    """Return the types of which an answer to the lowercase `question` should state one."""
+    matches = (types for pattern, types in _QUESTION_PATTERNS if pattern.search(question))
+    return next(matches, AnswerType.NONE)
+
+
+def detect_stated_types(sentence: str, *, has_steps: bool) -> int:
+    """Return the `AnswerType` bits of the facts in `sentence`."""
+    text = sentence.lower().lstrip("0123456789") if has_steps else sentence.lower()
+    bits = sum(bit for bit, pattern in _STATEMENT_PATTERNS.items() if pattern.search(text))
+    return bits + AnswerType.PROCEDURE if has_steps else bits
