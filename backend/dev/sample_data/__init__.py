@@ -1,0 +1,27 @@
+"""A fictional brokerage for development. Dates are relative to the day of seeding."""
+
+from collections.abc import Callable
+
+from sqlalchemy import select
+
+from dev.sample_data.brokerage import Brokerage
+from dev.sample_data.feed import seed_feed
+from dev.sample_data.people import seed_people
+from keyhall.core.database import get_session
+from keyhall.features.accounts.models import Profile
+
+# In dependency order.
+FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
+    seed_feed,
+]
+
+
+def seed_database(*, with_sample_data: bool) -> None:
+    """Fill an empty database; one that has profiles is left as it is."""
+    if get_session().scalar(select(Profile.id).limit(1)):
+        return
+    brokerage = seed_people(with_sample_data=with_sample_data)
+    if with_sample_data:
+        for seed_feature in FEATURE_SEEDERS:
+            seed_feature(brokerage)
+            get_session().flush()

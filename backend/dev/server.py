@@ -1,0 +1,48 @@
+from argparse import ArgumentParser, Namespace
+
+from flask_cors import CORS
+
+from dev.database import prepare_database
+from dev.fakes import create_fake_services
+from dev.routes import create_dev_blueprint
+from dev.sample_data import seed_database
+from dev.settings import DATA_DIRECTORY, DevSettings
+from dev.task_runner import start_task_runner
+from keyhall.app import create_app
+from keyhall.core.database import get_engine, open_transaction, parse_database_url
+from keyhall.core.migrations import upgrade_database
+from keyhall.core.request_logging import configure_logging
+from keyhall.core.settings import load_settings
+
+
+def parse_arguments() -> Namespace:
+    parser = ArgumentParser(prog="python -m dev", description="Run the development API.")
+    parser.add_argument(
+        "--no-sample-data", action="store_true", help="seed only one office and the test logins"
+    )
+    parser.add_argument("--reset", action="store_true", help="drop the database first")
+    return parser.parse_args()
+
+
+def run_server() -> None:
+    arguments = parse_arguments()
+    # REDIS_URL may be set for the tests; the development API never uses it.
+    settings = load_settings(DevSettings).model_copy(update={"redis_url": None})
+    prepare_database(settings.database_url, reset=arguments.reset)
+
+    database_name = str(parse_database_url(settings.database_url).database)
+    services = create_fake_services(DATA_DIRECTORY / database_name)
+    app = create_app(settings, services)
+    app.register_blueprint(create_dev_blueprint(services))
+    # The browser preview runs on another origin.
+    CORS(app, expose_headers=["Content-Disposition"], max_age=600)
+
+    with open_transaction(app):
+        upgrade_database(get_engine())
+        seed_database(with_sample_data=not arguments.no_sample_data)
+    configure_logging(settings.log_level)
+    start_task_runner(app, services.task_queue)
+
+    print(f"Keyhall API: http://localhost:{settings.port}")
+    print("Test logins: backend/dev/seed_data/accounts.json", flush=True)
+    app.extensions["socketio"].run(app, settings.host, settings.port, log_output=False)

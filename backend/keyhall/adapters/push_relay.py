@@ -1,0 +1,109 @@
+"""Pushes through the HTTP API of a gorush relay that the brokerage runs."""
+
+import logging
+import re
+from collections.abc import Mapping, Sequence
+from fnmatch import fnmatchcase
+from uuid import UUID
+
+import requests
+from pydantic import BaseModel, HttpUrl, ValidationError
+
+from keyhall.core.interfaces.push import DevicePlatform, DeviceToken, PushDeliveryError
+from keyhall.features.notifications.devices import (
+    Device,
+    delete_device_tokens,
+    list_devices,
+    save_device_token,
+)
+
+# Firebase Cloud Messaging accepts 500 messages in one call.
+BATCH_SIZE = 500
+CONNECT_TIMEOUT_SECONDS = 5
+READ_TIMEOUT_SECONDS = 60
+PLATFORM_CODES = {DevicePlatform.IOS: 1, DevicePlatform.ANDROID: 2}
+INVALID_TOKEN_ERROR = re.compile(
+    r"BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|InvalidRegistration"
+    r"|not a valid FCM registration token|Requested entity was not found",
+    re.IGNORECASE,
+)
+
+logger = logging.getLogger(__name__)
+
+
+class RelayFailure(BaseModel):
+    token: str
+    error: str
+
+    def matches_device(self, device: Device) -> bool:
+        # By default the relay replaces both ends of a token with one "*" a character.
+        return fnmatchcase(device.token, self.token.replace("*", "?"))
+
+
+class RelayResponse(BaseModel):
+    logs: list[RelayFailure] | None = None
+
+
+class RelayPushGateway:
+    def __init__(self, relay_url: HttpUrl | None, ios_topic: str | None) -> None:
+        """Without `relay_url`, notifications appear only in the app's own list."""
+        self.push_url = f"{str(relay_url).rstrip('/')}/api/push" if relay_url else None
+        self.ios_topic = ios_topic
+
+    def register(self, token: DeviceToken) -> None:
+        save_device_token(token)
+
+    def send(
+        self, user_ids: Sequence[UUID], title: str, body: str, data: Mapping[str, str]
+    ) -> None:
+        if self.push_url is None:
+            return
+        # expo-notifications reads a push's data from its "body" key on both platforms.
+        content = {"title": title, "message": body, "sound": "default", "data": {"body": data}}
+        devices = list_devices(user_ids)
+        unreached_devices = []
+        for start in range(0, len(devices), BATCH_SIZE):
+            batch = devices[start : start + BATCH_SIZE]
+            try:
+                unreached_devices += self.send_batch(self.push_url, batch, content)
+            except (requests.RequestException, ValidationError):
+                logger.exception("Push relay request failed")
+                unreached_devices += devices[start:]
+                break
+        if unreached_devices:
+            raise PushDeliveryError(
+                f"The relay did not reach device_count={len(unreached_devices)}",
+                [device.profile_id for device in unreached_devices],
+            )
+
+    def send_batch(
+        self, push_url: str, devices: Sequence[Device], content: Mapping[str, object]
+    ) -> list[Device]:
+        """Delete the tokens reported invalid and return the devices that need a retry."""
+        notifications = [
+            {**content, **self.build_platform_fields(platform), "tokens": tokens}
+            for platform in DevicePlatform
+            if (tokens := [device.token for device in devices if device.platform == platform])
+        ]
+        response = requests.post(
+            push_url,
+            json={"notifications": notifications},
+            timeout=(CONNECT_TIMEOUT_SECONDS, READ_TIMEOUT_SECONDS),
+        )
+        response.raise_for_status()
+
+        unreached_devices = []
+        for failure in RelayResponse.model_validate_json(response.content).logs or []:
+            failed_devices = [device for device in devices if failure.matches_device(device)]
+            if INVALID_TOKEN_ERROR.search(failure.error) and len(failed_devices) == 1:
+                delete_device_tokens([failed_devices[0].token])
+            else:
+                unreached_devices += failed_devices
+        return unreached_devices
+
+    def build_platform_fields(self, platform: DevicePlatform) -> dict[str, object]:
+        fields: dict[str, object] = {"platform": PLATFORM_CODES[platform], "priority": "high"}
+        # On Android, the relay would read "topic" as a broadcast topic.
+        if platform == DevicePlatform.IOS and self.ios_topic:
+            fields["topic"] = self.ios_topic
+        return fields

@@ -1,0 +1,60 @@
+"""Loading one row by ID, and making create requests idempotent."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from keyhall.core.database import get_session
+from keyhall.core.errors import ConflictError, NotFoundError
+from keyhall.core.models import Entity
+
+EntityType = TypeVar("EntityType", bound=Entity)
+
+
+class IdInUseError(ConflictError):
+    code = "id_in_use"
+
+
+def get_record(model: type[EntityType], record_id: UUID, *, lock: bool = False) -> EntityType:
+    """Return the row or raise 404. `lock` rereads it FOR NO KEY UPDATE."""
+    record = get_session().get(
+        model,
+        record_id,
+        with_for_update={"key_share": True, "of": model} if lock else None,
+        populate_existing=lock,
+    )
+    if record is None:
+        raise NotFoundError(f"{model.__name__} id={record_id} does not exist")
+    return record
+
+
+def add_record(record: EntityType) -> EntityType:
+    """Insert `record` now, so that its defaults are set and constraint violations surface."""
+    session = get_session()
+    session.add(record)
+    session.flush()
+    return record
+
+
+def acquire_transaction_lock(key: str) -> None:
+    """Serialize transactions that use the same `key`, across processes, until they end."""
+    get_session().execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def find_repeated_create(
+    model: type[EntityType],
+    record_id: UUID,
+    creator_column: InstrumentedAttribute[UUID] | InstrumentedAttribute[UUID | None],
+    creator_id: UUID,
+) -> EntityType | None:
+    """Return the row that an earlier request of `creator_id` created under `record_id`.
+
+    The lock makes a retry wait for a first request that is still running.
+    """
+    acquire_transaction_lock(str(record_id))
+    record = get_session().get(model, record_id)
+    if record is not None and getattr(record, creator_column.key) != creator_id:
+        raise IdInUseError(f"{model.__name__} id={record_id} was created by another profile")
+    return record

@@ -1,0 +1,29 @@
+"""The settings and outside services that the entry point hands to `create_app`."""
+
+from dataclasses import dataclass
+
+from flask import current_app
+
+from keyhall.core.interfaces.mail import Mailer
+from keyhall.core.interfaces.media import MediaStorage
+from keyhall.core.interfaces.push import PushGateway
+from keyhall.core.interfaces.tasks import TaskQueue
+from keyhall.core.settings import Settings
+
+
+@dataclass
+class Services:
+    mailer: Mailer
+    media_storage: MediaStorage
+    push_gateway: PushGateway
+    task_queue: TaskQueue
+
+
+def get_services() -> Services:
+    services: Services = current_app.extensions["services"]
+    return services
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

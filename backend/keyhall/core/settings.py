@@ -1,0 +1,76 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Annotated, Literal, TypeVar
+
+from pydantic import EmailStr, Field, HttpUrl, RedisDsn, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from keyhall.core.clock import TimeZoneName
+
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql(\+psycopg)?)?://")
+    database_pool_size: int = Field(default=10, ge=1)
+
+
+class Settings(DatabaseSettings):
+    """What the application needs under every entry point."""
+
+    secret_key: SecretStr = Field(min_length=32)
+    brokerage_name: str = Field(min_length=1, max_length=100)
+    default_time_zone: TimeZoneName = "UTC"
+    allowed_email_domains: Annotated[frozenset[str], NoDecode] = frozenset()
+    redis_url: RedisDsn | None = None
+    ratelimit_enabled: bool = True
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    socket_async_mode: Literal["gevent", "threading"] = "gevent"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_repetitive_secret(cls, secret_key: SecretStr) -> SecretStr:
+        if len(set(secret_key.get_secret_value())) < MIN_SECRET_KEY_DISTINCT_CHARACTERS:
+            raise ValueError("must be random; generate it with `openssl rand -hex 32`")
+        return secret_key
+
+    @field_validator("allowed_email_domains", mode="before")
+    @classmethod
+    def split_domains(cls, domains: str | frozenset[str]) -> frozenset[str]:
+        if isinstance(domains, str):
+            return frozenset(domains.lower().replace(",", " ").replace("@", "").split())
+        return domains
+
+
+class ProductionSettings(Settings):
+    """Adds the addresses of the services that the production adapters call."""
+
+    redis_url: RedisDsn
+    media_directory: Path
+    mail_server: str
+    mail_port: int = 587
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_default_sender: EmailStr
+    push_relay_url: HttpUrl | None = None
+    push_ios_topic: str | None = None
+
+
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Read the environment, or exit with one line for each missing or invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            f"{'.'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
+            for problem in error.errors()
+        ]
+        raise SystemExit("Invalid settings:\n" + "\n".join(problems)) from None

@@ -1,0 +1,31 @@
+"""SQL expressions for matching user text without regard to case or accents."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, true
+
+MAX_QUERY_WORD_COUNT = 12
+
+# For a generated column: `Computed(SEARCH_VECTOR_SQL.format("title || ' ' || body"))`.
+SEARCH_VECTOR_SQL = "to_tsvector('simple', split_words({}))"
+
+
+def normalize_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
+    """Lower-case and unaccent `text`. The SQL function is immutable, so indexes may use it."""
+    return func.normalize_text(text, type_=Text)
+
+
+def contains_words(normalized_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """Match text that holds every word of `query` as a substring. A trigram index serves it."""
+    words = query.split()[:MAX_QUERY_WORD_COUNT]
+    patterns = [func.build_contains_pattern(word, type_=Text) for word in words]
+    return and_(true(), *(normalized_text.like(pattern) for pattern in patterns))
+
+
+def build_prefix_query(query: str) -> ColumnElement[str]:
+    """Return a tsquery that needs every word of `query` as a prefix; no word matches nothing."""
+    words = query.split()[:MAX_QUERY_WORD_COUNT]
+    return func.build_prefix_query(" ".join(words))
+
+
+def matches_prefixes(search_vector: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """Match a `SEARCH_VECTOR_SQL` column against `query`. A GIN index serves it."""
+    return search_vector.bool_op("@@")(build_prefix_query(query))

@@ -1,0 +1,3 @@
+from keyhall.core.feature import Feature
+
+FEATURE = Feature()

@@ -1,0 +1,41 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from apiflask.fields import UploadFile
+from pydantic import Field, StringConstraints
+
+from keyhall.core.schemas import RequestModel, ResponseModel
+from keyhall.features.media.models import MEDIA_URL_PREFIX, MediaKind
+
+MediaUrl = Annotated[
+    str,
+    StringConstraints(
+        pattern=rf"^{MEDIA_URL_PREFIX}[0-9a-f]{{8}}(-[0-9a-f]{{4}}){{3}}-[0-9a-f]{{12}}$"
+    ),
+]
+
+
+class UploadRequest(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    file: UploadFile
+
+
+class MediaFile(ResponseModel):
+    id: UUID
+    url: str
+    kind: MediaKind
+    content_type: str
+    file_name: str
+    byte_count: int
+    width: int | None
+    height: int | None
+
+
+class SignedLink(ResponseModel):
+    url: str
+    expires_at: datetime
+
+
+class SignedLinkQuery(RequestModel):
+    signature: str = Field(max_length=500)

@@ -1,0 +1,136 @@
+"""Creating notifications, in the transaction of whatever caused them, and reading them."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from keyhall.core.clock import get_current_time
+from keyhall.core.database import get_session
+from keyhall.core.pagination import Page, PageQuery, fetch_page
+from keyhall.core.realtime import emit_to_profiles
+from keyhall.core.tasks import enqueue_task
+from keyhall.features.accounts.models import Profile
+from keyhall.features.notifications.models import (
+    Broadcast,
+    Notification,
+    NotificationKind,
+    PendingPush,
+)
+from keyhall.features.notifications.schemas import NotificationsChangedEvent
+
+EXPAND_BROADCASTS_TASK = "notifications.expand_broadcasts"
+DELIVER_PUSHES_TASK = "notifications.deliver_pushes"
+# Keeps a push well under the 4 KB that Apple and Google accept.
+MAX_TEXT_LENGTH = 200
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    kind: NotificationKind
+    title: str
+    body: str
+    # The app route that a tap opens, such as "/posts/<id>".
+    path: str
+    # A user gets one notification at most for a key, such as "booking-reminder:<id>".
+    deduplication_key: str | None = None
+
+
+def shorten_text(text: str) -> str:
+    line = " ".join(text.split())
+    return line if len(line) <= MAX_TEXT_LENGTH else f"{line[: MAX_TEXT_LENGTH - 1]}…"
+
+
+def emit_notifications_changed(profile_ids: Collection[UUID]) -> None:
+    emit_to_profiles("notifications:changed", NotificationsChangedEvent(), profile_ids)
+
+
+def queue_pushes(profile_ids: Collection[UUID], title: str, body: str, path: str) -> None:
+    """Push without an entry in the notification list, as for a message."""
+    if not profile_ids:
+        return
+    content = {
+        "title": shorten_text(title),
+        "body": shorten_text(body),
+        "path": path,
+        "due_at": get_current_time(),
+    }
+    get_session().execute(
+        insert(PendingPush), [{"profile_id": profile_id, **content} for profile_id in profile_ids]
+    )
+    enqueue_task(DELIVER_PUSHES_TASK)
+
+
+def notify_matching_profiles(condition: ColumnElement[bool], content: NotificationContent) -> int:
+    """Notify the active profiles that match `condition` and return how many were notified."""
+    values = {
+        Notification.kind: content.kind,
+        Notification.title: shorten_text(content.title),
+        Notification.body: shorten_text(content.body),
+        Notification.path: content.path,
+        Notification.deduplication_key: content.deduplication_key,
+        Notification.created_at: get_current_time(),
+    }
+    rows = select(Profile.id, *(literal(value, column.type) for column, value in values.items()))
+    statement = (
+        insert(Notification)
+        .from_select([Notification.profile_id, *values], rows.where(Profile.active, condition))
+        .on_conflict_do_nothing()
+        .returning(Notification.profile_id)
+    )
+    profile_ids = get_session().scalars(statement).all()
+    queue_pushes(profile_ids, content.title, content.body, content.path)
+    emit_notifications_changed(profile_ids)
+    return len(profile_ids)
+
+
+def notify_profiles(profile_ids: Collection[UUID], content: NotificationContent) -> int:
+    return notify_matching_profiles(Profile.id.in_(profile_ids), content)
+
+
+def notify_everyone(content: NotificationContent, *, excluded_profile_id: UUID | None) -> None:
+    """Write one row, however many users there are; a task copies it to each of them."""
+    get_session().add(Broadcast(**vars(content), excluded_profile_id=excluded_profile_id))
+    enqueue_task(EXPAND_BROADCASTS_TASK)
+
+
+def withdraw_notifications(path: str) -> None:
+    """Remove the notifications that open `path`, because their item is gone."""
+    session = get_session()
+    session.execute(delete(Broadcast).where(Broadcast.path == path))
+    # A locked push is being delivered; waiting for it would tie this request to the relay.
+    waiting_push_ids = (
+        select(PendingPush.id).where(PendingPush.path == path).with_for_update(skip_locked=True)
+    )
+    session.execute(delete(PendingPush).where(PendingPush.id.in_(waiting_push_ids)))
+    profile_ids = session.scalars(
+        delete(Notification).where(Notification.path == path).returning(Notification.profile_id)
+    )
+    emit_notifications_changed(set(profile_ids))
+
+
+def list_notifications(profile: Profile, query: PageQuery) -> Page[Notification]:
+    return fetch_page(
+        select(Notification).where(Notification.profile_id == profile.id),
+        [Notification.created_at, Notification.id],
+        query,
+        descending=True,
+    )
+
+
+def is_unread_by(profile: Profile) -> ColumnElement[bool]:
+    return (Notification.profile_id == profile.id) & Notification.read_at.is_(None)
+
+
+def count_unread_notifications(profile: Profile) -> int:
+    return get_session().scalars(select(func.count()).where(is_unread_by(profile))).one()
+
+
+def mark_notifications_read(profile: Profile, notification_ids: Sequence[UUID] | None) -> None:
+    statement = update(Notification).where(is_unread_by(profile)).values(read_at=get_current_time())
+    if notification_ids is not None:
+        statement = statement.where(Notification.id.in_(notification_ids))
+    get_session().execute(statement)
+    emit_notifications_changed([profile.id])

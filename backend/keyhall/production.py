@@ -1,0 +1,31 @@
+"""Builds the app with its real adapters, for the API processes and the Celery workers."""
+
+from apiflask import APIFlask
+from celery import Celery
+
+from keyhall.adapters.celery_queue import CeleryTaskQueue, create_celery, register_tasks
+from keyhall.adapters.directory_storage import DirectoryMediaStorage
+from keyhall.adapters.push_relay import RelayPushGateway
+from keyhall.adapters.smtp_mailer import SmtpMailer
+from keyhall.app import create_app
+from keyhall.core.request_logging import configure_logging
+from keyhall.core.services import Services
+from keyhall.core.settings import ProductionSettings, load_settings
+from keyhall.features import load_tasks
+
+
+def create_production_apps() -> tuple[APIFlask, Celery]:
+    settings = load_settings(ProductionSettings)
+    configure_logging(settings.log_level)
+    celery = create_celery(settings)
+    mailer = SmtpMailer(settings)
+    services = Services(
+        mailer=mailer,
+        media_storage=DirectoryMediaStorage(settings.media_directory),
+        push_gateway=RelayPushGateway(settings.push_relay_url, settings.push_ios_topic),
+        task_queue=CeleryTaskQueue(celery),
+    )
+    app = create_app(settings, services)
+    mailer.init_app(app)
+    register_tasks(celery, app, load_tasks().values())
+    return app, celery

@@ -1,0 +1,52 @@
+import pytest
+
+from keyhall.core.database import open_transaction, rollback_transaction, run_after_commit
+from keyhall.features.accounts.models import Team
+from tests.support.database import list_records
+
+
+def fail_effect():
+    raise ConnectionError("broker is down")
+
+
+def test_effect_sees_committed_rows(app):
+    row_counts = []
+
+    with open_transaction(app) as session:
+        session.add(Team(name="Compliance"))
+        run_after_commit(lambda: row_counts.append(len(list_records(Team))))
+
+    assert row_counts == [1]
+
+
+def test_rollback_discards_effects(app):
+    calls = []
+
+    with open_transaction(app):
+        run_after_commit(lambda: calls.append("effect"))
+        rollback_transaction()
+
+    assert calls == []
+
+
+def test_failed_effect_does_not_stop_later_effects(app):
+    calls = []
+
+    with open_transaction(app):
+        run_after_commit(fail_effect)
+        run_after_commit(lambda: calls.append("effect"))
+
+    assert calls == ["effect"]
+
+
+def test_exception_discards_writes(app):
+    def write_and_fail():
+        with open_transaction(app) as session:
+            session.add(Team(name="Compliance"))
+            session.flush()
+            fail_effect()
+
+    with pytest.raises(ConnectionError):
+        write_and_fail()
+
+    assert list_records(Team) == []
