@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/theme/tokens';
+
+import type { EmptyStateProps } from './EmptyState';
+import { ListPlaceholder } from './ListPlaceholder';
+import { getItemId, loadNextPageOnScroll, type KeyProps, type ListSource } from './listSource';
+import { NextPageStatus } from './NextPageStatus';
+import { Screen, type ScreenFrameProps } from './Screen';
+
+const FOLLOW_NEWEST_ITEM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+
+type ChatScreenProps<Item> = Omit<ScreenFrameProps, 'footer' | 'floatingAction'> &
+  KeyProps<Item> & {
+    /** `items` run from oldest to newest, and `loadNextPage` loads older ones. */
+    list: ListSource<Item>;
+    renderItem: (item: Item, index: number) => ReactElement;
+    empty: EmptyStateProps;
+    getItemType?: (item: Item) => string;
+    /** Follows the newest item, such as a "thinking" bubble. */
+    listFooter?: ReactNode;
+    /** Call `scrollToEnd` on it after the user sends from higher up in the thread. */
+    listRef?: Ref<FlashListRef<Item>>;
+  };
+
+export function ChatScreen<Item>({
+  list,
+  renderItem,
+  keyExtractor = getItemId,
+  empty,
+  getItemType,
+  listFooter,
+  listRef,
+  ...frameProps
+}: ChatScreenProps<Item>) {
+  // The list mounts with its first items because FlashList positions itself at the end only once.
+  return (
+    <Screen savedAt={list.dataUpdatedAt} {...frameProps}>
+      {list.items.length === 0 ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, styles.centered]}
+        >
+          <ListPlaceholder list={list} empty={empty} skeletonVariant="cards" />
+        </ScrollView>
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={list.items}
+          renderItem={({ item, index }) => (
+            <View style={styles.row}>{renderItem(item, index)}</View>
+          )}
+          keyExtractor={keyExtractor}
+          getItemType={getItemType}
+          ListHeaderComponent={<NextPageStatus list={list} />}
+          ListFooterComponent={<>{listFooter}</>}
+          onStartReached={() => loadNextPageOnScroll(list)}
+          maintainVisibleContentPosition={FOLLOW_NEWEST_ITEM}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.screenMargin },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  row: { paddingBottom: spacing.sm },
+});

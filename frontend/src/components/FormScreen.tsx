@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import type { MessagesByCode } from '@/api/errors';
+import { setFormErrors } from '@/api/formErrors';
+
+import { Button } from './Button';
+import { playHaptic } from './haptics';
+import { Notice } from './Notice';
+import type { ScreenFrameProps } from './Screen';
+import { ScrollScreen } from './ScrollScreen';
+import { useDiscardGuard } from './useDiscardGuard';
+
+type FormScreenProps<Values extends FieldValues, Output> = Omit<
+  ScreenFrameProps,
+  'footer' | 'input' | 'floatingAction'
+> & {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The TanStack mutation that `onSubmit` starts. */
+  mutation: { isPending: boolean; isSuccess: boolean; error: Error | null };
+  onSubmit: (values: Output) => void;
+  submitLabel: string;
+  /** The feature's text for its own error codes. */
+  errorMessages?: MessagesByCode;
+  isSubmitDisabled?: boolean;
+  /** Turn off where the input is stored as a draft. */
+  hasDiscardGuard?: boolean;
+  children: ReactNode;
+};
+
+/** Fields above a submit button that stays over the keyboard, with the server's errors shown. */
+export function FormScreen<Values extends FieldValues, Output>({
+  form,
+  mutation,
+  onSubmit,
+  submitLabel,
+  errorMessages,
+  isSubmitDisabled,
+  hasDiscardGuard = true,
+  children,
+  ...frameProps
+}: FormScreenProps<Values, Output>) {
+  const { isDirty, errors, isSubmitted } = useFormState({ control: form.control });
+  const hasErrors = isSubmitted && Object.keys(errors).length > 0;
+  // The guard is off while pending because onSuccess navigates before the next render.
+  useDiscardGuard(hasDiscardGuard && isDirty && !mutation.isPending && !mutation.isSuccess);
+
+  const showServerError = useEffectEvent((error: Error) => {
+    playHaptic('error');
+    setFormErrors(form, error, errorMessages);
+  });
+  useEffect(() => {
+    if (mutation.error) {
+      showServerError(mutation.error);
+    }
+  }, [mutation.error]);
+
+  const submitForm = form.handleSubmit(
+    (values) => onSubmit(values),
+    () => playHaptic('error'),
+  );
+
+  return (
+    <ScrollScreen
+      {...frameProps}
+      gap="lg"
+      footer={
+        <>
+          {hasErrors && (
+            <Notice
+              tone="error"
+              message={errors.root?.message ?? 'Check the highlighted fields.'}
+            />
+          )}
+          <Button
+            label={submitLabel}
+            onPress={() => void submitForm()}
+            isLoading={mutation.isPending}
+            disabled={isSubmitDisabled}
+            requiresConnection
+          />
+        </>
+      }
+    >
+      {children}
+    </ScrollScreen>
+  );
+}

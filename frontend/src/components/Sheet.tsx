@@ -1,0 +1,133 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
+
+import { useSafeBottomInset } from './bottomInset';
+import { Column } from './Column';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const TALL_SNAP_POINTS = ['90%'];
+
+export type SheetProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+  /** Fixes the height, for content that changes as the user searches. */
+  isTall?: boolean;
+};
+
+/** Renders in a portal: `children` cannot read contexts of the screen, such as route params. */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
+  // BottomSheetModal animates out when it unmounts and keeps its last content meanwhile.
+  return isOpen ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({
+  onClose,
+  title,
+  subtitle,
+  children,
+  isTall = false,
+}: Omit<SheetProps, 'isOpen'>) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const topInset = useSafeAreaInsets().top + spacing.lg;
+  const safeBottomInset = useSafeBottomInset();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      modalRef.current?.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function handleDismiss() {
+    // onDismiss also fires after an unmount, when onClose could close a sheet opened since.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={topInset}
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          accessibilityViewIsModal
+          style={[
+            styles.content,
+            { paddingBottom: Math.max(safeBottomInset, keyboardHeight) + spacing.md },
+          ]}
+        >
+          <Row gap="md">
+            <Column flex>
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="caption" tone="muted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Column>
+            <IconButton icon="x" accessibilityLabel="Close" onPress={onClose} />
+          </Row>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  handle: { width: 36, backgroundColor: colors.onSurfaceMuted },
+  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin },
+});

@@ -1,0 +1,14 @@
+import * as Haptics from 'expo-haptics';
+
+const HAPTIC_EFFECTS = {
+  selection: () => Haptics.selectionAsync(),
+  light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export type HapticEffect = keyof typeof HAPTIC_EFFECTS;
+
+export function playHaptic(effect: HapticEffect): void {
+  void HAPTIC_EFFECTS[effect]();
+}
