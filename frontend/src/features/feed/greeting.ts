@@ -1,0 +1,7 @@
+/** `hour` is the local hour, from 0 to 23. */
+export function getGreeting(hour: number): string {
+  if (hour >= 4 && hour < 12) {
+    return 'Good morning';
+  }
+  return hour >= 12 && hour < 17 ? 'Good afternoon' : 'Good evening';
+}
