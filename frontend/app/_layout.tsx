@@ -1,0 +1,1 @@
+export { RootErrorBoundary as ErrorBoundary, RootLayout as default } from '@/navigation/RootLayout';

@@ -1,0 +1,26 @@
+import type { Services } from '@/services/types';
+
+import { BROWSER_KEYS } from './browserKeys';
+import { getDevApiUrl } from './devApi';
+import { BrowserDateTimePicker } from './fakes/BrowserDateTimePicker';
+import { browserFileSharer, browserFileUploader } from './fakes/browserFiles';
+import { browserNotifications } from './fakes/browserNotifications';
+import { BrowserWebView } from './fakes/BrowserWebView';
+import { consoleCrashReporter } from './fakes/consoleCrashReporter';
+
+export function createBrowserServices(): Services {
+  return {
+    apiUrl: localStorage.getItem(BROWSER_KEYS.apiUrl) ?? getDevApiUrl(location.hostname),
+    crashReporter: consoleCrashReporter,
+    tokenStorage: {
+      readToken: async () => localStorage.getItem(BROWSER_KEYS.token),
+      writeToken: async (token) => localStorage.setItem(BROWSER_KEYS.token, token),
+      deleteToken: async () => localStorage.removeItem(BROWSER_KEYS.token),
+    },
+    notifications: browserNotifications,
+    fileSharer: browserFileSharer,
+    fileUploader: browserFileUploader,
+    DateTimePicker: BrowserDateTimePicker,
+    WebView: BrowserWebView,
+  };
+}

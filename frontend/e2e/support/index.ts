@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export * from './accounts';
+export * from './device';
+export * from './network';
+export * from './screenshots';
+export * from './session';

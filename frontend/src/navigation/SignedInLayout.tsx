@@ -1,0 +1,28 @@
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useState } from 'react';
+
+import { useIsSignedIn } from '@/api/session';
+import { SessionSync } from '@/api/SessionSync';
+
+import { STACK_OPTIONS } from './stackOptions';
+
+/** Sends the visitor to sign in, and from there on to the link that they opened. */
+function RedirectDeepLink() {
+  const [next] = useState(useUnstableGlobalHref());
+  return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
+}
+
+export function SignedInLayout() {
+  const isSignedIn = useIsSignedIn();
+  const [wasOpenedSignedIn] = useState(isSignedIn);
+
+  if (!isSignedIn) {
+    // After a sign-out the next user starts at the feed, not at this user's last screen.
+    return wasOpenedSignedIn ? <Redirect href="/sign-in" /> : <RedirectDeepLink />;
+  }
+  return (
+    <SessionSync>
+      <Stack screenOptions={STACK_OPTIONS} />
+    </SessionSync>
+  );
+}
