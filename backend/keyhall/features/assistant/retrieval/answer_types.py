@@ -11,6 +11,7 @@ class AnswerType(IntFlag):
     TIME = auto()
     NUMBER = auto()
     PROCEDURE = auto()
+    NAME = auto()
 
 
 _NUMBER = r"(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fifteen|thirty|sixty)"
@@ -18,11 +19,13 @@ _TIME_UNIT = r"(?:minute|hour|day|night|week|month|year)"
 
 _STATEMENT_PATTERNS = {
     AnswerType.AMOUNT: re.compile(
-        r"[$%]|\d/\d|\b(?:cents?|dollars?|percent|free|half|no (?:charge|cost|fee))\b"
+        r"[$%]|\d/\d|\b(?:cents?|dollars?|percent|free|half|no (?:charge|cost|fee)|month's rent)\b"
     ),
+    # "How long" also asks for the length of a text, hence "characters".
     AnswerType.DURATION: re.compile(
         rf"\b(?:{_NUMBER}\)?[ -](?:\w+ )?{_TIME_UNIT}|(?:same|next|every|each) (?:\w+ )?"
-        rf"{_TIME_UNIT}|immediately|right away|until|annually|monthly|weekly|quarterly)"
+        rf"{_TIME_UNIT}|characters|immediately|right away|until|forever|indefinitely"
+        r"|annually|monthly|weekly|quarterly)"
     ),
     AnswerType.TIME: re.compile(
         r"\d ?[ap]\.?m\b|\d(?:st|nd|rd|th)\b|\b(?:noon|midnight|sunset|dark|before|after|once"
@@ -32,8 +35,19 @@ _STATEMENT_PATTERNS = {
     AnswerType.NUMBER: re.compile(rf"\d|\b(?:{_NUMBER}|unlimited|once|twice)\b"),
 }
 
+_PROPER_NAME = re.compile(
+    r"(?:\bis|[:|,(]) ?[A-Z][a-z]+ [A-Z]|[A-Z][a-z]+ [A-Z][a-z]+(?: is|,| \|)"
+)
+
 # The first pattern that matches decides.
 _QUESTION_PATTERNS = [
+    (
+        re.compile(
+            r"^who is (?!\w+(?:ble|ed)\b)\w+(?: \S+)?$"
+            r"|\b(?:do|would) you recommend\b|\bwhat brand\b"
+        ),
+        AnswerType.NAME,
+    ),
     (
         re.compile(
             r"\bhow (?:long|soon|fast|quick|quickly|often|early|late|far (?:ahead|in|out)"
@@ -69,5 +83,7 @@ def detect_expected_types(question: str) -> AnswerType:
 def detect_stated_types(sentence: str, *, has_steps: bool) -> int:
     """Return the `AnswerType` bits of the facts in `sentence`."""
     text = sentence.lower().lstrip("0123456789") if has_steps else sentence.lower()
-    bits = sum(bit for bit, pattern in _STATEMENT_PATTERNS.items() if pattern.search(text))
-    return bits + AnswerType.PROCEDURE if has_steps else bits
+    bits: int = sum(bit for bit, pattern in _STATEMENT_PATTERNS.items() if pattern.search(text))
+    if _PROPER_NAME.search(sentence):
+        bits += AnswerType.NAME
+    return bits | AnswerType.PROCEDURE if has_steps else bits

@@ -1,20 +1,87 @@
-"""Estimates the probability that the best passage answers the question."""
+"""Estimates whether the best passage answers the question, by logistic regression."""
 
 import math
+import re
+from typing import NamedTuple
 
 import numpy as np
 
-from keyhall.features.assistant.retrieval.inverted_index import FloatArray
+from keyhall.features.assistant.retrieval.answer_types import AnswerType
 from keyhall.features.assistant.retrieval.ranking import Ranking
 
 CONFIDENCE_THRESHOLD = 0.6
 
+_MAX_TYPE_SHORTFALL = 0.5
+_MAX_MARGIN = 0.4
+_MAX_UNKNOWN_WEIGHT = 1.5
+_MIN_KNOWN_SIMILARITY = 0.45
+_QUESTION_START = re.compile(
+    r"(?:whats?|how|who|which|where|when|why|is|are|do|does|can|will|should|may)\b"
+)
 
-def estimate_confidence(ranking: Ranking, scores: FloatArray, passage_index: int) -> float:
-    weights = ranking.term_weights
+
+class Evidence(NamedTuple):
+    """The inputs of the regression. Shares and flags run from 0 to 1."""
+
+    # The share of the question's weight that the best sentence and its context match.
+    sentence_coverage: float
+    # The share that the heading or title matches.
+    heading_coverage: float
+    # The matched weight on a log scale: three matched terms prove more than one.
+    matched_weight: float
+    # The weight of subject words that no article has, even as a synonym.
+    unknown_weight: float
+    # The relative lead over the best competing passage.
+    margin: float
+    # The question asks for an amount, time, number or name that the sentence does not state.
+    lacks_expected_fact: float
+    # The question asks how to do something and the passage has no steps.
+    lacks_expected_steps: float
+    # The text describes a situation, so some of its words are incidental.
+    is_statement: float
+
+
+# Printed by `python -m benchmarks.assistant_calibration`; refit after a change to the ranking.
+_INTERCEPT = -6.95
+_COEFFICIENTS = Evidence(
+    sentence_coverage=3.91,
+    heading_coverage=3.05,
+    matched_weight=3.31,
+    unknown_weight=-1.59,
+    margin=4.12,
+    lacks_expected_fact=-5.95,
+    lacks_expected_steps=-1.74,
+    is_statement=0.62,
+)
+
+
+def collect_evidence(ranking: Ranking, passage_index: int, margin: float) -> Evidence:
+    query, weights = ranking.query, ranking.term_weights
+    shares = weights / weights.sum()
     matches = ranking.term_matches[:, passage_index]
-    coverage = float(weights @ matches / weights.sum())
-    unknown_weight = float(weights @ (ranking.term_matches.max(axis=1) == 0))
-    margin = float(scores[passage_index] - np.delete(scores, passage_index).max(initial=0))
-    logit = -4.5 + 7 * coverage + 6 * min(margin, 0.3) - 1.5 * unknown_weight
+    heading_matches = np.maximum(
+        ranking.heading_matches[:, passage_index], ranking.title_matches[:, passage_index]
+    )
+    is_generic = np.array([term.is_generic for term in query.terms])
+    is_unknown = ~is_generic & (ranking.term_matches.max(axis=1) < _MIN_KNOWN_SIMILARITY)
+    coverage = float(ranking.sentence_coverages[passage_index])
+    type_shortfall = 0.0
+    if query.expected_types and coverage > 0:
+        typed_share = float(ranking.typed_coverages[passage_index]) / coverage
+        type_shortfall = min((1 - typed_share) / _MAX_TYPE_SHORTFALL, 1)
+    expects_steps = query.expected_types is AnswerType.PROCEDURE
+    return Evidence(
+        sentence_coverage=coverage,
+        heading_coverage=float(shares @ heading_matches),
+        matched_weight=math.log1p(weights @ matches),
+        unknown_weight=min(float(weights @ is_unknown), _MAX_UNKNOWN_WEIGHT),
+        margin=min(margin, _MAX_MARGIN),
+        lacks_expected_fact=0.0 if expects_steps else type_shortfall,
+        lacks_expected_steps=type_shortfall if expects_steps else 0.0,
+        is_statement=float(_QUESTION_START.match(query.text) is None),
+    )
+
+
+def estimate_confidence(evidence: Evidence) -> float:
+    logit = _INTERCEPT + float(np.dot(_COEFFICIENTS, evidence))
     return 1 / (1 + math.exp(-logit))

@@ -4,18 +4,25 @@ import re
 from enum import Enum, auto
 
 from keyhall.features.assistant.retrieval.query import Query
+from keyhall.features.assistant.retrieval.tokenization import stem_word
 
 _MAX_FOLLOW_UP_WEIGHT = 2.8
-_FILLER = r"^\W*(?:(?:ok|okay|thanks|so|great|and|but|also|then)\b\W*)*"
-_CONNECTIVE = re.compile(
-    r"^\W*(?:(?:ok|okay|thanks|so|great)\W+)*(?:and|but|also|then|what if|(?:what|how) about)\b"
+# "What is the fee?" names an attribute but not whose it is.
+_ATTRIBUTE_STEMS = frozenset(
+    map(
+        stem_word,
+        ["charge", "cost", "deadline", "exception", "fee", "form", "penalty", "price", "rate"],
+    )
 )
+_FILLER = r"(?:(?:ok|okay|thanks|so|great) )*"
+_CONNECTIVE = re.compile(rf"{_FILLER}(?:and|but|also|then|what if|(?:what|how) about)\b")
 _FRAGMENT = re.compile(
-    rf"{_FILLER}(?:(?:what|how) about )?(?:for|on|in|with|without|after|before|during|if)\b"
+    rf"{_FILLER}(?:(?:and|but|also|then) )*(?:(?:what|how) about )?"
+    r"(?:for|on|in|with|without|after|before|during)\b(?!.* (?:what|how|when|who|can|do|is)\b)"
 )
 _PRONOUN = re.compile(r"\b(?:it|that|this|they|them|those|these|ones?)\b")
 # In "is it ok to…" the pronoun refers to nothing.
-_EXPLETIVE = re.compile(r"\b(?:is it|it is|it's|does it|will it) (?:\w+ ){1,2}(?:to|if|for|that)\b")
+_EXPLETIVE = re.compile(r"\b(?:is|does|will) it (?:\w+ ){1,2}(?:to|if|that)\b")
 
 
 class Dependency(Enum):
@@ -26,15 +33,15 @@ class Dependency(Enum):
     REQUIRED = auto()
 
 
-def detect_dependency(question: str, query: Query) -> Dependency:
-    weights = [term.weight for term in query.terms]
-    if sum(weights) > _MAX_FOLLOW_UP_WEIGHT:
+def detect_dependency(query: Query) -> Dependency:
+    if sum(term.weight for term in query.terms) > _MAX_FOLLOW_UP_WEIGHT:
         return Dependency.NONE
-    text = question.lower()
-    subject_count = sum(weight >= 1 for weight in weights)
-    has_pronoun = _PRONOUN.search(_EXPLETIVE.sub("", text)) is not None
-    if subject_count == 0 or _FRAGMENT.match(text) or (has_pronoun and subject_count == 1):
+    subject_count = sum(
+        not term.is_generic and term.stem not in _ATTRIBUTE_STEMS for term in query.terms
+    )
+    has_pronoun = _PRONOUN.search(_EXPLETIVE.sub("", query.text)) is not None
+    if subject_count == 0 or _FRAGMENT.match(query.text) or (has_pronoun and subject_count == 1):
         return Dependency.REQUIRED
-    if has_pronoun or _CONNECTIVE.match(text):
+    if has_pronoun or _CONNECTIVE.match(query.text):
         return Dependency.OPTIONAL
     return Dependency.NONE

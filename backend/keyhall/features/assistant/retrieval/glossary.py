@@ -1,7 +1,7 @@
 """Equivalent and related terms: the built-in vocabulary plus the brokerage's own groups."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from functools import cache
 
 from keyhall.features.assistant.retrieval.tokenization import (
@@ -10,8 +10,8 @@ from keyhall.features.assistant.retrieval.tokenization import (
     split_words,
 )
 
-SYNONYM_SIMILARITY = 0.85
-RELATED_SIMILARITY = 0.7
+SYNONYM_SIMILARITY = 0.92
+RELATED_SIMILARITY = 0.85
 REVERSE_RELATED_SIMILARITY = 0.4
 
 _FILE_NAMES = ("glossary_real_estate.txt", "glossary_office.txt", "glossary_everyday.txt")
@@ -36,12 +36,14 @@ class Glossary:
             term[:index] for term in self._terms for index, char in enumerate(term) if char == " "
         }
 
-    def __contains__(self, term: str) -> bool:
-        return term in self._terms
-
-    def expand_term(self, term: str) -> Mapping[str, float]:
+    def expand_term(self, term: str) -> dict[str, float]:
         """Return the similarity, from 0 to 1, of each alternative of `term`, itself included."""
         return self._built_in.get(term, {}) | self._custom.get(term, {}) | {term: 1.0}
+
+    def get_synonyms(self, term: str) -> set[str]:
+        """Return `term` and its equivalents, without the terms that are only related."""
+        similarities = self.expand_term(term)
+        return {other for other in similarities if similarities[other] >= SYNONYM_SIMILARITY}
 
     def find_phrases(self, stems: Sequence[str]) -> Iterator[tuple[str, range]]:
         """Yield each multi-word term in `stems` with the indexes that it covers."""

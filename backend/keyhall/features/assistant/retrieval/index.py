@@ -2,27 +2,38 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import replace
 from uuid import UUID
 
 import numpy as np
 
-from keyhall.features.assistant.retrieval.confidence import estimate_confidence
+from keyhall.features.assistant.retrieval.answer_types import AnswerType
+from keyhall.features.assistant.retrieval.confidence import (
+    CONFIDENCE_THRESHOLD,
+    Evidence,
+    collect_evidence,
+    estimate_confidence,
+)
 from keyhall.features.assistant.retrieval.follow_ups import Dependency, detect_dependency
 from keyhall.features.assistant.retrieval.glossary import Glossary
 from keyhall.features.assistant.retrieval.inverted_index import FloatArray
-from keyhall.features.assistant.retrieval.phrasings import PhrasingMatch, PhrasingMatcher
-from keyhall.features.assistant.retrieval.query import GENERIC_WORDS, Query, parse_query
-from keyhall.features.assistant.retrieval.ranking import PassageRanker
+from keyhall.features.assistant.retrieval.phrasings import (
+    FULL_COVERAGE,
+    PhrasingMatch,
+    PhrasingMatcher,
+)
+from keyhall.features.assistant.retrieval.query import Query, QueryParser
+from keyhall.features.assistant.retrieval.ranking import PassageRanker, Ranking
 from keyhall.features.assistant.retrieval.segmentation import segment_article
-from keyhall.features.assistant.retrieval.spelling import SpellingCorrector
-from keyhall.features.assistant.retrieval.tokenization import STOP_WORDS
+from keyhall.features.assistant.retrieval.tokenization import split_words
 from keyhall.features.assistant.retrieval.types import ArticleDocument, Passage, SearchResult
 
 MAX_PASSAGE_COUNT = 5
-PREVIOUS_QUESTION_WEIGHT = 0.5
-MIN_PREVIOUS_QUESTION_SCORE = 0.35
 
 _EMPTY_RESULT = SearchResult((), 0.0)
+# A follow-up's answer must be in an article that scores this share of the previous best score.
+_MIN_PREVIOUS_SCORE_SHARE = 0.7
+_PREVIOUS_SCORE_WEIGHT = 0.5
 
 
 class PolicyIndex:
@@ -33,67 +44,96 @@ class PolicyIndex:
     ) -> None:
         segmented = [segments for segments in map(segment_article, articles) if segments]
         self._passages = [segment.passage for segments in segmented for segment in segments]
+        self._text_hashes = np.array([hash(passage.text) for passage in self._passages])
         self._passage_indexes: dict[UUID, list[int]] = defaultdict(list)
         for index, passage in enumerate(self._passages):
             self._passage_indexes[passage.article_id].append(index)
 
-        self._glossary = Glossary(glossary)
-        self._ranker = PassageRanker(segmented, self._glossary)
-        self._phrasings = PhrasingMatcher(
-            [article for article in articles if article.id in self._passage_indexes],
-            self._glossary,
-        )
-        vocabularies = (
-            self._ranker.words | self._phrasings.words,
-            STOP_WORDS | GENERIC_WORDS,
-            self._glossary.words,
-        )
-        self._corrector = SpellingCorrector(
-            word for vocabulary in vocabularies for word in sorted(vocabulary)
-        )
+        full_glossary = Glossary(glossary)
+        self._ranker = PassageRanker(segmented, full_glossary)
+        indexed = [article for article in articles if article.id in self._passage_indexes]
+        phrasing_words = split_words(" ".join(text for item in indexed for text in item.phrasings))
+        self._parser = QueryParser(self._ranker.words.union(phrasing_words), full_glossary)
+        self._phrasings = PhrasingMatcher(indexed, full_glossary, self._parser)
 
     def search(self, question: str, previous_question: str | None = None) -> SearchResult:
         """Return the best passages. `previous_question` is used only for a follow-up."""
-        if not self._passages:
-            return _EMPTY_RESULT
-        query = parse_query(question, self._glossary, self._corrector)
-        phrasing = self._phrasings.find_match(question, query)
-        if phrasing:
+        query = self._parser.parse_question(question)
+        if phrasing := self._phrasings.find_exact_match(question):
             return self._search_article(query, phrasing)
-        if previous_question:
-            dependency = detect_dependency(question, query)
-            if dependency is not Dependency.NONE:
-                result = self._search_follow_up(query, previous_question)
-                if result.confidence > 0 or dependency is Dependency.REQUIRED:
-                    return result
+        if previous_question and (dependency := detect_dependency(query)) is not Dependency.NONE:
+            result = self._search_follow_up(query, self._parser.parse_question(previous_question))
+            if dependency is Dependency.REQUIRED or result.confidence >= CONFIDENCE_THRESHOLD:
+                return result
         return self._search_standalone(query)
 
-    def _search_standalone(self, query: Query) -> SearchResult:
-        if not query.terms:
-            return _EMPTY_RESULT
-        ranking = self._ranker.rank_passages(query)
-        confidence = estimate_confidence(ranking, ranking.scores, int(ranking.scores.argmax()))
-        passages = self._select_passages(ranking.scores)
-        return SearchResult(passages, confidence) if passages else _EMPTY_RESULT
+    def explain_confidence(self, question: str) -> Evidence | None:
+        """Return the evidence for the best passage, or None if nothing matches `question`."""
+        ranking = self._rank_passages(self._parser.parse_question(question))
+        return self._collect_evidence(ranking, ranking.scores) if ranking else None
 
-    def _search_follow_up(self, query: Query, previous_question: str) -> SearchResult:
-        previous = parse_query(previous_question, self._glossary, self._corrector)
-        if not previous.terms or not query.terms:
-            return _EMPTY_RESULT
+    def _rank_passages(self, query: Query) -> Ranking | None:
+        if not query.terms or not self._passages:
+            return None
         ranking = self._ranker.rank_passages(query)
-        previous_scores = self._ranker.rank_passages(previous).scores
-        scores = ranking.scores + PREVIOUS_QUESTION_WEIGHT * previous_scores
-        best = int(scores.argmax())
-        is_on_subject = previous_scores[best] >= MIN_PREVIOUS_QUESTION_SCORE
-        confidence = estimate_confidence(ranking, scores, best) if is_on_subject else 0.0
-        return SearchResult(self._select_passages(scores), confidence)
+        return ranking if ranking.scores.any() else None
+
+    def _search_standalone(self, query: Query) -> SearchResult:
+        ranking = self._rank_passages(query)
+        result = self._build_result(ranking, ranking.scores) if ranking else _EMPTY_RESULT
+        phrasing = self._phrasings.find_close_match(query)
+        # A partial match may lack the word that set the phrasing apart, so it is only a fallback.
+        if phrasing and (
+            phrasing.similarity >= FULL_COVERAGE or result.confidence < CONFIDENCE_THRESHOLD
+        ):
+            return self._search_article(query, phrasing)
+        return result
+
+    def _search_follow_up(self, query: Query, previous: Query) -> SearchResult:
+        """Rank by both questions, within the articles that the previous question was about."""
+        if not query.terms and query.expected_types is AnswerType.AMOUNT:
+            query = self._parser.parse_question("How much does it cost?")
+        elif not query.terms and query.expected_types:
+            query = replace(previous, expected_types=query.expected_types)
+        ranking = self._rank_passages(query)
+        previous_ranking = self._rank_passages(previous)
+        if ranking is None or previous_ranking is None:
+            return _EMPTY_RESULT
+        previous_scores = previous_ranking.scores / previous_ranking.scores.max()
+        article_scores = self._ranker.spread_article_maximum(previous_scores)
+        is_candidate = (article_scores >= _MIN_PREVIOUS_SCORE_SHARE) & (ranking.scores > 0)
+        if not is_candidate.any():
+            return SearchResult(self._select_passages(ranking.scores), 0.0)
+        scores = is_candidate * (ranking.scores + _PREVIOUS_SCORE_WEIGHT * previous_scores)
+        return self._build_result(ranking, scores, previous_ranking)
 
     def _search_article(self, query: Query, phrasing: PhrasingMatch) -> SearchResult:
-        scores = np.zeros(len(self._passages), dtype=np.float32)
-        if query.terms:
-            scores = self._ranker.rank_passages(query).scores
+        ranking = self._rank_passages(query)
+        scores = ranking.scores.copy() if ranking else np.zeros(len(self._passages), np.float32)
         scores[self._passage_indexes[phrasing.article_id]] += scores.max() + 1
         return SearchResult(self._select_passages(scores), phrasing.similarity)
+
+    def _build_result(
+        self, ranking: Ranking, scores: FloatArray, previous_ranking: Ranking | None = None
+    ) -> SearchResult:
+        evidence = self._collect_evidence(ranking, scores)
+        if previous_ranking:
+            # A follow-up is short because the previous question named the subject.
+            subject = collect_evidence(previous_ranking, int(scores.argmax()), evidence.margin)
+            evidence = evidence._replace(
+                heading_coverage=max(evidence.heading_coverage, subject.heading_coverage),
+                matched_weight=max(evidence.matched_weight, subject.matched_weight),
+            )
+        return SearchResult(self._select_passages(scores), estimate_confidence(evidence))
+
+    def _collect_evidence(self, ranking: Ranking, scores: FloatArray) -> Evidence:
+        best = int(scores.argmax())
+        # The same text in another article gives the same answer, so it does not compete.
+        is_competitor = self._text_hashes != self._text_hashes[best]
+        if ranking.is_overview[best]:
+            is_competitor[self._passage_indexes[self._passages[best].article_id]] = False
+        margin = 1 - scores[is_competitor].max(initial=0) / scores[best]
+        return collect_evidence(ranking, best, float(margin))
 
     def _select_passages(self, scores: FloatArray) -> tuple[Passage, ...]:
         order = np.argsort(-scores, kind="stable")[:MAX_PASSAGE_COUNT]

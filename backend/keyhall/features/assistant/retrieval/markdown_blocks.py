@@ -12,7 +12,7 @@ from markdown_it.tree import SyntaxTreeNode
 _PARSER = MarkdownIt("commonmark", {"html": False}).enable("table").disable("inline")
 _LINE_BREAK = re.compile(r"\r\n?|\n")
 _LIST_MARKER = re.compile(r"^\d+[.)]\s+")
-_BOLD_LINE = re.compile(r"\*\*([^*\r\n]+)\*\*:?[ \t]*(?:[\r\n]+|$)")
+_BOLD_LINE = re.compile(r"\*\*([^*\r\n]+)(?<![.!])\*\*:?[ \t]*(?:[\r\n]+|$)")
 _BOLD_HEADING_LEVEL = 7
 
 
@@ -54,7 +54,8 @@ def parse_blocks(body: str) -> Iterator[Block]:
             continue
         # Editors often write a bold line, such as an FAQ question, instead of a heading.
         bold_line = _BOLD_LINE.match(body, span.start, span.end)
-        if bold_line and not bold_line[1].endswith("."):
+        is_last_in_section = node.next_sibling is None or node.next_sibling.type == "heading"
+        if bold_line and (bold_line.end() < span.end or not is_last_in_section):
             headings = _add_heading(headings, _BOLD_HEADING_LEVEL, bold_line[1])
             span = trim_span(body, Span(bold_line.end(), span.end))
         path = tuple(headings.values())

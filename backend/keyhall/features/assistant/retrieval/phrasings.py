@@ -8,46 +8,78 @@ import numpy as np
 
 from keyhall.features.assistant.retrieval.glossary import Glossary
 from keyhall.features.assistant.retrieval.inverted_index import InvertedIndex
-from keyhall.features.assistant.retrieval.query import Query, get_word_weight
+from keyhall.features.assistant.retrieval.query import Query, QueryParser
 from keyhall.features.assistant.retrieval.tokenization import build_term, split_words
 from keyhall.features.assistant.retrieval.types import ArticleDocument
 
-MIN_QUESTION_COVERAGE = 0.72
-MIN_PHRASING_COVERAGE = 0.55
+FULL_COVERAGE = 0.85
+MIN_COVERAGE = 0.6
+
+_CANDIDATE_COUNT = 5
+_GENERIC_TERM_FACTOR = 0.3
 
 
 class PhrasingMatch(NamedTuple):
+    """`similarity` is the lesser of the shares that the two questions cover of each other."""
+
     article_id: UUID
     similarity: float
 
 
 class PhrasingMatcher:
-    def __init__(self, articles: Sequence[ArticleDocument], glossary: Glossary) -> None:
-        texts = [text for article in articles for text in article.phrasings]
+    def __init__(
+        self, articles: Sequence[ArticleDocument], glossary: Glossary, parser: QueryParser
+    ) -> None:
+        self._parser = parser
+        self._glossary = glossary
+        self._texts = [text for article in articles for text in article.phrasings]
         self._article_ids = [article.id for article in articles for _ in article.phrasings]
-        self._exact_matches = dict(zip(map(build_term, texts), self._article_ids, strict=True))
-        self._index = InvertedIndex(texts, glossary)
-        self._total_weights = np.array(
-            [sum(map(get_word_weight, set(split_words(text)))) for text in texts]
-        )
-        self.words = self._index.words
+        self._article_ids_by_key = {
+            key: article_id
+            for key, article_id in zip(map(build_term, self._texts), self._article_ids, strict=True)
+            if key
+        }
+        self._index = InvertedIndex(self._texts, glossary)
+        self._word_counts = np.array([len(split_words(text)) for text in self._texts])
 
-    def find_match(self, question: str, query: Query) -> PhrasingMatch | None:
-        """Return the closest phrasing's article, if the two questions cover each other."""
-        key = build_term(question)
-        if key and key in self._exact_matches:
-            return PhrasingMatch(self._exact_matches[key], 1.0)
-        if not self._article_ids or not query.terms:
+    def find_exact_match(self, question: str) -> PhrasingMatch | None:
+        """Match regardless of case, punctuation, determiners and inflection."""
+        article_id = self._article_ids_by_key.get(build_term(question))
+        return PhrasingMatch(article_id, 1.0) if article_id else None
+
+    def find_close_match(self, query: Query) -> PhrasingMatch | None:
+        """Match if one question covers the other fully, and is mostly covered by it."""
+        if not self._texts or not query.terms:
             return None
-        weights = np.array([term.weight for term in query.terms])
-        shared_weights = weights @ self._index.match_terms(query.terms)
-        question_coverage = shared_weights / weights.sum()
-        phrasing_coverage = np.minimum(shared_weights / np.maximum(self._total_weights, 0.1), 1)
-        is_close = (question_coverage >= MIN_QUESTION_COVERAGE) & (
-            phrasing_coverage >= MIN_PHRASING_COVERAGE
+        overlaps = np.array([term.weight for term in query.terms]) @ self._index.match_terms(
+            query.terms
         )
-        similarities = is_close * (question_coverage + phrasing_coverage) / 2
-        best = int(similarities.argmax())
-        if not is_close[best]:
-            return None
-        return PhrasingMatch(self._article_ids[best], min(float(similarities[best]), 1.0))
+        matches = []
+        for index in np.lexsort((self._word_counts, -overlaps))[:_CANDIDATE_COUNT]:
+            phrasing = self._parser.parse_question(self._texts[index])
+            coverages = (
+                self._compute_coverage(query, phrasing),
+                self._compute_coverage(phrasing, query),
+            )
+            if max(coverages) >= FULL_COVERAGE and min(coverages) >= MIN_COVERAGE:
+                matches.append(PhrasingMatch(self._article_ids[index], min(coverages)))
+        return max(matches, key=lambda match: match.similarity, default=None)
+
+    def _compute_coverage(self, query: Query, other: Query) -> float:
+        """Return the share of `query`'s weight that `other` has literally or as a synonym."""
+        other_terms = {
+            *other.stems,
+            *(term for term, _ in self._glossary.find_phrases(other.stems)),
+        }
+        covered_stems = {
+            stem for stem in query.stems if self._glossary.get_synonyms(stem) & other_terms
+        }
+        for phrase, indexes in self._glossary.find_phrases(query.stems):
+            if self._glossary.get_synonyms(phrase) & other_terms:
+                covered_stems.update(query.stems[indexes.start : indexes.stop])
+        weights = {
+            term.stem: term.weight * (_GENERIC_TERM_FACTOR if term.is_generic else 1)
+            for term in query.terms
+        }
+        covered_weight = sum(weight for stem, weight in weights.items() if stem in covered_stems)
+        return covered_weight / sum(weights.values()) if weights else 0.0

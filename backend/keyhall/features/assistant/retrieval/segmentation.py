@@ -16,6 +16,7 @@ from keyhall.features.assistant.retrieval.types import ArticleDocument, Passage
 
 MAX_PARAGRAPH_LENGTH = 400
 MAX_LIST_LENGTH = 600
+OPENING_WORD_COUNT = 5
 
 _SENTENCE_BREAK = re.compile(
     r"(?<!\b[A-Z]\.)(?<!\b(?:Mr|Ms|Dr|St|No|vs)\.)(?<!\bMrs\.)(?<!\b(?:e\.g|i\.e)\.)"
@@ -117,4 +118,6 @@ def _build_segment(article: ArticleDocument, block: Block, spans: Sequence[Span]
         steps=block.steps,
     )
     sentences = tuple(body[span.start : span.end] for span in spans)
-    return Segment(passage, sentences, " | ".join([*block.headings, table_header]))
+    # Without a heading, the opening words usually name the subject.
+    labels = block.headings or [" ".join(sentences[0].split()[:OPENING_WORD_COUNT])]
+    return Segment(passage, sentences, " | ".join([*labels, table_header]))

@@ -12,6 +12,8 @@ _LINK_TARGET = re.compile(r"\]\([^)\s]*\)")
 _APOSTROPHE_SUFFIX = re.compile(r"['’](?:s|d|ll|m|re|ve)\b")
 _APOSTROPHE = re.compile(r"['’]")
 _DIACRITIC = re.compile(r"[\u0300-\u036f]")
+# Lowercased, it would be a stop word.
+_IT_DEPARTMENT = re.compile(r"\bIT\b")
 # Omitted so that the phrase "change my password" matches "change the password".
 _DETERMINERS = frozenset({"a", "an", "the", "my", "your", "our", "their", "his", "her", "its"})
 
@@ -38,6 +40,8 @@ _UNSTEMMED_WORDS = read_data_words("unstemmed_words.txt")
 def split_words(text: str) -> list[str]:
     """Return the lowercase words of `text`, without determiners, accents and possessives."""
     text = _LINK_TARGET.sub(" ", text).replace("%", " percent ")
+    if not text.isupper():
+        text = _IT_DEPARTMENT.sub("infotech", text)
     if not text.isascii():
         text = _DIACRITIC.sub("", unicodedata.normalize("NFKD", text))
     text = _APOSTROPHE.sub("", _APOSTROPHE_SUFFIX.sub("", text.lower()))
