@@ -6,12 +6,14 @@ from sqlalchemy import select
 
 from dev.sample_data.brokerage import Brokerage
 from dev.sample_data.feed import seed_feed
+from dev.sample_data.knowledge import seed_knowledge
 from dev.sample_data.people import seed_people
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
 
 # In dependency order.
 FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
+    seed_knowledge,
     seed_feed,
 ]
 

@@ -1,0 +1,29 @@
+from itertools import pairwise
+
+from markdown_it import MarkdownIt
+from markdown_it.token import Token
+
+MAX_EXCERPT_LENGTH = 180
+MAX_PARSED_LENGTH = 2000
+TEXT_TOKEN_TYPES = frozenset({"text", "code_inline"})
+BREAK_TOKEN_TYPES = frozenset({"softbreak", "hardbreak"})
+
+parser = MarkdownIt("commonmark", {"html": False}).enable("table")
+
+
+def get_plain_text(inline_token: Token) -> str:
+    return "".join(
+        child.content if child.type in TEXT_TOKEN_TYPES else " "
+        for child in inline_token.children or ()
+        if child.type in TEXT_TOKEN_TYPES | BREAK_TOKEN_TYPES
+    )
+
+
+def build_excerpt(markdown: str) -> str:
+    """Return the first paragraphs and list items of `markdown` as one line of plain text."""
+    text = " ".join(
+        get_plain_text(token)
+        for previous_token, token in pairwise(parser.parse(markdown[:MAX_PARSED_LENGTH]))
+        if previous_token.type == "paragraph_open"
+    )
+    return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[: MAX_EXCERPT_LENGTH - 1]}…"
