@@ -1,4 +1,4 @@
-from keyhall.core.errors import ForbiddenError, UnauthorizedError
+from keyhall.core.errors import ConflictError, ForbiddenError, UnauthorizedError
 
 
 class InvalidCredentialsError(UnauthorizedError):
@@ -13,3 +13,13 @@ class AccountDisabledError(ForbiddenError):
 
     def __init__(self) -> None:
         super().__init__("Account disabled")
+
+
+class EmailInUseError(ConflictError):
+    code = "email_in_use"
+
+    def __init__(self) -> None:
+        super().__init__(
+            "email belongs to a profile",
+            fields={"email": "Someone already has an account with this address."},
+        )

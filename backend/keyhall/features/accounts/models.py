@@ -2,13 +2,17 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Identity, Index, text
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keyhall.core.access import STAFF_ROLES, Role
 from keyhall.core.interfaces.push import DevicePlatform
 from keyhall.core.models import Base, CreationTime, Entity
 from keyhall.core.services import get_settings
+from keyhall.core.text_search import SEARCH_VECTOR_SQL
+
+NAME_AND_TITLE_SQL = "name || ' ' || title"
 
 
 class Office(Entity):
@@ -28,7 +32,18 @@ class Team(Entity):
 
 class Profile(Entity):
     __tablename__ = "profiles"
-    __table_args__ = (CheckConstraint("email = lower(email)", name="email_is_lower_case"),)
+    __table_args__ = (
+        CheckConstraint("email = lower(email)", name="email_is_lower_case"),
+        Index(None, "active", "sort_name", "id"),
+        Index(None, "role", "sort_name", "id"),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+        Index(None, "search_vector", postgresql_using="gin"),
+    )
 
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str | None] = mapped_column(deferred=True)
@@ -42,6 +57,17 @@ class Profile(Entity):
     office_id: Mapped[UUID | None] = mapped_column(ForeignKey("offices.id"), index=True)
     team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"), index=True)
     created_at: Mapped[CreationTime]
+    sort_name: Mapped[str] = mapped_column(
+        Computed("normalize_text(name)", persisted=True), deferred=True
+    )
+    search_text: Mapped[str] = mapped_column(
+        Computed(f"normalize_text({NAME_AND_TITLE_SQL})", persisted=True), deferred=True
+    )
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR,
+        Computed(SEARCH_VECTOR_SQL.format(NAME_AND_TITLE_SQL), persisted=True),
+        deferred=True,
+    )
 
     office: Mapped[Office | None] = relationship()
     team: Mapped[Team | None] = relationship()
@@ -83,3 +109,62 @@ class SocketConnection(Base):
     session_id: Mapped[UUID] = mapped_column(
         ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
     )
+
+
+class Invitation(Entity):
+    """An address that may create a profile with these values. The first sign-in deletes it."""
+
+    __tablename__ = "invitations"
+    __table_args__ = (
+        CheckConstraint("email = lower(email)", name="email_is_lower_case"),
+        Index(None, "created_at", "id"),
+    )
+
+    email: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str] = mapped_column(default="")
+    title: Mapped[str] = mapped_column(default="")
+    phone: Mapped[str | None]
+    role: Mapped[Role] = mapped_column(default=Role.AGENT)
+    office_id: Mapped[UUID | None] = mapped_column(ForeignKey("offices.id"))
+    team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"))
+    # NULL for the command line.
+    inviter_id: Mapped[UUID | None] = mapped_column(ForeignKey("profiles.id"))
+    created_at: Mapped[CreationTime]
+    sent_at: Mapped[CreationTime]
+
+    office: Mapped[Office | None] = relationship()
+    team: Mapped[Team | None] = relationship()
+
+
+class EmailCode(Base):
+    """The latest code that was requested for an address."""
+
+    __tablename__ = "email_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    failure_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class SsoAttempt(Base):
+    """A single sign-on in progress. Its nonce is accepted once."""
+
+    __tablename__ = "sso_attempts"
+
+    nonce: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
+class OutgoingMail(Base):
+    """A message until its delivery or expiry. Both delete the row, which may hold a code."""
+
+    __tablename__ = "outgoing_mail"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    recipient: Mapped[str] = mapped_column(index=True)
+    subject: Mapped[str]
+    body: Mapped[str]
+    due_at: Mapped[CreationTime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    failure_count: Mapped[int] = mapped_column(default=0)

@@ -1,16 +1,35 @@
+import re
 from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, StringConstraints, validate_email
 
 from keyhall.core.access import Role
 from keyhall.core.schemas import Name, RequestModel, ResponseModel
 from keyhall.features.accounts import models
 
 MAX_PASSWORD_LENGTH = 200
+PHONE_PATTERN = re.compile(r"\+?([ ().\-–]*[0-9]){7,15}( *(x|ext\.?) *[0-9]{1,6})?", re.IGNORECASE)
+
+
+def normalize_email(email: str) -> str:
+    try:
+        return validate_email(email)[1].lower()
+    except ValueError:
+        raise ValueError("Enter an email address such as name@example.com.") from None
+
+
+def validate_phone(phone: str) -> str:
+    if not PHONE_PATTERN.fullmatch(phone):
+        raise ValueError("Enter a phone number such as (512) 555-0100.")
+    return phone
+
 
 EmailText = Annotated[str, StringConstraints(min_length=1, max_length=254, to_lower=True)]
+EmailAddress = Annotated[EmailText, AfterValidator(normalize_email)]
+Phone = Annotated[str, StringConstraints(max_length=40), AfterValidator(validate_phone)]
+OptionalName = Annotated[str, StringConstraints(max_length=100)]
 Password = Annotated[
     str, StringConstraints(min_length=1, max_length=MAX_PASSWORD_LENGTH, strip_whitespace=False)
 ]

@@ -1,0 +1,99 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from keyhall.core.access import require_admin
+from keyhall.core.pagination import PageQuery
+from keyhall.features.accounts.authentication import get_current_profile
+from keyhall.features.accounts.models import Office, Team
+from keyhall.features.accounts.schemas import Profile
+from keyhall.features.directory import groups, profiles, schemas, search
+
+blueprint = APIBlueprint("directory", __name__)
+
+
+@blueprint.get("/profiles")
+@blueprint.input(schemas.ProfileQuery, location="query", arg_name="query")
+@blueprint.output(schemas.ProfilePage)
+def list_profiles(query: schemas.ProfileQuery) -> schemas.ProfilePage:
+    return schemas.ProfilePage.model_validate(search.list_profiles(query, get_current_profile()))
+
+
+@blueprint.get("/profiles/<uuid:id>")
+@blueprint.output(Profile)
+def get_profile(id: UUID) -> Profile:
+    return Profile.from_model(profiles.get_visible_profile(id, get_current_profile()))
+
+
+@blueprint.patch("/profiles/<uuid:id>")
+@blueprint.input(schemas.UpdateProfileRequest, arg_name="body")
+@blueprint.output(Profile)
+def update_profile(id: UUID, body: schemas.UpdateProfileRequest) -> Profile:
+    profile = profiles.update_profile(id, body.get_changes(), get_current_profile())
+    return Profile.from_model(profile)
+
+
+@blueprint.get("/offices")
+@blueprint.input(PageQuery, location="query", arg_name="query")
+@blueprint.output(schemas.OfficePage)
+def list_offices(query: PageQuery) -> schemas.OfficePage:
+    return schemas.OfficePage.model_validate(groups.list_groups(Office, query))
+
+
+@blueprint.post("/offices")
+@require_admin
+@blueprint.input(schemas.CreateOfficeRequest, arg_name="body")
+@blueprint.output(schemas.Office, status_code=201)
+def create_office(body: schemas.CreateOfficeRequest) -> schemas.Office:
+    values = body.model_dump(exclude={"id"})
+    office = groups.create_group(Office, body.id, values, get_current_profile())
+    return schemas.Office.model_validate(office)
+
+
+@blueprint.patch("/offices/<uuid:id>")
+@require_admin
+@blueprint.input(schemas.UpdateOfficeRequest, arg_name="body")
+@blueprint.output(schemas.Office)
+def update_office(id: UUID, body: schemas.UpdateOfficeRequest) -> schemas.Office:
+    office = groups.update_group(Office, id, body.get_changes(), get_current_profile())
+    return schemas.Office.model_validate(office)
+
+
+@blueprint.delete("/offices/<uuid:id>")
+@require_admin
+@blueprint.output({}, status_code=204)
+def delete_office(id: UUID) -> None:
+    groups.delete_group(Office, id, get_current_profile())
+
+
+@blueprint.get("/teams")
+@blueprint.input(PageQuery, location="query", arg_name="query")
+@blueprint.output(schemas.TeamPage)
+def list_teams(query: PageQuery) -> schemas.TeamPage:
+    return schemas.TeamPage.model_validate(groups.list_groups(Team, query))
+
+
+@blueprint.post("/teams")
+@require_admin
+@blueprint.input(schemas.CreateTeamRequest, arg_name="body")
+@blueprint.output(schemas.Team, status_code=201)
+def create_team(body: schemas.CreateTeamRequest) -> schemas.Team:
+    values = body.model_dump(exclude={"id"})
+    team = groups.create_group(Team, body.id, values, get_current_profile())
+    return schemas.Team.model_validate(team)
+
+
+@blueprint.patch("/teams/<uuid:id>")
+@require_admin
+@blueprint.input(schemas.UpdateTeamRequest, arg_name="body")
+@blueprint.output(schemas.Team)
+def update_team(id: UUID, body: schemas.UpdateTeamRequest) -> schemas.Team:
+    team = groups.update_group(Team, id, body.get_changes(), get_current_profile())
+    return schemas.Team.model_validate(team)
+
+
+@blueprint.delete("/teams/<uuid:id>")
+@require_admin
+@blueprint.output({}, status_code=204)
+def delete_team(id: UUID) -> None:
+    groups.delete_group(Team, id, get_current_profile())
