@@ -9,7 +9,9 @@ import { Touchable } from './Touchable';
 type ChipProps = {
   label: string;
   onPress: () => void;
+  /** Makes the chip a checkbox, or with `role` a radio button. */
   isSelected?: boolean;
+  role?: 'button' | 'checkbox' | 'radio';
   /** `suggestion` is the assistant's emerald chip. */
   variant?: 'filter' | 'suggestion';
   icon?: IconName;
@@ -20,6 +22,7 @@ type ChipProps = {
 export function Chip({
   label,
   isSelected,
+  role = isSelected === undefined ? 'button' : 'checkbox',
   variant = 'filter',
   icon,
   accessibilityLabel = label,
@@ -34,7 +37,8 @@ export function Chip({
     <Touchable
       {...touchableProps}
       accessibilityLabel={accessibilityLabel}
-      aria-selected={isSelected}
+      role={role}
+      aria-checked={isSelected}
       haptic="selection"
       style={styles.target}
     >

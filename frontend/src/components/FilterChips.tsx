@@ -16,6 +16,7 @@ export function FilterChips<Value>({ options, value, onChange, wrap }: FilterChi
       {options.map((option) => (
         <Chip
           key={String(option.value)}
+          role="radio"
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import type { MessagesByCode } from '@/api/errors';
@@ -17,7 +17,7 @@ type FormScreenProps<Values extends FieldValues, Output> = Omit<
 > & {
   form: UseFormReturn<Values, unknown, Output>;
   /** The TanStack mutation that `onSubmit` starts. */
-  mutation: { isPending: boolean; isSuccess: boolean; error: Error | null };
+  mutation: { isPending: boolean; error: Error | null };
   onSubmit: (values: Output) => void;
   submitLabel: string;
   /** The feature's text for its own error codes. */
@@ -42,10 +42,29 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>) {
   const { isDirty, errors, isSubmitted } = useFormState({ control: form.control });
   const hasErrors = isSubmitted && Object.keys(errors).length > 0;
-  // The guard is off while pending because onSuccess navigates before the next render.
-  useDiscardGuard(hasDiscardGuard && isDirty && !mutation.isPending && !mutation.isSuccess);
+  // True from a valid submit until its failure or the user's next edit.
+  const isInputSubmittedRef = useRef(false);
+
+  useDiscardGuard(
+    hasDiscardGuard && isDirty && !mutation.isPending,
+    () => isInputSubmittedRef.current,
+  );
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => {
+          if (type === 'change') {
+            isInputSubmittedRef.current = false;
+          }
+        },
+      }),
+    [form],
+  );
 
   const showServerError = useEffectEvent((error: Error) => {
+    isInputSubmittedRef.current = false;
     playHaptic('error');
     setFormErrors(form, error, errorMessages);
   });
@@ -55,10 +74,10 @@ export function FormScreen<Values extends FieldValues, Output>({
     }
   }, [mutation.error]);
 
-  const submitForm = form.handleSubmit(
-    (values) => onSubmit(values),
-    () => playHaptic('error'),
-  );
+  function submitValues(values: Output) {
+    isInputSubmittedRef.current = true;
+    onSubmit(values);
+  }
 
   return (
     <ScrollScreen
@@ -74,7 +93,7 @@ export function FormScreen<Values extends FieldValues, Output>({
           )}
           <Button
             label={submitLabel}
-            onPress={() => void submitForm()}
+            onPress={() => void form.handleSubmit(submitValues, () => playHaptic('error'))()}
             isLoading={mutation.isPending}
             disabled={isSubmitDisabled}
             requiresConnection

@@ -15,7 +15,7 @@ type IconButtonProps = {
   variant?: 'outlined' | 'plain' | 'primary';
   tone?: Tone;
   badgeCount?: number;
-  /** Makes the button a toggle, gold while selected. */
+  /** Makes the button a checkbox, gold while selected. */
   isSelected?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
@@ -36,7 +36,8 @@ export function IconButton({
   return (
     <Touchable
       {...touchableProps}
-      aria-selected={isSelected}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
       accessibilityValue={badgeCount > 0 ? { text: `${badgeCount} new` } : undefined}
       disabled={disabled || isLoading}
       style={[styles.button, styles[variant]]}

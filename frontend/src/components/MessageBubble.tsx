@@ -46,7 +46,7 @@ export function MessageBubble({
     <View style={[styles.message, { alignItems: isOwn ? 'flex-end' : 'flex-start' }]}>
       {onLongPress ? (
         <Touchable
-          role="none"
+          role="group"
           accessibilityLabel={text || 'Message'}
           accessibilityActions={[{ name: 'longpress', label: 'Message actions' }]}
           onAccessibilityAction={onLongPress}

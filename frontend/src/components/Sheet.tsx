@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
@@ -71,17 +72,21 @@ function PresentedSheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={topInset}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          role="dialog"
+          accessibilityLabel={title}
           accessibilityViewIsModal
           style={[
             styles.content,
@@ -108,6 +113,19 @@ function PresentedSheet({
   );
 }
 
+// The library's background and handle announce themselves as sliders that do nothing.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return (
+    <View>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
 function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -124,10 +142,17 @@ const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.surface,
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
-  handle: { width: 36, backgroundColor: colors.onSurfaceMuted },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onSurfaceMuted,
+  },
   content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin },
 });

@@ -3,7 +3,6 @@ import type { PagedList } from '@/api/paging';
 /** The result of `usePagedList`, `{ ...query, items }` for a `useQuery`, or just `{ items }`. */
 export type ListSource<Item> = Partial<Omit<PagedList<Item>, 'items'>> & {
   items: readonly Item[];
-  dataUpdatedAt?: number;
 };
 
 /** The `keyExtractor` is optional only for items that have an `id`. */
