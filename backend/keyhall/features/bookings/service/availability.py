@@ -1,0 +1,139 @@
+"""The booking rules, and what is free. Nothing here writes."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+
+from keyhall.core.clock import get_current_time, get_day_end, get_day_start
+from keyhall.core.database import get_session
+from keyhall.features.bookings import errors
+from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space
+from keyhall.features.bookings.slots import (
+    MAX_BOOKING_DURATION,
+    SLOT_MINUTES,
+    TimeRange,
+    find_nearest_free_range,
+    format_minute_of_day,
+    has_slot_ended,
+    is_slot_boundary,
+)
+
+ALTERNATIVE_SEARCH_DURATION = timedelta(days=7)
+MAX_ALTERNATIVE_SPACES = 3
+
+
+@dataclass(frozen=True)
+class Alternatives:
+    nearest_range: TimeRange | None
+    other_spaces: list[Space]
+
+
+def is_confirmed_after(instant: datetime) -> ColumnElement[bool]:
+    """Match confirmed bookings that end after `instant`, with a lower bound for the indexes."""
+    return and_(IS_CONFIRMED, Booking.start > instant - MAX_BOOKING_DURATION, Booking.end > instant)
+
+
+def is_confirmed_during(time_range: TimeRange) -> ColumnElement[bool]:
+    return is_confirmed_after(time_range.start) & (Booking.start < time_range.end)
+
+
+def list_active_spaces(office_id: UUID) -> list[Space]:
+    statement = select(Space).where(Space.office_id == office_id, Space.active)
+    return list(get_session().scalars(statement.order_by(Space.name)))
+
+
+def list_booked_ranges(space: Space, time_range: TimeRange) -> list[TimeRange]:
+    rows = get_session().execute(
+        select(Booking.start, Booking.end).where(
+            Booking.space_id == space.id, is_confirmed_during(time_range)
+        )
+    )
+    return [TimeRange(start, end) for start, end in rows]
+
+
+def validate_range_shape(space: Space, time_range: TimeRange) -> None:
+    start, end = time_range.start, time_range.end
+    values = f"start={start.isoformat()}, end={end.isoformat()}"
+    if end <= start:
+        raise errors.EndNotAfterStartError(f"end must be after start: {values}")
+    if not (is_slot_boundary(start, space.time_zone) and is_slot_boundary(end, space.time_zone)):
+        raise errors.OffSlotBoundaryError(
+            f"start and end must be on {SLOT_MINUTES}-minute boundaries: {values}"
+        )
+    if time_range.duration > MAX_BOOKING_DURATION:
+        raise errors.BookingTooLongError(
+            f"duration={time_range.duration} exceeds the maximum of {MAX_BOOKING_DURATION}"
+        )
+
+
+def validate_booking_rules(space: Space, time_range: TimeRange) -> None:
+    """Check every rule except overlap."""
+    if not space.active:
+        raise errors.SpaceArchivedError(f"space_id={space.id} is archived")
+    validate_range_shape(space, time_range)
+    if has_slot_ended(time_range.start, get_current_time()):
+        raise errors.BookingInPastError(f"start={time_range.start.isoformat()} is in the past")
+    if not space.opening_hours.includes_range(time_range):
+        raise errors.OutsideOpeningHoursError(
+            f"The range is outside openFrom={format_minute_of_day(space.open_from)}, "
+            f"openTo={format_minute_of_day(space.open_to)}, openWeekdays={space.open_weekdays} "
+            f"in timeZone={space.time_zone}"
+        )
+
+
+def check_availability(space: Space, time_range: TimeRange) -> None:
+    """Raise the error that `create_booking` would raise for `time_range`, without booking."""
+    validate_booking_rules(space, time_range)
+    if list_booked_ranges(space, time_range):
+        raise errors.SlotTakenError
+
+
+def list_free_spaces(office_id: UUID, time_range: TimeRange) -> list[Space]:
+    """Return the active spaces that are open and unbooked throughout `time_range`."""
+    is_booked = select(Booking.id).where(
+        Booking.space_id == Space.id, is_confirmed_during(time_range)
+    )
+    spaces = get_session().scalars(
+        select(Space)
+        .where(Space.office_id == office_id, Space.active, ~is_booked.exists())
+        .order_by(Space.name)
+    )
+    return [space for space in spaces if space.opening_hours.includes_range(time_range)]
+
+
+def find_nearest_range(space: Space, time_range: TimeRange, now: datetime) -> TimeRange | None:
+    first_day = max(time_range.start, now).astimezone(space.time_zone).date()
+    search_range = TimeRange(
+        get_day_start(first_day, space.time_zone),
+        get_day_end(first_day + ALTERNATIVE_SEARCH_DURATION, space.time_zone),
+    )
+    booked_ranges = list_booked_ranges(space, search_range)
+    return find_nearest_free_range(
+        time_range, search_range, space.opening_hours, booked_ranges, now
+    )
+
+
+def list_similar_free_spaces(space: Space, time_range: TimeRange) -> list[Space]:
+    """Return spaces of the same kind: those that seat as many first, then by closest capacity."""
+    candidates = [
+        candidate
+        for candidate in list_free_spaces(space.office_id, time_range)
+        if candidate.kind == space.kind and candidate.id != space.id
+    ]
+    candidates.sort(
+        key=lambda other: (other.capacity < space.capacity, abs(other.capacity - space.capacity))
+    )
+    return candidates[:MAX_ALTERNATIVE_SPACES]
+
+
+def find_alternatives(space: Space, time_range: TimeRange) -> Alternatives:
+    """Return the nearest free time in `space`, and other spaces that are free in `time_range`."""
+    validate_range_shape(space, time_range)
+    now = get_current_time()
+    is_past = has_slot_ended(time_range.start, now)
+    return Alternatives(
+        nearest_range=find_nearest_range(space, time_range, now) if space.active else None,
+        other_spaces=[] if is_past else list_similar_free_spaces(space, time_range),
+    )
