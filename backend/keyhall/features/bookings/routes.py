@@ -5,6 +5,7 @@ from flask import Response
 
 from keyhall.core.access import require_admin
 from keyhall.core.downloads import build_calendar_response
+from keyhall.core.openapi import describe_file_response
 from keyhall.core.pagination import PageQuery
 from keyhall.core.records import get_record
 from keyhall.features.accounts.authentication import get_current_profile
@@ -104,6 +105,7 @@ def cancel_booking(id: UUID) -> schemas.Booking:
 
 
 @blueprint.get("/bookings/<uuid:id>/calendar")
+@blueprint.doc(responses=describe_file_response("text/calendar"))
 def download_booking_calendar(id: UUID) -> Response:
     booking = bookings.get_managed_booking(id, get_current_profile())
     return build_calendar_response(

@@ -62,7 +62,7 @@ class CreateSpaceRequest(CreateRequest):
     grid_width: GridWidth = 1
     open_from: OpeningTime
     open_to: ClosingTime
-    open_weekdays: Weekdays = list(ALL_WEEKDAYS)
+    open_weekdays: Weekdays = Field(default=list(ALL_WEEKDAYS))
 
 
 class SpaceChanges(PatchRequest):
