@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 from sqlalchemy import select
 
+from dev.sample_data.bookings import seed_bookings
 from dev.sample_data.brokerage import Brokerage
 from dev.sample_data.feed import seed_feed
 from dev.sample_data.knowledge import seed_knowledge
@@ -14,6 +15,7 @@ from keyhall.features.accounts.models import Profile
 # In dependency order.
 FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
     seed_knowledge,
+    seed_bookings,
     seed_feed,
 ]
 
