@@ -1,0 +1,93 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { api, unwrapResponse } from '@/api/client';
+import { reportError } from '@/api/config';
+import type { MessagesByCode } from '@/api/errors';
+import { usePagedList } from '@/api/paging';
+import { updateCurrentProfile, useCurrentProfile, type Profile } from '@/api/session';
+import type { Schemas } from '@/api/types';
+import { useIsOffline } from '@/api/useIsOffline';
+import type { ListSource } from '@/components/listSource';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import { searchProfiles, type PeopleFilters } from './people';
+import { updateSavedProfile, useSavedDirectory } from './savedDirectory';
+
+export const PROFILES_QUERY_KEY = ['profiles'] as const;
+
+const PAGE_SIZE = 40;
+
+export const PROFILE_ERROR_MESSAGES: MessagesByCode = {
+  last_admin: 'Keyhall needs at least one active admin. Make someone else an admin first.',
+  invalid_media: 'That photo can’t be used. Choose it again.',
+};
+
+/** Searches the server, or the copy on the device while the server has not answered. */
+export function usePeopleSearch(
+  searchText: string,
+  { officeId, teamId, role, staffOnly, active }: PeopleFilters = {},
+): ListSource<Profile> {
+  const query = useDebouncedValue(searchText.trim());
+  const filters = useMemo(
+    () => ({ officeId, teamId, role, staffOnly, active }),
+    [officeId, teamId, role, staffOnly, active],
+  );
+  const isOffline = useIsOffline();
+  const savedDirectory = useSavedDirectory();
+  const list = usePagedList<Profile>({
+    queryKey: [...PROFILES_QUERY_KEY, 'list', query, filters],
+    fetchPage: ({ cursor, signal }) =>
+      unwrapResponse(
+        api.GET('/profiles', {
+          params: { query: { ...filters, query, cursor, limit: PAGE_SIZE } },
+          signal,
+        }),
+      ),
+    keepsPreviousItems: true,
+  });
+
+  const usesSavedDirectory = (isOffline || list.isPending) && active !== false;
+  const savedList = useMemo(
+    () =>
+      usesSavedDirectory && savedDirectory?.savedAt
+        ? {
+            items: searchProfiles(savedDirectory.index, query, filters),
+            dataUpdatedAt: savedDirectory.savedAt,
+          }
+        : undefined,
+    [usesSavedDirectory, savedDirectory, query, filters],
+  );
+  return savedList ? { ...savedList, refetch: list.refetch } : list;
+}
+
+/** Falls back to the copy on the device until the server has answered. */
+export function useProfile(id: string) {
+  const savedDirectory = useSavedDirectory();
+  const { data, error, dataUpdatedAt, refetch } = useQuery({
+    queryKey: [...PROFILES_QUERY_KEY, 'detail', id],
+    queryFn: ({ signal }) =>
+      unwrapResponse(api.GET('/profiles/{id}', { params: { path: { id } }, signal })),
+  });
+  return {
+    data: data ?? savedDirectory?.index.find(({ profile }) => profile.id === id)?.profile,
+    dataUpdatedAt: dataUpdatedAt || (savedDirectory?.savedAt ?? 0),
+    error,
+    refetch,
+  };
+}
+
+export function useUpdateProfile(id: string) {
+  const queryClient = useQueryClient();
+  const accountId = useCurrentProfile().id;
+  return useMutation({
+    mutationFn: (body: Schemas['UpdateProfileRequest']) =>
+      unwrapResponse(api.PATCH('/profiles/{id}', { params: { path: { id } }, body })),
+    onSuccess: async (profile) => {
+      queryClient.setQueryData([...PROFILES_QUERY_KEY, 'detail', id], profile);
+      void queryClient.invalidateQueries({ queryKey: PROFILES_QUERY_KEY });
+      updateSavedProfile(queryClient, accountId, profile).catch(reportError);
+      await updateCurrentProfile(profile);
+    },
+  });
+}
