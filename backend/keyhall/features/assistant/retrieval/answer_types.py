@@ -64,7 +64,11 @@ _QUESTION_PATTERNS = [
         AnswerType.NUMBER,
     ),
     (
-        re.compile(r"^(?:by )?when\b|\bwhen (?:do|does|is|are|can|will)\b|\bwhat (?:time|day)\b"),
+        # "When do I need a permit?" asks for a condition.
+        re.compile(
+            r"(?:^(?:by )?when|\bwhen (?:do|does|is|are|can|will))\b"
+            r"(?!.*\b(?:need(?! to)|needed|required|allowed)\b)|\bwhat (?:time|day)\b"
+        ),
         AnswerType.DURATION | AnswerType.TIME,
     ),
     (

@@ -42,16 +42,16 @@ class Evidence(NamedTuple):
 
 
 # Printed by `python -m benchmarks.assistant_calibration`; refit after a change to the ranking.
-_INTERCEPT = -6.95
+_INTERCEPT = -6.96
 _COEFFICIENTS = Evidence(
-    sentence_coverage=3.91,
-    heading_coverage=3.05,
-    matched_weight=3.31,
-    unknown_weight=-1.59,
-    margin=4.12,
-    lacks_expected_fact=-5.95,
-    lacks_expected_steps=-1.74,
-    is_statement=0.62,
+    sentence_coverage=3.76,
+    heading_coverage=3.23,
+    matched_weight=3.44,
+    unknown_weight=-1.62,
+    margin=3.96,
+    lacks_expected_fact=-5.67,
+    lacks_expected_steps=-1.73,
+    is_statement=0.73,
 )
 
 

@@ -34,6 +34,8 @@ _EMPTY_RESULT = SearchResult((), 0.0)
 # A follow-up's answer must be in an article that scores this share of the previous best score.
 _MIN_PREVIOUS_SCORE_SHARE = 0.7
 _PREVIOUS_SCORE_WEIGHT = 0.5
+# Below this, the articles do not cover the previous question's subject.
+_MIN_PREVIOUS_CONFIDENCE = 0.25
 
 
 class PolicyIndex:
@@ -98,6 +100,9 @@ class PolicyIndex:
         ranking = self._rank_passages(query)
         previous_ranking = self._rank_passages(previous)
         if ranking is None or previous_ranking is None:
+            return _EMPTY_RESULT
+        previous_result = self._build_result(previous_ranking, previous_ranking.scores)
+        if previous_result.confidence < _MIN_PREVIOUS_CONFIDENCE:
             return _EMPTY_RESULT
         previous_scores = previous_ranking.scores / previous_ranking.scores.max()
         article_scores = self._ranker.spread_article_maximum(previous_scores)

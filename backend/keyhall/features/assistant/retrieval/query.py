@@ -24,7 +24,7 @@ PHRASE_PART_CREDIT = 0.55
 KNOWN_WORD_SYNONYM_CREDIT = 0.8
 
 # Longer or mixed tokens, such as "1099" and "401k", are names.
-_QUANTITY = re.compile(r"\d{1,3}(?:[.,]\d+)*(?:st|nd|rd|th|am|pm)?|\d+00|\d+0k")
+_QUANTITY = re.compile(r"\d{1,3}(?:[.,]\d+)*(?:st|nd|rd|th|am|pm)?|\d+00|\d\d?k|\d+0k")
 
 # "How do splits work?" and "What is the policy on splits?" both ask about "splits".
 _FRAMING = re.compile(
@@ -88,9 +88,8 @@ class QueryParser:
         weight = _get_word_weight(word)
         alternatives = self._glossary.expand_term(stem)
         if stem in self._article_stems:
-            alternatives = _scale_similarities(alternatives, KNOWN_WORD_SYNONYM_CREDIT) | {
-                stem: 1.0
-            }
+            alternatives = _scale_similarities(alternatives, KNOWN_WORD_SYNONYM_CREDIT)
+            alternatives[stem] = 1.0
         return QueryTerm(stem, weight, is_generic=weight < 1, alternatives=alternatives)
 
 

@@ -12,6 +12,7 @@ _LINK_TARGET = re.compile(r"\]\([^)\s]*\)")
 _APOSTROPHE_SUFFIX = re.compile(r"['’](?:s|d|ll|m|re|ve)\b")
 _APOSTROPHE = re.compile(r"['’]")
 _DIACRITIC = re.compile(r"[\u0300-\u036f]")
+_RATIO = re.compile(r"\b(\d\d?)/(\d\d?)\b")
 # Lowercased, it would be a stop word.
 _IT_DEPARTMENT = re.compile(r"\bIT\b")
 # Omitted so that the phrase "change my password" matches "change the password".
@@ -40,12 +41,18 @@ _UNSTEMMED_WORDS = read_data_words("unstemmed_words.txt")
 def split_words(text: str) -> list[str]:
     """Return the lowercase words of `text`, without determiners, accents and possessives."""
     text = _LINK_TARGET.sub(" ", text).replace("%", " percent ")
+    text = _RATIO.sub(_label_split, text)
     if not text.isupper():
         text = _IT_DEPARTMENT.sub("infotech", text)
     if not text.isascii():
         text = _DIACRITIC.sub("", unicodedata.normalize("NFKD", text))
     text = _APOSTROPHE.sub("", _APOSTROPHE_SUFFIX.sub("", text.lower()))
     return [word for word in _WORD.findall(text) if word not in _DETERMINERS]
+
+
+def _label_split(ratio: re.Match[str]) -> str:
+    """Articles often state a commission split, such as 70/30, without the word."""
+    return f"{ratio[0]} split" if int(ratio[1]) + int(ratio[2]) == 100 else ratio[0]
 
 
 @lru_cache(maxsize=20_000)
