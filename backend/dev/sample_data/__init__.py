@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from dev.sample_data.bookings import seed_bookings
 from dev.sample_data.brokerage import Brokerage
+from dev.sample_data.escalations import seed_escalations
 from dev.sample_data.feed import seed_feed
 from dev.sample_data.knowledge import seed_knowledge
 from dev.sample_data.people import seed_people
@@ -15,6 +16,7 @@ from keyhall.features.accounts.models import Profile
 # In dependency order.
 FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
     seed_knowledge,
+    seed_escalations,
     seed_bookings,
     seed_feed,
 ]

@@ -1,0 +1,115 @@
+"""Chooses who handles an escalation, and tells them."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, func, select
+
+from keyhall.core.access import STAFF_ROLES, Role
+from keyhall.core.database import get_session
+from keyhall.core.realtime import emit_to_profiles
+from keyhall.core.records import acquire_transaction_lock, get_record
+from keyhall.features.accounts.models import Profile
+from keyhall.features.escalations.models import (
+    Escalation,
+    EscalationRoute,
+    EscalationStatus,
+    UnavailableAssignee,
+    route_members,
+)
+from keyhall.features.escalations.routing import ADMIN_TEAM_NAME
+from keyhall.features.escalations.schemas import EscalationEvent
+from keyhall.features.notifications.models import NotificationKind
+from keyhall.features.notifications.service import (
+    NotificationContent,
+    notify_matching_profiles,
+    notify_profiles,
+)
+
+IS_OPEN = Escalation.status == EscalationStatus.OPEN
+IS_ACTIVE_STAFF = Profile.active & Profile.role.in_(sorted(STAFF_ROLES))
+IS_AVAILABLE = ~exists().where(UnavailableAssignee.profile_id == Profile.id)
+OPEN_COUNT = select(func.count()).where(Escalation.assignee_id == Profile.id, IS_OPEN)
+
+
+def lock_assignments() -> None:
+    """Serialize every change of assignee or route. Take it before any escalation's row lock.
+
+    One lock covers all routes because a person may belong to several.
+    """
+    acquire_transaction_lock("escalation_assignments")
+
+
+def build_notification(escalation: Escalation, title: str, body: str) -> NotificationContent:
+    path = f"/escalations/{escalation.id}"
+    return NotificationContent(NotificationKind.ESCALATION, title, body, path)
+
+
+def notify_admins(escalation: Escalation, title: str) -> None:
+    notify_matching_profiles(
+        (Profile.role == Role.ADMIN) & (Profile.id != escalation.requester_id),
+        build_notification(escalation, title, escalation.question),
+    )
+
+
+def find_assignee(condition: ColumnElement[bool], requester_id: UUID) -> Profile | None:
+    """Return the eligible profile under `condition` that has the fewest open escalations."""
+    return get_session().scalar(
+        select(Profile)
+        .where(condition, IS_ACTIVE_STAFF, IS_AVAILABLE, Profile.id != requester_id)
+        .order_by(OPEN_COUNT.scalar_subquery(), Profile.created_at, Profile.id)
+        .limit(1)
+    )
+
+
+def is_route_member(route_id: UUID) -> ColumnElement[bool]:
+    return Profile.id.in_(
+        select(route_members.c.profile_id).where(route_members.c.route_id == route_id)
+    )
+
+
+def assign_to_profile(escalation: Escalation, assignee: Profile) -> None:
+    escalation.assignee = assignee
+    get_session().flush()
+    title = f"Question from {escalation.requester.name}"
+    notify_profiles([assignee.id], build_notification(escalation, title, escalation.question))
+    event = EscalationEvent(escalation_id=escalation.id)
+    emit_to_profiles("escalation:assigned", event, [assignee.id])
+
+
+def assign_automatically(escalation: Escalation) -> None:
+    """Assign within the route, else to an admin, else to nobody. Needs `lock_assignments`."""
+    if escalation.route_id:
+        assignee = find_assignee(is_route_member(escalation.route_id), escalation.requester_id)
+        if assignee:
+            escalation.team_name = get_record(EscalationRoute, escalation.route_id).team_name
+            assign_to_profile(escalation, assignee)
+            return
+    escalation.team_name = ADMIN_TEAM_NAME
+    if admin := find_assignee(Profile.role == Role.ADMIN, escalation.requester_id):
+        assign_to_profile(escalation, admin)
+    else:
+        escalation.assignee = None
+
+
+def reassign_open_escalations(condition: ColumnElement[bool]) -> None:
+    lock_assignments()
+    statement = (
+        select(Escalation)
+        .where(IS_OPEN, condition)
+        .order_by(Escalation.created_at)
+        .with_for_update(key_share=True)
+    )
+    for escalation in get_session().scalars(statement).all():
+        assign_automatically(escalation)
+
+
+def assign_waiting_escalations() -> None:
+    reassign_open_escalations(Escalation.assignee_id.is_(None))
+
+
+def release_assignee(profile: Profile) -> None:
+    """Take `profile` off its routes and open escalations, unless it is still active staff."""
+    if profile.active and profile.is_staff:
+        return
+    reassign_open_escalations(Escalation.assignee_id == profile.id)
+    get_session().execute(delete(route_members).where(route_members.c.profile_id == profile.id))

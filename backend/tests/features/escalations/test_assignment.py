@@ -1,0 +1,123 @@
+from collections import Counter
+from uuid import uuid4
+
+import pytest
+
+from keyhall.features.escalations.models import Escalation, EscalationStatus, UnavailableAssignee
+from tests.features.escalations.factories import create_escalation, create_route, create_staff
+from tests.support.concurrency import run_concurrently
+from tests.support.database import list_records, reload, save
+
+
+def set_availability(client, profile, *, is_available):
+    path = f"/escalation-assignees/{profile.id}/availability"
+    return client.put(path, json={"isAvailable": is_available})
+
+
+@pytest.mark.usefixtures("route")
+def test_assignee_has_fewest_open_escalations(escalate, agent, staff, teammate):
+    create_escalation(agent, staff)
+    create_escalation(agent, teammate, status=EscalationStatus.ANSWERED)
+    create_escalation(agent, teammate, status=EscalationStatus.RESOLVED)
+
+    assert escalate().assignee_id == teammate.id
+
+
+@pytest.mark.usefixtures("route")
+def test_concurrent_escalations_are_spread_evenly(escalate):
+    escalations = run_concurrently([escalate] * 8)
+
+    assert list(Counter(escalation.assignee_id for escalation in escalations).values()) == [4, 4]
+
+
+@pytest.mark.usefixtures("route")
+def test_turn_has_one_escalation_under_concurrency(escalate):
+    turn_id = uuid4()
+
+    run_concurrently([lambda: escalate(turn_id=turn_id)] * 4)
+
+    assert len(list_records(Escalation)) == 1
+
+
+@pytest.mark.usefixtures("route")
+def test_requester_is_skipped(escalate, staff, teammate):
+    assert escalate(requester=staff).assignee_id == teammate.id
+
+
+@pytest.mark.usefixtures("route")
+def test_unavailable_member_is_skipped(escalate, staff_client, staff, teammate):
+    set_availability(staff_client, staff, is_available=False)
+
+    assert escalate().assignee_id == teammate.id
+
+
+def test_route_without_active_members_falls_back_to_admins(escalate, admin):
+    create_route([create_staff(active=False)])
+
+    escalation = escalate()
+
+    assert (escalation.assignee_id, escalation.team_name) == (admin.id, "Admin")
+
+
+@pytest.mark.usefixtures("route")
+def test_assignee_gets_push(escalate, staff, services, run_tasks):
+    escalation = escalate()
+    run_tasks()
+
+    [push] = services.push_gateway.pushes
+    assert (push.user_ids, push.data["path"]) == ([staff.id], f"/escalations/{escalation.id}")
+
+
+@pytest.mark.usefixtures("route")
+def test_only_assignee_gets_socket_event(escalate, connect_socket, staff_client, agent_client):
+    staff_socket, agent_socket = connect_socket(staff_client), connect_socket(agent_client)
+
+    escalation = escalate()
+
+    assert staff_socket.receive("escalation:assigned") == {"escalationId": str(escalation.id)}
+    assert not agent_socket.has_received("escalation:assigned")
+
+
+def test_unassigned_escalation_goes_to_returning_member(escalate, staff_client, staff):
+    create_route([staff])
+    save(UnavailableAssignee(profile_id=staff.id))
+    escalation = escalate()
+
+    set_availability(staff_client, staff, is_available=True)
+
+    assert (escalation.assignee_id, reload(escalation).assignee_id) == (None, staff.id)
+
+
+def test_task_assigns_unassigned_escalation_to_new_admin(escalate, run_tasks):
+    escalation = escalate()
+    new_admin = create_staff(role="admin")
+
+    run_tasks("escalations.assign_waiting")
+
+    assert reload(escalation).assignee_id == new_admin.id
+
+
+@pytest.mark.parametrize("change", [{"active": False}, {"role": "agent"}])
+def test_leaving_staff_reassigns(admin_client, escalation, staff, teammate, change):
+    admin_client.patch(f"/profiles/{staff.id}", json=change)
+
+    assert reload(escalation).assignee_id == teammate.id
+
+
+def test_promotion_keeps_escalations(admin_client, escalation, staff):
+    admin_client.patch(f"/profiles/{staff.id}", json={"role": "admin"})
+
+    assert reload(escalation).assignee_id == staff.id
+
+
+def test_staff_cannot_set_availability_of_others(staff_client, teammate):
+    assert set_availability(staff_client, teammate, is_available=False).status_code == 403
+
+
+@pytest.mark.usefixtures("escalation")
+def test_assignee_list_shows_workload_and_availability(admin_client, staff):
+    set_availability(admin_client, staff, is_available=False)
+
+    [assignee] = admin_client.get("/escalation-assignees?query=sam").json["items"]
+
+    assert (assignee["openCount"], assignee["isAvailable"]) == (1, False)
