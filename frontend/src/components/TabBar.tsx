@@ -1,12 +1,20 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { colors, radii, shadows, sizes, spacing } from '@/theme/tokens';
+import { applyOpacity, colors, radii, shadows, sizes, spacing } from '@/theme/tokens';
 
 import { useSafeBottomInset } from './bottomInset';
 import { TabBarItem, type Tab } from './TabBarItem';
+
+// Fades out the content that scrolls through the gap below the bar.
+const FADE_GRADIENT = [
+  applyOpacity(colors.background, 0),
+  colors.background,
+  colors.background,
+] as const;
 
 type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'> & {
   /** In display order. A tab whose `routeName` has no route file is not shown. */
@@ -29,27 +37,34 @@ export function TabBar({ state, navigation, tabs }: TabBarProps) {
     return null;
   }
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
-      <View style={[StyleSheet.absoluteFill, styles.tint]} />
-      {tabs.map((tab) => {
-        const route = state.routes.find(({ name }) => name === tab.routeName);
-        return (
-          route && (
-            <TabBarItem
-              key={route.key}
-              tab={tab}
-              isActive={route.key === activeRouteKey}
-              onPress={() => openRoute(route)}
-            />
-          )
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        colors={FADE_GRADIENT}
+        style={[styles.fade, { height: bottom + sizes.tabBar }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
+        <View style={[StyleSheet.absoluteFill, styles.tint]} />
+        {tabs.map((tab) => {
+          const route = state.routes.find(({ name }) => name === tab.routeName);
+          return (
+            route && (
+              <TabBarItem
+                key={route.key}
+                tab={tab}
+                isActive={route.key === activeRouteKey}
+                onPress={() => openRoute(route)}
+              />
+            )
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.md,
