@@ -47,9 +47,10 @@ export default defineConfig({
       timeout: 180_000,
     },
     {
-      command: `npm run build:preview && sirv frontend/dev/dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+      command: 'npm run build:preview && sirv frontend/dev/dist --single --quiet',
       cwd: '..',
       url: APP_URL,
+      env: { HOST: '127.0.0.1', PORT: APP_PORT },
       reuseExistingServer: !process.env.CI,
       timeout: 600_000,
     },

@@ -12,6 +12,7 @@ import { getApiConfig } from './config';
  */
 export interface SocketEvents {
   connect: undefined;
+  'profile:changed': unknown;
 }
 
 export const SocketContext = createContext<Socket | null>(null);

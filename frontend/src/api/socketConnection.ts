@@ -18,6 +18,10 @@ export function maintainConnection(socket: Socket, queryClient: QueryClient): Un
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   }
 
+  function refetchProfile() {
+    void queryClient.invalidateQueries({ queryKey: CURRENT_PROFILE_QUERY_KEY });
+  }
+
   function handleInterruption() {
     if (socket.active) {
       // The transport failed, and socket.io-client reconnects with backoff.
@@ -25,7 +29,7 @@ export function maintainConnection(socket: Socket, queryClient: QueryClient): Un
       return;
     }
     // The server closed or refused the socket. GET /me ends a revoked session or loads a new role.
-    void queryClient.invalidateQueries({ queryKey: CURRENT_PROFILE_QUERY_KEY });
+    refetchProfile();
     clearTimeout(retryTimer);
     retryTimer = setTimeout(() => socket.connect(), REFUSED_RETRY_DELAY_MS);
   }
@@ -37,6 +41,7 @@ export function maintainConnection(socket: Socket, queryClient: QueryClient): Un
   }
 
   socket.on('connect', refetchQueries);
+  socket.on('profile:changed', refetchProfile);
   socket.on('disconnect', handleInterruption);
   socket.on('connect_error', handleInterruption);
   socket.connect();
@@ -51,6 +56,7 @@ export function maintainConnection(socket: Socket, queryClient: QueryClient): Un
     unsubscribeFromOnline();
     appStateSubscription.remove();
     socket.off('connect', refetchQueries);
+    socket.off('profile:changed', refetchProfile);
     socket.off('disconnect', handleInterruption);
     socket.off('connect_error', handleInterruption);
     socket.disconnect();
