@@ -1,13 +1,16 @@
 from argparse import ArgumentParser, Namespace
 
+from flask import Flask
 from flask_cors import CORS
 
+from dev import identity_provider
 from dev.database import prepare_database
 from dev.fakes import create_fake_services
 from dev.routes import create_dev_blueprint
 from dev.sample_data import seed_database
 from dev.settings import DATA_DIRECTORY, DevSettings
 from dev.task_runner import start_task_runner
+from keyhall.adapters.openid_connect import OpenIdConnectVerifier, create_identity_verifier
 from keyhall.app import create_app
 from keyhall.core.database import get_engine, open_transaction, parse_database_url
 from keyhall.core.migrations import upgrade_database
@@ -24,6 +27,13 @@ def parse_arguments() -> Namespace:
     return parser.parse_args()
 
 
+def start_identity_provider(app: Flask, settings: DevSettings) -> OpenIdConnectVerifier:
+    issuer = f"http://{settings.local_provider_host}:{settings.port}{identity_provider.URL_PREFIX}"
+    provider = identity_provider.LocalIdentityProvider(issuer)
+    app.register_blueprint(identity_provider.create_provider_blueprint(provider))
+    return OpenIdConnectVerifier(issuer, identity_provider.CLIENT_ID)
+
+
 def run_server() -> None:
     arguments = parse_arguments()
     # REDIS_URL may be set for the tests; the development API never uses it.
@@ -34,6 +44,8 @@ def run_server() -> None:
     services = create_fake_services(DATA_DIRECTORY / database_name)
     app = create_app(settings, services)
     app.register_blueprint(create_dev_blueprint(services))
+    company_verifier = create_identity_verifier(settings)
+    services.identity_verifier = company_verifier or start_identity_provider(app, settings)
     # The browser preview runs on another origin.
     CORS(app, expose_headers=["Content-Disposition"], max_age=600)
 

@@ -16,3 +16,5 @@ class DevSettings(Settings):
     # All interfaces, so that a phone on the same network reaches the API.
     host: str = "0.0.0.0"
     port: int = 8000
+    # Where the device reaches the local single sign-on provider; a phone needs the LAN address.
+    local_provider_host: str = "localhost"

@@ -5,6 +5,7 @@ from celery import Celery
 
 from keyhall.adapters.celery_queue import CeleryTaskQueue, create_celery, register_tasks
 from keyhall.adapters.directory_storage import DirectoryMediaStorage
+from keyhall.adapters.openid_connect import create_identity_verifier
 from keyhall.adapters.push_relay import RelayPushGateway
 from keyhall.adapters.smtp_mailer import SmtpMailer
 from keyhall.app import create_app
@@ -20,6 +21,7 @@ def create_production_apps() -> tuple[APIFlask, Celery]:
     celery = create_celery(settings)
     mailer = SmtpMailer(settings)
     services = Services(
+        identity_verifier=create_identity_verifier(settings),
         mailer=mailer,
         media_storage=DirectoryMediaStorage(settings.media_directory),
         push_gateway=RelayPushGateway(settings.push_relay_url, settings.push_ios_topic),

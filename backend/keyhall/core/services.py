@@ -1,9 +1,10 @@
 """The settings and outside services that the entry point hands to `create_app`."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from flask import current_app
 
+from keyhall.core.interfaces.identity import IdentityVerifier
 from keyhall.core.interfaces.mail import Mailer
 from keyhall.core.interfaces.media import MediaStorage
 from keyhall.core.interfaces.push import PushGateway
@@ -17,6 +18,8 @@ class Services:
     media_storage: MediaStorage
     push_gateway: PushGateway
     task_queue: TaskQueue
+    # None when single sign-on is not configured.
+    identity_verifier: IdentityVerifier | None = field(default=None, kw_only=True)
 
 
 def get_services() -> Services:

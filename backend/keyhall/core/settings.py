@@ -3,7 +3,16 @@
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import EmailStr, Field, HttpUrl, RedisDsn, SecretStr, ValidationError, field_validator
+from pydantic import (
+    EmailStr,
+    Field,
+    HttpUrl,
+    RedisDsn,
+    SecretStr,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from keyhall.core.clock import TimeZoneName
@@ -25,6 +34,8 @@ class Settings(DatabaseSettings):
     brokerage_name: str = Field(min_length=1, max_length=100)
     default_time_zone: TimeZoneName = "UTC"
     allowed_email_domains: Annotated[frozenset[str], NoDecode] = frozenset()
+    oidc_issuer: str | None = Field(default=None, pattern=r"^https://")
+    oidc_client_id: str | None = Field(default=None, validate_default=True)
     redis_url: RedisDsn | None = None
     ratelimit_enabled: bool = True
     trusted_proxy_count: int = Field(default=0, ge=0)
@@ -44,6 +55,13 @@ class Settings(DatabaseSettings):
         if isinstance(domains, str):
             return frozenset(domains.lower().replace(",", " ").replace("@", "").split())
         return domains
+
+    @field_validator("oidc_client_id")
+    @classmethod
+    def require_issuer_with_client(cls, client_id: str | None, info: ValidationInfo) -> str | None:
+        if bool(client_id) != bool(info.data.get("oidc_issuer")):
+            raise ValueError("must be set together with OIDC_ISSUER")
+        return client_id
 
 
 class ProductionSettings(Settings):

@@ -1,4 +1,10 @@
-from keyhall.core.errors import ConflictError, ForbiddenError, UnauthorizedError
+from keyhall.core.errors import (
+    ConflictError,
+    ForbiddenError,
+    InvalidInputError,
+    ServiceUnavailableError,
+    UnauthorizedError,
+)
 
 
 class InvalidCredentialsError(UnauthorizedError):
@@ -23,3 +29,53 @@ class EmailInUseError(ConflictError):
             "email belongs to a profile",
             fields={"email": "Someone already has an account with this address."},
         )
+
+
+class AlreadyInvitedError(ConflictError):
+    code = "already_invited"
+
+    def __init__(self) -> None:
+        super().__init__(
+            "email belongs to an invitation",
+            fields={"email": "This address already has an invitation."},
+        )
+
+
+class NotInvitedError(ForbiddenError):
+    code = "not_invited"
+
+
+class InvalidCodeError(InvalidInputError):
+    code = "invalid_code"
+
+    def __init__(self) -> None:
+        super().__init__(
+            "code is wrong, expired or used",
+            fields={"code": "That code is wrong or has expired. Check it, or send a new one."},
+        )
+
+
+class WrongPasswordError(InvalidInputError):
+    code = "wrong_password"
+
+    def __init__(self) -> None:
+        super().__init__(
+            "currentPassword does not match",
+            fields={"currentPassword": "That isn’t your current password."},
+        )
+
+
+class SsoFailedError(UnauthorizedError):
+    code = "sso_failed"
+
+
+class SsoUnavailableError(ServiceUnavailableError):
+    code = "sso_unavailable"
+
+
+class UnverifiedEmailError(ForbiddenError):
+    code = "unverified_email"
+
+
+class SsoSubjectMismatchError(ForbiddenError):
+    code = "sso_subject_mismatch"

@@ -14,8 +14,7 @@ from keyhall.core.errors import ConflictError, ForbiddenError, NotFoundError
 from keyhall.core.realtime import emit_to_profiles
 from keyhall.core.records import acquire_transaction_lock, get_record
 from keyhall.features.accounts import signals
-from keyhall.features.accounts.emails import find_invitation, find_profile, lock_email_assignments
-from keyhall.features.accounts.errors import EmailInUseError
+from keyhall.features.accounts.emails import lock_email_assignments, require_unused_email
 from keyhall.features.accounts.groups import get_selected_group
 from keyhall.features.accounts.models import AuthSession, Office, Profile, Team
 from keyhall.features.accounts.sessions import revoke_sessions
@@ -55,13 +54,7 @@ def require_remaining_admin() -> None:
 
 def claim_email(profile: Profile, email: str) -> None:
     """The caller holds the lock of `lock_email_assignments`."""
-    if find_profile(email):
-        raise EmailInUseError
-    if find_invitation(email):
-        raise ConflictError(
-            "email belongs to an invitation",
-            fields={"email": "This address has an open invitation. Revoke it first."},
-        )
+    require_unused_email(email)
     # The company account that was linked belongs to the previous address.
     profile.auth_subject = None
 

@@ -1,15 +1,30 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import request
 
 from keyhall.core.access import require_admin
 from keyhall.core.pagination import PageQuery
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.accounts.models import Office, Team
 from keyhall.features.accounts.schemas import Profile
-from keyhall.features.directory import groups, profiles, schemas, search
+from keyhall.features.directory import (
+    counts,
+    groups,
+    profiles,
+    roster,
+    roster_file,
+    schemas,
+    search,
+)
 
 blueprint = APIBlueprint("directory", __name__)
+
+
+@blueprint.before_request
+def allow_roster_size() -> None:
+    if request.endpoint in ("directory.preview_roster", "directory.import_roster"):
+        request.max_content_length = roster_file.MAX_FILE_BYTES
 
 
 @blueprint.get("/profiles")
@@ -31,6 +46,30 @@ def get_profile(id: UUID) -> Profile:
 def update_profile(id: UUID, body: schemas.UpdateProfileRequest) -> Profile:
     profile = profiles.update_profile(id, body.get_changes(), get_current_profile())
     return Profile.from_model(profile)
+
+
+@blueprint.get("/people-counts")
+@require_admin
+@blueprint.output(schemas.PeopleCounts)
+def get_people_counts() -> schemas.PeopleCounts:
+    return counts.count_people()
+
+
+@blueprint.post("/roster/preview")
+@require_admin
+@blueprint.input(schemas.RosterRequest, location="form_and_files", arg_name="body")
+@blueprint.output(schemas.RosterReport)
+def preview_roster(body: schemas.RosterRequest) -> schemas.RosterReport:
+    return roster.review_roster(body.file.read())
+
+
+@blueprint.post("/roster/import")
+@require_admin
+@blueprint.input(schemas.RosterRequest, location="form_and_files", arg_name="body")
+@blueprint.output(schemas.RosterReport)
+def import_roster(body: schemas.RosterRequest) -> schemas.RosterReport:
+    """Invite the `invitees` of the file's preview. Repeating it invites nobody twice."""
+    return roster.import_roster(body.file.read(), get_current_profile())
 
 
 @blueprint.get("/offices")

@@ -1,9 +1,18 @@
 from uuid import UUID
 
+from apiflask.fields import UploadFile
+
 from keyhall.core.access import Role
 from keyhall.core.clock import TimeZoneName
 from keyhall.core.pagination import PageQuery, PageResponse
-from keyhall.core.schemas import CreateRequest, Name, PatchRequest, ResponseModel, SearchText
+from keyhall.core.schemas import (
+    CreateRequest,
+    Name,
+    PatchRequest,
+    RequestModel,
+    ResponseModel,
+    SearchText,
+)
 from keyhall.features.accounts.schemas import EmailAddress, OptionalName, Phone, Profile
 from keyhall.features.media.schemas import MediaUrl
 
@@ -71,3 +80,44 @@ class UpdateTeamRequest(PatchRequest):
 
 class UpdateOfficeRequest(UpdateTeamRequest):
     time_zone: TimeZoneName | None = None
+
+
+class PeopleCounts(ResponseModel):
+    active_count: int
+    deactivated_count: int
+    invited_count: int
+    # Active members. A group without any is absent.
+    counts_by_office_id: dict[UUID, int]
+    counts_by_team_id: dict[UUID, int]
+
+
+class RosterRequest(RequestModel):
+    file: UploadFile
+
+
+class RosterInvitee(ResponseModel):
+    row_number: int
+    email: str
+    name: str
+    title: str
+    phone: str | None
+    role: Role
+    office: str | None
+    team: str | None
+
+
+class RosterRemark(ResponseModel):
+    row_number: int
+    # The row's address or name, as written.
+    label: str
+    message: str
+
+
+class RosterReport(ResponseModel):
+    invitees: list[RosterInvitee]
+    # Rows that need a correction.
+    invalid_rows: list[RosterRemark]
+    # Rows that repeat an earlier row, an account or an invitation.
+    skipped_rows: list[RosterRemark]
+    new_teams: list[str]
+    ignored_columns: list[str]

@@ -1,7 +1,7 @@
 from functools import cache
 from uuid import uuid4
 
-from keyhall.features.accounts.models import Office, Profile, Team
+from keyhall.features.accounts.models import Invitation, Office, Profile, Team
 from keyhall.features.accounts.passwords import hash_password
 from tests.support.database import save
 
@@ -29,3 +29,7 @@ def create_profile(**values):
         "password_hash": get_password_hash(),
     }
     return save(Profile(**defaults | values))
+
+
+def create_invitation(**values):
+    return save(Invitation(**{"email": f"{uuid4().hex[:12]}@brokerage.example"} | values))
