@@ -12,3 +12,8 @@ test('not found', async ({ page }) => {
   await signInAs(page, 'agent', '/no-such-page');
   await captureScreen(page, 'not-found', 'We can’t find that page');
 });
+
+test('admin dashboard', async ({ page }) => {
+  await signInAs(page, 'admin', '/admin');
+  await captureScreen(page, 'admin-dashboard', 'Admin dashboard');
+});

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
-
 import { signOut, useCurrentProfile } from '@/api/session';
 import { useConfirm } from '@/components/DialogProvider';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { ScrollScreen } from '@/components/ScrollScreen';
 
+import { DestinationGroups } from '../components/DestinationGroups';
 import { ProfileCard } from '../components/ProfileCard';
-import { DESTINATIONS, groupDestinations } from '../destinations';
+import { MORE_DESTINATIONS } from '../destinations';
 
 export function MoreScreen() {
   const profile = useCurrentProfile();
@@ -28,19 +27,7 @@ export function MoreScreen() {
   return (
     <ScrollScreen overline="Your hub" title="More">
       <ProfileCard profile={profile} />
-      {groupDestinations(DESTINATIONS, profile).map((group) => (
-        <ListGroup key={group.title} title={group.title}>
-          {group.destinations.map(({ title, subtitle, icon, href }) => (
-            <ListItem
-              key={title}
-              title={title}
-              subtitle={subtitle}
-              icon={icon}
-              onPress={() => router.push(href)}
-            />
-          ))}
-        </ListGroup>
-      ))}
+      <DestinationGroups destinations={MORE_DESTINATIONS} />
       <ListGroup>
         <ListItem
           title="Sign out"
