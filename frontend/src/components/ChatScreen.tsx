@@ -23,6 +23,8 @@ type ChatScreenProps<Item> = Omit<ScreenFrameProps, 'footer' | 'floatingAction'>
     listFooter?: ReactNode;
     /** Call `scrollToEnd` on it after the user sends from higher up in the thread. */
     listRef?: Ref<FlashListRef<Item>>;
+    /** Opens the list at this item instead of the newest. */
+    initialIndex?: number;
   };
 
 export function ChatScreen<Item>({
@@ -33,6 +35,7 @@ export function ChatScreen<Item>({
   getItemType,
   listFooter,
   listRef,
+  initialIndex,
   ...frameProps
 }: ChatScreenProps<Item>) {
   // The list mounts with its first items because FlashList positions itself at the end only once.
@@ -49,6 +52,7 @@ export function ChatScreen<Item>({
         <FlashList
           ref={listRef}
           data={list.items}
+          initialScrollIndex={initialIndex}
           renderItem={({ item, index }) => (
             <View style={styles.row}>{renderItem(item, index)}</View>
           )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { accents, colors, radii, sizes, spacing } from '@/theme/tokens';
 
-import { Text } from './Text';
+import { LinkedText } from './LinkedText';
 import { Touchable } from './Touchable';
 
 type MessageBubbleProps = {
@@ -37,7 +37,7 @@ export function MessageBubble({
   ];
   const content = (
     <>
-      {text ? <Text>{text}</Text> : null}
+      {text ? <LinkedText text={text} /> : null}
       {children}
     </>
   );
