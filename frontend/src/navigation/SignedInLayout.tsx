@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useIsSignedIn } from '@/api/session';
 import { SessionSync } from '@/api/SessionSync';
+import { MessageSync } from '@/features/messages/components/MessageSync';
 
 import { STACK_OPTIONS } from './stackOptions';
 
@@ -22,6 +23,7 @@ export function SignedInLayout() {
   }
   return (
     <SessionSync>
+      <MessageSync />
       <Stack screenOptions={STACK_OPTIONS} />
     </SessionSync>
   );

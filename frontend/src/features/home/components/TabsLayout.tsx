@@ -5,14 +5,16 @@ import { isAdmin, useCurrentProfile } from '@/api/session';
 import { HasTabBarContext } from '@/components/bottomInset';
 import { TabBar } from '@/components/TabBar';
 import type { Tab } from '@/components/TabBarItem';
+import { useUnreadMessageCount } from '@/features/messages/queries';
 
 const ADMIN_TAB: Tab = { routeName: 'admin', label: 'Admin', icon: 'sliders' };
 
 function useTabs(): Tab[] {
   const profile = useCurrentProfile();
+  const unreadCount = useUnreadMessageCount();
   return [
     { routeName: 'index', label: 'Feed', icon: 'home' },
-    { routeName: 'messages', label: 'Messages', icon: 'message-circle' },
+    { routeName: 'messages', label: 'Messages', icon: 'message-circle', badgeCount: unreadCount },
     { routeName: 'assistant', label: 'Assistant', icon: 'zap', hasRing: true },
     { routeName: 'training', label: 'Training', icon: 'book-open' },
     { routeName: 'more', label: 'More', icon: 'grid' },

@@ -1,0 +1,1 @@
+export { StartConversationScreen as default } from '@/features/messages/screens/StartConversationScreen';

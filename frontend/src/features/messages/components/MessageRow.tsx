@@ -1,0 +1,56 @@
+import * as Clipboard from 'expo-clipboard';
+import { memo } from 'react';
+
+import { reportError } from '@/api/config';
+import { Badge } from '@/components/Badge';
+import { Column } from '@/components/Column';
+import { MessageBubble } from '@/components/MessageBubble';
+import { Row } from '@/components/Row';
+import { showToast } from '@/components/ToastHost';
+
+import type { MessageRowData } from '../threadRows';
+import { FailedMessageActions } from './FailedMessageActions';
+import { MessageStatus } from './MessageStatus';
+
+function copyText(text: string): void {
+  Clipboard.setStringAsync(text).then(
+    () => showToast({ type: 'success', message: 'Copied' }),
+    reportError,
+  );
+}
+
+type MessageRowProps = MessageRowData & { isSearchResult: boolean };
+
+export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
+  const { id, conversationId, text, imageUrl, createdAt } = props;
+  const { isOwn, status, hasTimestamp, isSearchResult } = props;
+  const justify = isOwn ? 'flex-end' : 'flex-start';
+  return (
+    <Column gap="xs">
+      {isSearchResult && (
+        <Row justify={justify}>
+          <Badge label="Search result" icon="search" tone="info" />
+        </Row>
+      )}
+      {text !== '' && (
+        <MessageBubble
+          isOwn={isOwn}
+          text={text}
+          status={status === 'read' ? 'sent' : status}
+          onLongPress={() => copyText(text)}
+        />
+      )}
+      {status === 'failed' && (
+        <FailedMessageActions
+          key={id}
+          message={{ id, conversationId, text, imageUrl, createdAt }}
+        />
+      )}
+      {status !== 'failed' && hasTimestamp && (
+        <Row justify={justify}>
+          <MessageStatus createdAt={createdAt} status={status} />
+        </Row>
+      )}
+    </Column>
+  );
+});

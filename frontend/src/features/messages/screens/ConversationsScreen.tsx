@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useIsOffline } from '@/api/useIsOffline';
+import type { EmptyStateProps } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { ListScreen } from '@/components/ListScreen';
+import { OfflineHint } from '@/components/OfflineHint';
+import { SearchField } from '@/components/SearchField';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import { ConversationRow } from '../components/ConversationRow';
+import { MessageMatchRow } from '../components/MessageMatchRow';
+import { UnsentNotice } from '../components/UnsentNotice';
+import { useConversations, useUnreadMessageCount } from '../queries';
+import { isConversation, useConversationSearch, type SearchResult } from '../search';
+
+function openPersonPicker() {
+  router.push('/conversations/new');
+}
+
+function getSectionTitle(result: SearchResult): string {
+  return isConversation(result) ? 'Conversations' : 'Messages';
+}
+
+const NO_CONVERSATIONS: EmptyStateProps = {
+  icon: 'message-circle',
+  title: 'No conversations – start one from the directory',
+  action: { label: 'Choose a person', icon: 'users', onPress: openPersonPicker },
+};
+
+const NO_MATCHES: EmptyStateProps = {
+  icon: 'search',
+  tone: 'neutral',
+  title: 'No matches',
+  message: 'Try a colleague’s name or a word from a message.',
+};
+
+export function ConversationsScreen() {
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim());
+  const conversations = useConversations();
+  const results = useConversationSearch(query, conversations.items);
+  const unreadCount = useUnreadMessageCount();
+  const isOffline = useIsOffline();
+  const isSearching = query !== '';
+
+  return (
+    <ListScreen<SearchResult>
+      title="Messages"
+      overline={unreadCount > 0 ? `${unreadCount} unread` : 'Direct and private'}
+      actions={<IconButton icon="edit" accessibilityLabel="New" onPress={openPersonPicker} />}
+      toolbar={
+        <SearchField
+          placeholder="Search conversations"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+      header={
+        isSearching && isOffline ? (
+          <OfflineHint message="Reconnect to search inside messages." />
+        ) : (
+          <UnsentNotice />
+        )
+      }
+      list={isSearching ? results : conversations}
+      isGrouped
+      getSectionTitle={isSearching ? getSectionTitle : undefined}
+      getItemType={getSectionTitle}
+      empty={isSearching ? NO_MATCHES : NO_CONVERSATIONS}
+      renderItem={(result) =>
+        isConversation(result) ? (
+          <ConversationRow conversation={result} />
+        ) : (
+          <MessageMatchRow match={result} query={query} />
+        )
+      }
+    />
+  );
+}
