@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { sizes, spacing, type Spacing } from '@/theme/tokens';
 
@@ -17,6 +20,7 @@ export type ScrollScreenProps = ScreenFrameProps & {
   /** Centers content that is shorter than the screen. */
   isCentered?: boolean;
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 };
 
 export function ScrollScreen({
@@ -24,6 +28,7 @@ export function ScrollScreen({
   gap = 'md',
   isCentered = false,
   onRefresh,
+  scrollRef,
   ...frameProps
 }: ScrollScreenProps) {
   const contentPadding = useContentPadding(frameProps);
@@ -32,6 +37,7 @@ export function ScrollScreen({
   return (
     <Screen {...frameProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -2,6 +2,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { getErrorMessage, type MessagesByCode } from '@/api/errors';
 import { accents, colors, radii, shadows, sizes, spacing } from '@/theme/tokens';
 
 import { playHaptic } from './haptics';
@@ -19,6 +20,10 @@ export function showToast({ type, message }: { type: ToastType; message: string 
   }
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({ type, text1: message, visibilityTime: VISIBILITY_DURATIONS[type] });
+}
+
+export function showErrorToast(error: unknown, messagesByCode?: MessagesByCode): void {
+  showToast({ type: 'error', message: getErrorMessage(error, messagesByCode) });
 }
 
 function renderToast(type: ToastType, message: string | undefined) {
