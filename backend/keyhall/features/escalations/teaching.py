@@ -51,7 +51,7 @@ def create_draft_article(
             NotificationKind.ESCALATION,
             f"{author.name} drafted an article for you to review",
             article.title,
-            f"/admin/articles/{article.id}",
+            f"/articles/{article.id}",
         ),
     )
 

@@ -60,7 +60,7 @@ def test_repeated_draft_notifies_admins_once(staff_client, answered_escalation, 
     create_draft(staff_client, answered_escalation, id=draft_id)
 
     [notification] = list_records(Notification, Notification.profile_id == admin.id)
-    assert notification.path == f"/admin/articles/{draft_id}"
+    assert notification.path == f"/articles/{draft_id}"
 
 
 def test_draft_needs_reply(staff_client, escalation):

@@ -1,0 +1,1 @@
+export { PhrasingsScreen as default } from '@/features/knowledge/screens/PhrasingsScreen';

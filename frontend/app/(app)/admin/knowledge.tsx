@@ -1,0 +1,1 @@
+export { AdminKnowledgeScreen as default } from '@/features/knowledge/screens/AdminKnowledgeScreen';

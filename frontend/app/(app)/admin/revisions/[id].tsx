@@ -1,0 +1,1 @@
+export { RevisionScreen as default } from '@/features/knowledge/screens/RevisionScreen';

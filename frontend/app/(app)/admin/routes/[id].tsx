@@ -1,0 +1,1 @@
+export { EditRouteScreen as default } from '@/features/escalations/screens/EditRouteScreen';

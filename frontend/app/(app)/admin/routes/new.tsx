@@ -1,0 +1,1 @@
+export { NewRouteScreen as default } from '@/features/escalations/screens/NewRouteScreen';

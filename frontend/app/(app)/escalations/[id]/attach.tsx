@@ -1,0 +1,1 @@
+export { AttachQuestionScreen as default } from '@/features/escalations/screens/AttachQuestionScreen';

@@ -1,0 +1,1 @@
+export { DraftArticleScreen as default } from '@/features/escalations/screens/DraftArticleScreen';

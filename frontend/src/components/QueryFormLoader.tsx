@@ -1,0 +1,21 @@
+import type { QueryBoundaryProps } from './QueryBoundary';
+import { QueryScreen } from './QueryScreen';
+
+/**
+ * Shows the loading or error screen until there is data, and then the screen that `children`
+ * returns. A failed refetch leaves that screen, and what was typed into it, in place.
+ */
+export function QueryFormLoader<Data>({
+  title,
+  query,
+  children,
+}: QueryBoundaryProps<Data> & { title: string }) {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  return (
+    <QueryScreen title={title} query={query}>
+      {() => null}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+
+import { ListItem } from '@/components/ListItem';
+import { ListScreen } from '@/components/ListScreen';
+import type { ScreenFrameProps } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { formatTopic, getTopicIcon } from '@/features/knowledge/topics';
+
+import { useRoutes } from '../workflowQueries';
+
+export function RouteList(frameProps: ScreenFrameProps) {
+  const routes = useRoutes();
+  return (
+    <ListScreen
+      {...frameProps}
+      header={
+        <Text variant="bodySmall" tone="muted">
+          An escalated question goes to the least busy person on its topic’s route. With no matching
+          route, it goes to the admins.
+        </Text>
+      }
+      list={{ ...routes, items: routes.data ?? [] }}
+      isGrouped
+      renderItem={({ id, topic, teamName, assignees }) => (
+        <ListItem
+          title={`${formatTopic(topic)} → ${teamName} team`}
+          subtitle={
+            assignees.map(({ name }) => name).join(', ') || 'Nobody assigned: goes to the admins'
+          }
+          icon={assignees.length > 0 ? getTopicIcon(topic) : 'alert-triangle'}
+          tone={assignees.length > 0 ? 'primary' : 'warning'}
+          onPress={() => router.push(`/admin/routes/${id}`)}
+        />
+      )}
+      empty={{
+        icon: 'git-branch',
+        title: 'No routes yet',
+        message: 'Add one to send a topic’s questions to the people who know it.',
+      }}
+      floatingAction={{
+        accessibilityLabel: 'New route',
+        onPress: () => router.push('/admin/routes/new'),
+      }}
+    />
+  );
+}

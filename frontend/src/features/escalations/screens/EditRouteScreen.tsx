@@ -1,0 +1,51 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useConfirm } from '@/components/DialogProvider';
+import { IconButton } from '@/components/IconButton';
+import { navigateBack } from '@/components/PageHeader';
+import { QueryFormLoader } from '@/components/QueryFormLoader';
+import { showErrorToast } from '@/components/ToastHost';
+
+import { RouteForm } from '../components/RouteForm';
+import { useDeleteRoute, useRoute } from '../workflowQueries';
+
+const TITLE = 'Edit route';
+
+function DeleteRouteButton({ id }: { id: string }) {
+  const deleteRoute = useDeleteRoute(id);
+  const confirm = useConfirm();
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: 'Delete this route?',
+      message: 'New questions on this topic will go to the admins. Open ones stay where they are.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteRoute.mutate(undefined, {
+        onSuccess: navigateBack,
+        onError: (error) => showErrorToast(error),
+      });
+    }
+  }
+
+  return (
+    <IconButton
+      icon="trash-2"
+      accessibilityLabel="Delete route"
+      isLoading={deleteRoute.isPending}
+      onPress={() => void confirmDeletion()}
+    />
+  );
+}
+
+export function EditRouteScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRoute(id);
+  return (
+    <QueryFormLoader title={TITLE} query={query}>
+      {(route) => <RouteForm title={TITLE} route={route} actions={<DeleteRouteButton id={id} />} />}
+    </QueryFormLoader>
+  );
+}

@@ -1,0 +1,5 @@
+import { RouteForm } from '../components/RouteForm';
+
+export function NewRouteScreen() {
+  return <RouteForm title="New route" />;
+}

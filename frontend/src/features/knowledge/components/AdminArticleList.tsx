@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import type { EmptyStateProps } from '@/components/EmptyState';
+import { FilterChips } from '@/components/FilterChips';
+import { ListScreen } from '@/components/ListScreen';
+import type { ScreenFrameProps } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { formatShortDate } from '@/lib/dates';
+
+import { useArticles, type ArticleStatus } from '../queries';
+import { formatTopic } from '../topics';
+import { ArticleRow } from './ArticleRow';
+
+const STATUS_OPTIONS = [
+  { value: 'published', label: 'Published' },
+  { value: 'draft', label: 'Drafts' },
+  { value: 'archived', label: 'Archived' },
+] as const;
+
+const EMPTY_STATES: Record<ArticleStatus, EmptyStateProps> = {
+  published: {
+    icon: 'book-open',
+    title: 'Nothing published yet',
+    message: 'The assistant answers policy questions only from published articles.',
+  },
+  draft: {
+    icon: 'edit-3',
+    title: 'No drafts',
+    message: 'Articles that staff draft from their replies arrive here.',
+  },
+  archived: { icon: 'archive', title: 'Nothing archived' },
+};
+
+export function AdminArticleList(frameProps: ScreenFrameProps) {
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useState<ArticleStatus>('published');
+  const articles = useArticles({ searchText, status });
+
+  return (
+    <ListScreen
+      {...frameProps}
+      header={
+        <>
+          <SearchField
+            placeholder="Search articles"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <FilterChips options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+        </>
+      }
+      list={articles}
+      isGrouped
+      renderItem={(article) => (
+        <ArticleRow
+          article={article}
+          subtitle={`${formatTopic(article.topic)} · Updated ${formatShortDate(article.updatedAt)}`}
+        />
+      )}
+      empty={searchText ? { icon: 'search', title: 'No articles match' } : EMPTY_STATES[status]}
+      floatingAction={{
+        accessibilityLabel: 'New article',
+        onPress: () => router.push('/admin/articles/new'),
+      }}
+    />
+  );
+}

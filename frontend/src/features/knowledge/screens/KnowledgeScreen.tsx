@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import type { EmptyStateProps } from '@/components/EmptyState';
+import { FilterChips } from '@/components/FilterChips';
+import { ListScreen } from '@/components/ListScreen';
+import { SearchField } from '@/components/SearchField';
+
+import { ArticleRow } from '../components/ArticleRow';
+import { useArticles, useTopics } from '../queries';
+import { formatTopic } from '../topics';
+
+const NO_ARTICLES: EmptyStateProps = {
+  icon: 'book-open',
+  title: 'No articles yet',
+  message: 'Your brokerage’s policies will appear here once an admin publishes them.',
+};
+
+const NO_MATCHES: EmptyStateProps = {
+  icon: 'search',
+  title: 'No articles match',
+  message: 'Try fewer words, or ask in your own words.',
+  action: { label: 'Ask the assistant', icon: 'zap', onPress: () => router.navigate('/assistant') },
+};
+
+export function KnowledgeScreen() {
+  const [searchText, setSearchText] = useState('');
+  const [topic, setTopic] = useState<string>();
+  const topics = useTopics();
+  const articles = useArticles({ searchText, topic });
+  const topicOptions = (topics.data ?? []).map(({ name, articleCount }) => ({
+    value: name,
+    label: `${formatTopic(name)} · ${articleCount}`,
+  }));
+
+  return (
+    <ListScreen
+      title="Knowledge"
+      subtitle="Policies and how-tos"
+      toolbar={
+        <>
+          <SearchField
+            placeholder="Search articles"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          {topicOptions.length > 0 && (
+            <FilterChips
+              options={[{ value: undefined, label: 'All' }, ...topicOptions]}
+              value={topic}
+              onChange={setTopic}
+            />
+          )}
+        </>
+      }
+      list={articles}
+      onRefresh={() => Promise.all([articles.refetch(), topics.refetch()])}
+      isGrouped
+      renderItem={(article) => <ArticleRow article={article} />}
+      empty={searchText || topic ? NO_MATCHES : NO_ARTICLES}
+    />
+  );
+}

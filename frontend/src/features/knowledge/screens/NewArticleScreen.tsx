@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { createId } from '@/api/createId';
+import { FormScreen } from '@/components/FormScreen';
+import { FormSwitch } from '@/components/FormSwitch';
+import { navigateBack } from '@/components/PageHeader';
+import { showToast } from '@/components/ToastHost';
+
+import { ArticleFields } from '../components/ArticleFields';
+import { articleSchema } from '../forms';
+import { useCreateArticle } from '../queries';
+
+const newArticleSchema = articleSchema.extend({ published: z.boolean() });
+
+export function NewArticleScreen() {
+  const [id] = useState(createId);
+  const form = useForm({
+    resolver: zodResolver(newArticleSchema),
+    defaultValues: { title: '', topic: '', body: '', published: false },
+  });
+  const isPublished = useWatch({ control: form.control, name: 'published' });
+  const createArticle = useCreateArticle();
+
+  function closeEditor() {
+    showToast({ type: 'success', message: isPublished ? 'Article published' : 'Saved to drafts' });
+    navigateBack();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title="New article"
+        form={form}
+        mutation={createArticle}
+        submitLabel={isPublished ? 'Publish' : 'Save draft'}
+        onSubmit={(values) => createArticle.mutate({ id, ...values }, { onSuccess: closeEditor })}
+      >
+        <ArticleFields />
+        <FormSwitch
+          control={form.control}
+          name="published"
+          label="Publish now"
+          description="Agents can read it, and the assistant answers from it."
+        />
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,19 @@
+import type { IconName } from '@/components/Icon';
+
+const ICONS_BY_TOPIC = new Map<string, IconName>([
+  ['commissions', 'dollar-sign'],
+  ['compliance', 'shield'],
+  ['licensing', 'award'],
+  ['marketing', 'camera'],
+  ['office', 'briefcase'],
+  ['technology', 'monitor'],
+  ['transactions', 'home'],
+]);
+
+export function formatTopic(topic: string): string {
+  return topic.charAt(0).toUpperCase() + topic.slice(1);
+}
+
+export function getTopicIcon(topic: string): IconName {
+  return ICONS_BY_TOPIC.get(topic.toLowerCase()) ?? 'file-text';
+}
