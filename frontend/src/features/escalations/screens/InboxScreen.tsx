@@ -38,7 +38,13 @@ const EMPTY_STATES: Record<EscalationStatus, EmptyStateProps> = {
   resolved: { icon: 'archive', title: 'No resolved questions yet' },
 };
 
-function InboxCard({ escalation, showsAssignee }: { escalation: Escalation; showsAssignee: boolean }) {
+function InboxCard({
+  escalation,
+  showsAssignee,
+}: {
+  escalation: Escalation;
+  showsAssignee: boolean;
+}) {
   const { id, requester, assignee, question, createdAt } = escalation;
   return (
     <Card
