@@ -50,9 +50,15 @@ class ResponseModel(BaseModel):
         validate_by_name=True,
         validate_by_alias=False,
         from_attributes=True,
-        json_schema_mode_override="serialization",
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        # APIFlask asks for validation mode, in which defaulted fields are optional. Pydantic's
+        # json_schema_mode_override raises KeyError for a model that nests another one twice.
+        kwargs["mode"] = "serialization"
+        return super().model_json_schema(*args, **kwargs)
 
 
 class ErrorBody(BaseModel):
