@@ -3,7 +3,9 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
 import { monitorConnectivity } from './connectivity';
+import { revokeAbandonedToken } from './revocation';
 import { restoreSession, useSessionStore } from './sessionStore';
+import { useIsOffline } from './useIsOffline';
 
 function monitorAppState() {
   const subscription = AppState.addEventListener('change', (state) =>
@@ -16,12 +18,18 @@ function monitorAppState() {
 export function ApiProvider({ children }: PropsWithChildren) {
   const isRestoring = useSessionStore((state) => state.isRestoring);
   const queryClient = useSessionStore((state) => state.queryClient);
+  const isOffline = useIsOffline();
 
   useEffect(() => {
     if (isRestoring) {
       void restoreSession();
     }
   }, [isRestoring]);
+  useEffect(() => {
+    if (!isOffline) {
+      void revokeAbandonedToken();
+    }
+  }, [isOffline]);
   useEffect(() => monitorConnectivity(), []);
   useEffect(() => monitorAppState(), []);
 

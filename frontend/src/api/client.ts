@@ -17,7 +17,9 @@ class ApiRequest extends Request {
 
 async function sendRequest(request: Request): Promise<Response> {
   const { status, body } = await sendAuthenticated((headers) => {
-    Object.entries(headers).forEach(([name, value]) => request.headers.set(name, value));
+    if (!request.headers.has('Authorization')) {
+      Object.entries(headers).forEach(([name, value]) => request.headers.set(name, value));
+    }
     return fetchText(request, REQUEST_TIMEOUT_MS);
   });
   return new Response(body || null, { status });

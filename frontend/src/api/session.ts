@@ -1,5 +1,7 @@
-import { api } from './client';
+import type { Unsubscribe } from '@/services/types';
+
 import type { ApiError } from './errors';
+import { revokeAbandonedToken } from './revocation';
 import { endSession, useSessionStore, type Profile } from './sessionStore';
 
 export { startSession as signIn, updateCurrentProfile, type Profile } from './sessionStore';
@@ -30,7 +32,16 @@ export function isStaffOrAdmin(profile: Pick<Profile, 'role'>): boolean {
   return profile.role === 'staff' || isAdmin(profile);
 }
 
-/** Signs out at once, offline too: the token is deleted whether or not the server revokes it. */
+export function subscribeToSessionEnd(listener: () => void): Unsubscribe {
+  return useSessionStore.subscribe((state, previousState) => {
+    if (previousState.token && !state.token) {
+      listener();
+    }
+  });
+}
+
+/** Signs out at once, offline too. */
 export async function signOut(): Promise<void> {
-  await Promise.allSettled([api.POST('/auth/sign-out'), endSession()]);
+  await endSession();
+  await revokeAbandonedToken();
 }

@@ -56,7 +56,6 @@ export async function restoreSession(): Promise<void> {
       getApiConfig().tokenStorage.readToken(),
       AsyncStorage.getItem(PROFILE_STORAGE_KEY),
     ]);
-    // The iOS keychain outlives an uninstall, so a token without a profile is not a session.
     if (token && storedProfile) {
       await activateSession({ token, profile: JSON.parse(storedProfile) as Profile });
     }
@@ -67,9 +66,18 @@ export async function restoreSession(): Promise<void> {
   }
 }
 
+/** A stored token without a profile: a sign-out leaves one, and so does an uninstall on iOS. */
+export async function readAbandonedToken(): Promise<string | null> {
+  const token = await getApiConfig().tokenStorage.readToken();
+  return (await AsyncStorage.getItem(PROFILE_STORAGE_KEY)) ? null : token;
+}
+
 export async function startSession(credentials: Credentials): Promise<void> {
-  await getApiConfig().tokenStorage.writeToken(credentials.token);
+  const { tokenStorage } = getApiConfig();
+  // In this order the new token is never abandoned, and an old one never gets the new profile.
+  await tokenStorage.deleteToken();
   await AsyncStorage.setItem(PROFILE_STORAGE_KEY, JSON.stringify(credentials.profile));
+  await tokenStorage.writeToken(credentials.token);
   await activateSession(credentials);
 }
 
@@ -83,7 +91,7 @@ export async function updateCurrentProfile(profile: Profile): Promise<void> {
   }
 }
 
-/** Removes the token and everything that the account left on the device. */
+/** Removes the account's data. Without `endError` the token stays stored until it is revoked. */
 export async function endSession(endError: ApiError | null = null): Promise<void> {
   const previousClient = useSessionStore.getState().queryClient;
   stopQueryPersistence?.();
@@ -95,7 +103,7 @@ export async function endSession(endError: ApiError | null = null): Promise<void
   });
   previousClient.clear();
   await Promise.all([
-    getApiConfig().tokenStorage.deleteToken(),
+    endError && getApiConfig().tokenStorage.deleteToken(),
     AsyncStorage.removeItem(PROFILE_STORAGE_KEY),
     wipeAccountStorage(),
     Image.clearDiskCache(),

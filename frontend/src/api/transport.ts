@@ -9,7 +9,7 @@ export function createAuthHeaders(token: string | null): Record<string, string> 
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-function isSessionRejected({ status, code }: ApiError): boolean {
+export function isSessionRejected({ status, code }: ApiError): boolean {
   // A mistyped password and a captive portal say nothing about the session.
   const isUnrelated = code === 'invalid_credentials' || code === 'unexpected_response';
   return code === 'account_disabled' || (status === 401 && !isUnrelated);

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useIsSignedIn } from '@/api/session';
 import { SessionSync } from '@/api/SessionSync';
 import { MessageSync } from '@/features/messages/components/MessageSync';
+import { NotificationSync } from '@/features/notifications/components/NotificationSync';
 
 import { STACK_OPTIONS } from './stackOptions';
 
@@ -25,6 +26,7 @@ export function SignedInLayout() {
     <SessionSync>
       <MessageSync />
       <Stack screenOptions={STACK_OPTIONS} />
+      <NotificationSync />
     </SessionSync>
   );
 }

@@ -1,0 +1,48 @@
+import { Badge } from '@/components/Badge';
+import type { IconName } from '@/components/Icon';
+import { ListItem } from '@/components/ListItem';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { formatClockTime } from '@/lib/dates';
+
+import type { AppNotification } from '../queries';
+
+const ICONS_BY_KIND: Partial<Record<AppNotification['kind'], IconName>> = {
+  account: 'user',
+  announcement: 'volume-2',
+  booking: 'map-pin',
+  comment: 'message-square',
+  compliance: 'shield',
+  escalation: 'life-buoy',
+  event: 'calendar',
+  stream: 'video',
+  training: 'book-open',
+};
+
+interface NotificationRowProps {
+  notification: AppNotification;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps) {
+  const { kind, title, body, createdAt, readAt } = notification;
+  const time = formatClockTime(createdAt);
+  return (
+    <ListItem
+      icon={ICONS_BY_KIND[kind] ?? 'bell'}
+      tone={readAt ? 'neutral' : 'primary'}
+      title={title}
+      subtitle={body}
+      subtitleLineCount={3}
+      accessibilityLabel={[!readAt && 'New', title, body, time].filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
+      <Row gap="sm">
+        {!readAt && <Badge label="New" tone="primary" />}
+        <Text variant="caption" tone="muted" isTabular>
+          {time}
+        </Text>
+      </Row>
+    </ListItem>
+  );
+}

@@ -1,0 +1,81 @@
+import { getErrorMessage } from '@/api/errors';
+import { useIsOffline } from '@/api/useIsOffline';
+import { IconButton } from '@/components/IconButton';
+import { ListGroup } from '@/components/ListGroup';
+import { ListScreen } from '@/components/ListScreen';
+import { showToast } from '@/components/ToastHost';
+import { formatDayLabel } from '@/lib/dates';
+
+import { NotificationRow } from '../components/NotificationRow';
+import { NotificationStatusRow } from '../components/NotificationStatusRow';
+import { openNotificationPath } from '../openNotificationPath';
+import { useNotificationPermission } from '../permission';
+import {
+  useMarkNotificationsRead,
+  useNotifications,
+  useUnreadNotificationCount,
+  type AppNotification,
+} from '../queries';
+
+export function NotificationsScreen() {
+  const notifications = useNotifications();
+  const unreadCount = useUnreadNotificationCount();
+  const permission = useNotificationPermission();
+  const isOffline = useIsOffline();
+  const markRead = useMarkNotificationsRead();
+
+  function markAllRead() {
+    markRead.mutate(
+      {},
+      { onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }) },
+    );
+  }
+
+  function openNotification({ id, path, readAt }: AppNotification) {
+    // If this request fails, the row simply stays marked as new.
+    if (!readAt) {
+      markRead.mutate({ ids: [id] });
+    }
+    openNotificationPath(path);
+  }
+
+  return (
+    <ListScreen
+      title="Notifications"
+      subtitle={unreadCount > 0 ? `${unreadCount} new` : undefined}
+      actions={
+        unreadCount > 0 && (
+          <IconButton
+            icon="check"
+            tone="primary"
+            accessibilityLabel="Mark all as read"
+            disabled={isOffline}
+            isLoading={markRead.isPending}
+            onPress={markAllRead}
+          />
+        )
+      }
+      header={
+        permission === 'denied' && (
+          <ListGroup>
+            <NotificationStatusRow />
+          </ListGroup>
+        )
+      }
+      list={notifications}
+      isGrouped
+      getSectionTitle={({ createdAt }) => formatDayLabel(createdAt)}
+      renderItem={(notification) => (
+        <NotificationRow
+          notification={notification}
+          onPress={() => openNotification(notification)}
+        />
+      )}
+      empty={{
+        icon: 'bell',
+        title: 'No notifications yet',
+        message: 'Announcements, reminders and answers to your questions will appear here.',
+      }}
+    />
+  );
+}
