@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -11,6 +11,11 @@ import { NextPageStatus } from './NextPageStatus';
 import { Screen, type ScreenFrameProps } from './Screen';
 
 const FOLLOW_NEWEST_ITEM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+const END_TOLERANCE = 80;
+
+function isAtEnd({ contentOffset, layoutMeasurement, contentSize }: NativeScrollEvent): boolean {
+  return contentOffset.y + layoutMeasurement.height >= contentSize.height - END_TOLERANCE;
+}
 
 type ChatScreenProps<Item> = Omit<ScreenFrameProps, 'footer' | 'floatingAction'> &
   KeyProps<Item> & {
@@ -22,7 +27,7 @@ type ChatScreenProps<Item> = Omit<ScreenFrameProps, 'footer' | 'floatingAction'>
     /** Follows the newest item, such as a "thinking" bubble. */
     listFooter?: ReactNode;
     /** Call `scrollToEnd` on it after the user sends from higher up in the thread. */
-    listRef?: Ref<FlashListRef<Item>>;
+    listRef?: RefObject<FlashListRef<Item> | null>;
     /** Opens the list at this item instead of the newest. */
     initialIndex?: number;
   };
@@ -38,6 +43,18 @@ export function ChatScreen<Item>({
   initialIndex,
   ...frameProps
 }: ChatScreenProps<Item>) {
+  const ownListRef = useRef<FlashListRef<Item>>(null);
+  const flashListRef = listRef ?? ownListRef;
+  // Null until the first scroll; a short thread never scrolls.
+  const isAtEndRef = useRef<boolean>(null);
+
+  // FlashList follows new items but not a resize, as by the keyboard or a growing input.
+  function keepEndVisible() {
+    if (isAtEndRef.current ?? initialIndex === undefined) {
+      flashListRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+  }
+
   // The list mounts with its first items because FlashList positions itself at the end only once.
   return (
     <Screen savedAt={list.dataUpdatedAt} {...frameProps}>
@@ -50,7 +67,7 @@ export function ChatScreen<Item>({
         </ScrollView>
       ) : (
         <FlashList
-          ref={listRef}
+          ref={flashListRef}
           data={list.items}
           initialScrollIndex={initialIndex}
           renderItem={({ item, index }) => (
@@ -61,6 +78,10 @@ export function ChatScreen<Item>({
           ListHeaderComponent={<NextPageStatus list={list} />}
           ListFooterComponent={<>{listFooter}</>}
           onStartReached={() => loadNextPageOnScroll(list)}
+          onScroll={({ nativeEvent }) => {
+            isAtEndRef.current = isAtEnd(nativeEvent);
+          }}
+          onLayout={keepEndVisible}
           maintainVisibleContentPosition={FOLLOW_NEWEST_ITEM}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
