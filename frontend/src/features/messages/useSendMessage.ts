@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
-import { getErrorMessage, hasErrorCode } from '@/api/errors';
-import { showToast } from '@/components/ToastHost';
+import { hasErrorCode } from '@/api/errors';
+import { showErrorToast } from '@/components/ToastHost';
 
 import { addMessageToThread, conversationKeys } from './cache';
 import { MESSAGE_ERROR_MESSAGES } from './errorMessages';
@@ -42,7 +42,7 @@ export function useSendMessage(conversationId: string): (message: UnsentMessage)
     onError: (error, { id }) => {
       // The socket event can confirm a message whose response was lost.
       if (outbox.getState().messages.some((message) => message.id === id)) {
-        showToast({ type: 'error', message: getErrorMessage(error, MESSAGE_ERROR_MESSAGES) });
+        showErrorToast(error, MESSAGE_ERROR_MESSAGES);
       }
       if (hasErrorCode(error, 'recipient_deactivated')) {
         void queryClient.invalidateQueries({ queryKey: conversationKeys.all });

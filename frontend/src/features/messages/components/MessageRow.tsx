@@ -1,5 +1,6 @@
 import * as Clipboard from 'expo-clipboard';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { reportError } from '@/api/config';
 import { Badge } from '@/components/Badge';
@@ -7,6 +8,7 @@ import { Column } from '@/components/Column';
 import { MessageBubble } from '@/components/MessageBubble';
 import { Row } from '@/components/Row';
 import { showToast } from '@/components/ToastHost';
+import { MediaImage } from '@/features/media/components/MediaImage';
 
 import type { MessageRowData } from '../threadRows';
 import { FailedMessageActions } from './FailedMessageActions';
@@ -32,6 +34,16 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
           <Badge label="Search result" icon="search" tone="info" />
         </Row>
       )}
+      {imageUrl !== null && (
+        <Row justify={justify}>
+          <MediaImage
+            url={imageUrl}
+            accessibilityLabel="Open photo"
+            aspectRatio={4 / 3}
+            style={styles.photo}
+          />
+        </Row>
+      )}
       {text !== '' && (
         <MessageBubble
           isOwn={isOwn}
@@ -54,3 +66,6 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
     </Column>
   );
 });
+
+// A fixed frame keeps the thread still while photos load.
+const styles = StyleSheet.create({ photo: { width: 240 } });
