@@ -9,6 +9,7 @@ from uuid import UUID
 from keyhall.adapters.directory_storage import DirectoryMediaStorage
 from keyhall.core.interfaces.push import DeviceToken
 from keyhall.core.services import Services
+from keyhall.features.assistant.engine.built_in import BuiltInAssistantEngine
 from keyhall.features.notifications.devices import list_devices, save_device_token
 
 
@@ -68,6 +69,7 @@ class FakeServices(Services):
 
 def create_fake_services(media_directory: Path) -> FakeServices:
     return FakeServices(
+        assistant_engine=BuiltInAssistantEngine(),
         mailer=PrintingMailer(),
         media_storage=DirectoryMediaStorage(media_directory),
         push_gateway=RecordingPushGateway(),

@@ -10,12 +10,14 @@ from dev.routes import create_dev_blueprint
 from dev.sample_data import seed_database
 from dev.settings import DATA_DIRECTORY, DevSettings
 from dev.task_runner import start_task_runner
+from keyhall.adapters.chat_completions import create_language_model
 from keyhall.adapters.openid_connect import OpenIdConnectVerifier, create_identity_verifier
 from keyhall.app import create_app
 from keyhall.core.database import get_engine, open_transaction, parse_database_url
 from keyhall.core.migrations import upgrade_database
 from keyhall.core.request_logging import configure_logging
 from keyhall.core.settings import load_settings
+from keyhall.features.assistant.engine.built_in import BuiltInAssistantEngine
 
 
 def parse_arguments() -> Namespace:
@@ -42,6 +44,7 @@ def run_server() -> None:
 
     database_name = str(parse_database_url(settings.database_url).database)
     services = create_fake_services(DATA_DIRECTORY / database_name)
+    services.assistant_engine = BuiltInAssistantEngine(create_language_model(settings))
     app = create_app(settings, services)
     app.register_blueprint(create_dev_blueprint(services))
     company_verifier = create_identity_verifier(settings)

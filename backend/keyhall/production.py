@@ -4,6 +4,7 @@ from apiflask import APIFlask
 from celery import Celery
 
 from keyhall.adapters.celery_queue import CeleryTaskQueue, create_celery, register_tasks
+from keyhall.adapters.chat_completions import create_language_model
 from keyhall.adapters.directory_storage import DirectoryMediaStorage
 from keyhall.adapters.openid_connect import create_identity_verifier
 from keyhall.adapters.push_relay import RelayPushGateway
@@ -13,6 +14,7 @@ from keyhall.core.request_logging import configure_logging
 from keyhall.core.services import Services
 from keyhall.core.settings import ProductionSettings, load_settings
 from keyhall.features import load_tasks
+from keyhall.features.assistant.engine.built_in import BuiltInAssistantEngine
 
 
 def create_production_apps() -> tuple[APIFlask, Celery]:
@@ -21,6 +23,7 @@ def create_production_apps() -> tuple[APIFlask, Celery]:
     celery = create_celery(settings)
     mailer = SmtpMailer(settings)
     services = Services(
+        assistant_engine=BuiltInAssistantEngine(create_language_model(settings)),
         identity_verifier=create_identity_verifier(settings),
         mailer=mailer,
         media_storage=DirectoryMediaStorage(settings.media_directory),

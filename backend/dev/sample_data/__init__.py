@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 from sqlalchemy import select
 
+from dev.sample_data.assistant import seed_assistant
 from dev.sample_data.bookings import seed_bookings
 from dev.sample_data.brokerage import Brokerage
 from dev.sample_data.escalations import seed_escalations
@@ -19,6 +20,7 @@ FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
     seed_knowledge,
     seed_escalations,
     seed_bookings,
+    seed_assistant,
     seed_feed,
     seed_messages,
 ]

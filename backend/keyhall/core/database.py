@@ -88,3 +88,8 @@ def open_transaction(app: Flask) -> Iterator[Session]:
     with app.app_context():
         yield get_session()
         commit_transaction()
+
+
+def release_connection() -> None:
+    """Commit before a long wait, so that it holds no connection. The next query takes a new one."""
+    commit_transaction()

@@ -4,6 +4,7 @@ from dataclasses import dataclass, field
 
 from flask import current_app
 
+from keyhall.core.interfaces.assistant import AssistantEngine
 from keyhall.core.interfaces.identity import IdentityVerifier
 from keyhall.core.interfaces.mail import Mailer
 from keyhall.core.interfaces.media import MediaStorage
@@ -14,6 +15,7 @@ from keyhall.core.settings import Settings
 
 @dataclass
 class Services:
+    assistant_engine: AssistantEngine
     mailer: Mailer
     media_storage: MediaStorage
     push_gateway: PushGateway

@@ -36,6 +36,9 @@ class Settings(DatabaseSettings):
     allowed_email_domains: Annotated[frozenset[str], NoDecode] = frozenset()
     oidc_issuer: str | None = Field(default=None, pattern=r"^https://")
     oidc_client_id: str | None = Field(default=None, validate_default=True)
+    language_model_url: HttpUrl | None = None
+    language_model_name: str = Field(default="", validate_default=True)
+    language_model_api_key: SecretStr | None = None
     redis_url: RedisDsn | None = None
     ratelimit_enabled: bool = True
     trusted_proxy_count: int = Field(default=0, ge=0)
@@ -48,6 +51,13 @@ class Settings(DatabaseSettings):
         if len(set(secret_key.get_secret_value())) < MIN_SECRET_KEY_DISTINCT_CHARACTERS:
             raise ValueError("must be random; generate it with `openssl rand -hex 32`")
         return secret_key
+
+    @field_validator("language_model_name")
+    @classmethod
+    def require_model_name(cls, model_name: str, info: ValidationInfo) -> str:
+        if info.data.get("language_model_url") and not model_name:
+            raise ValueError("is required with LANGUAGE_MODEL_URL")
+        return model_name
 
     @field_validator("allowed_email_domains", mode="before")
     @classmethod

@@ -1,3 +1,4 @@
 from keyhall.core.feature import Feature
+from keyhall.features.assistant.routes import blueprint
 
-FEATURE = Feature()
+FEATURE = Feature(blueprints=[blueprint])

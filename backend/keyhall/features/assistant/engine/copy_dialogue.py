@@ -1,0 +1,121 @@
+"""Recognizes requests for marketing copy, and revises the last draft on request."""
+
+from keyhall.core.interfaces.assistant import (
+    AssistantAnswer,
+    CopyKind,
+    CopyTone,
+    Intent,
+    LanguageModel,
+    MarketingCopy,
+    ScreenLink,
+    SuggestedReply,
+    WordingFlag,
+)
+from keyhall.features.accounts.models import Profile
+from keyhall.features.assistant import intent
+from keyhall.features.assistant.engine.model_prompts import write_copy_with_model
+from keyhall.features.assistant.engine.state import DialogueState
+from keyhall.features.assistant.marketing import instructions
+from keyhall.features.assistant.marketing.brief import CopyBrief, PropertyFacts
+from keyhall.features.assistant.marketing.facts import MAX_FEATURE_COUNT, extract_facts
+from keyhall.features.assistant.marketing.signature import list_signature_lines
+from keyhall.features.assistant.marketing.writer import sign_copy, write_body
+from keyhall.features.drafts.wording import check_wording
+
+DRAFT_LABEL = "AI draft – review before use"
+KIND_REPLIES = {
+    CopyKind.LISTING: SuggestedReply(
+        label="As listing remarks", text="Make it a listing description"
+    ),
+    CopyKind.SOCIAL: SuggestedReply(label="As a social post", text="Make it a social post"),
+    CopyKind.EMAIL: SuggestedReply(label="As an email", text="Make it an email"),
+}
+FACT_ADDITIONS = ("add ", "also mention ", "mention ", "include ", "it also has ", "it has ")
+
+
+def is_revision(text: str, facts: PropertyFacts, earlier: CopyBrief) -> bool:
+    if intent.is_question(text) or intent.starts_new_copy(text):
+        return False
+    if not earlier.facts.is_sufficient:
+        return "?" not in text and (facts.is_sufficient or facts.property_type is not None)
+    if text.lower().startswith(FACT_ADDITIONS):
+        return True
+    has_instruction = (
+        instructions.ANOTHER_VERSION.search(text)
+        or instructions.find_tone(text)
+        or instructions.find_kind(text)
+    )
+    return bool(has_instruction) and not facts.features and not facts.has_figures
+
+
+def merge_facts(earlier: PropertyFacts, added: PropertyFacts) -> PropertyFacts:
+    features = list(dict.fromkeys(earlier.features + added.features))[:MAX_FEATURE_COUNT]
+    return earlier.model_copy(update=added.model_dump(exclude_none=True) | {"features": features})
+
+
+def build_brief(text: str, facts: PropertyFacts, earlier: CopyBrief) -> CopyBrief:
+    return CopyBrief(
+        kind=instructions.find_kind(text) or earlier.kind,
+        tone=instructions.find_tone(text) or earlier.tone,
+        occasion=instructions.find_occasion(text) or earlier.occasion,
+        facts=merge_facts(earlier.facts, facts),
+        version=earlier.version + bool(instructions.ANOTHER_VERSION.search(text)),
+    )
+
+
+def suggest_revisions(brief: CopyBrief) -> list[SuggestedReply]:
+    return [
+        SuggestedReply(label="Another version", text="Another version"),
+        *(
+            SuggestedReply(label=tone.title(), text=f"Make it more {tone}")
+            for tone in CopyTone
+            if tone != brief.tone
+        ),
+        *(reply for kind, reply in KIND_REPLIES.items() if kind != brief.kind),
+    ]
+
+
+def ask_for_facts(omitted_wording: list[WordingFlag]) -> AssistantAnswer:
+    warning = "I’ll leave out wording that is a Fair Housing risk. " if omitted_wording else ""
+    return AssistantAnswer(
+        text=f"{warning}Tell me about the property: its address, beds and baths, and the features "
+        "that stand out. I only use the facts you give me.",
+        intent=Intent.MARKETING,
+        link=ScreenLink(label="Use the short form", path="/assistant/listing"),
+    )
+
+
+def answer_copy_request(
+    text: str, user: Profile, state: DialogueState, model: LanguageModel | None
+) -> AssistantAnswer | None:
+    if not (state.brief or intent.is_copy_request(text, has_property_facts=True)):
+        return None
+    facts = extract_facts(text)
+    if state.brief and is_revision(text, facts, state.brief):
+        earlier = state.brief
+    elif intent.is_copy_request(
+        text, has_property_facts=facts.has_figures or bool(facts.property_type)
+    ):
+        earlier = CopyBrief()
+    else:
+        return None
+    state.brief = brief = build_brief(text, facts, earlier)
+    omitted_wording = check_wording(text)
+    if not brief.facts.is_sufficient:
+        return ask_for_facts(omitted_wording)
+
+    signature_lines = list_signature_lines(user)
+    body = (write_copy_with_model(model, brief) if model else None) or write_body(brief)
+    copy_text = sign_copy(body, brief, signature_lines)
+    return AssistantAnswer(
+        text=f"{DRAFT_LABEL}\n\n{copy_text}",
+        intent=Intent.MARKETING,
+        marketing_copy=MarketingCopy(
+            kind=brief.kind,
+            tone=brief.tone,
+            text=copy_text,
+            flags=check_wording(copy_text),
+            omitted_wording=omitted_wording,
+        ),
+        suggested_replies=suggest_revisions(brief),
+    )

@@ -1,0 +1,61 @@
+"""A profile's own sessions and turns. Another profile's are reported as missing."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from keyhall.core.errors import NotFoundError
+from keyhall.core.pagination import Page, PageQuery, fetch_page
+from keyhall.core.records import add_record, find_repeated_create, get_record
+from keyhall.features.accounts.models import Profile
+from keyhall.features.assistant.models import (
+    HAS_QUESTION,
+    AssistantSession,
+    AssistantTurn,
+    TurnRating,
+    TurnRole,
+)
+
+
+def create_session(session_id: UUID, user: Profile) -> AssistantSession:
+    repeated = find_repeated_create(AssistantSession, session_id, AssistantSession.user_id, user.id)
+    return repeated or add_record(AssistantSession(id=session_id, user_id=user.id))
+
+
+def get_own_session(session_id: UUID, user: Profile) -> AssistantSession:
+    session = get_record(AssistantSession, session_id)
+    if session.user_id != user.id:
+        raise NotFoundError(f"AssistantSession id={session_id} does not exist")
+    return session
+
+
+def list_sessions(user: Profile, query: PageQuery) -> Page[AssistantSession]:
+    statement = select(AssistantSession).where(AssistantSession.user_id == user.id, HAS_QUESTION)
+    sort_columns = [AssistantSession.last_question_at, AssistantSession.id]
+    return fetch_page(statement, sort_columns, query, descending=True)
+
+
+def list_turns(session: AssistantSession, query: PageQuery) -> Page[AssistantTurn]:
+    statement = (
+        select(AssistantTurn)
+        .where(AssistantTurn.session_id == session.id)
+        .options(joinedload(AssistantTurn.escalation), joinedload(AssistantTurn.booking))
+    )
+    return fetch_page(
+        statement, [AssistantTurn.created_at, AssistantTurn.id], query, descending=True
+    )
+
+
+def get_own_answer(turn_id: UUID, user: Profile) -> AssistantTurn:
+    turn = get_record(AssistantTurn, turn_id)
+    session = get_record(AssistantSession, turn.session_id)
+    if session.user_id != user.id or turn.role != TurnRole.ASSISTANT:
+        raise NotFoundError(f"AssistantTurn id={turn_id} does not exist")
+    return turn
+
+
+def rate_answer(turn_id: UUID, user: Profile, rating: TurnRating | None) -> AssistantTurn:
+    turn = get_own_answer(turn_id, user)
+    turn.rating = rating
+    return turn

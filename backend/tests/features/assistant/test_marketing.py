@@ -1,0 +1,178 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from keyhall.core.interfaces.assistant import CopyKind, CopyTone
+from keyhall.features.assistant.engine.model_prompts import extract_figures
+from keyhall.features.assistant.intent import is_copy_request
+from keyhall.features.assistant.marketing.brief import CopyBrief, Occasion, PropertyFacts
+from keyhall.features.assistant.marketing.facts import extract_facts
+from keyhall.features.assistant.marketing.features import format_noun_phrase
+from keyhall.features.assistant.marketing.writer import write_body
+from keyhall.features.drafts.wording import check_wording
+
+FACTS_TEXT = "412 maple st, 3 bed 2 bath bungalow in Oak Park, 1850 sqft, fenced yard, $485k"
+FACTS = PropertyFacts(
+    address="412 Maple St",
+    neighborhood="Oak Park",
+    property_type="bungalow",
+    bedrooms="3",
+    bathrooms="2",
+    square_feet="1,850",
+    price="$485,000",
+    features=["fenced yard"],
+)
+
+
+def request_copy(chat, text):
+    return chat.ask(text)["marketingCopy"]
+
+
+def test_facts_are_read_from_free_text():
+    assert extract_facts(f"Write listing copy for {FACTS_TEXT}") == FACTS
+
+
+def test_facts_are_read_from_the_form():
+    text = (
+        "Write a listing description in a warm tone.\nAddress: 412 Maple St\n"
+        "Neighborhood: Oak Park\nProperty type: Bungalow\n3 bed, 2 bath, 1850 sq ft\n"
+        "Price: $485000\nFeatures: fenced yard"
+    )
+
+    assert extract_facts(text) == FACTS
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_price"),
+    [
+        ("HOA is $350/mo", None),
+        ("$5,000 closing credit, asking $1.2m", "$1,200,000"),
+        ("was 425k, now 399k", "$399,000"),
+        ("2400/mo", "$2,400 per month"),
+        ("new roof 2022", None),
+        ("10,000 sq ft lot", None),
+        ("Austin TX 78704", None),
+    ],
+)
+def test_only_the_asking_price_is_the_price(text, expected_price):
+    assert extract_facts(text).price == expected_price
+
+
+@pytest.mark.parametrize(
+    ("feature", "expected"),
+    [
+        ("updated kitchen", "an updated kitchen"),
+        ("hardwood floors", "hardwood floors"),
+        ("central air", "central air"),
+        ("2-car garage", "a 2-car garage"),
+        ("kitchen with island", "a kitchen with an island"),
+        ("new roof 2022", "a new roof (2022)"),
+    ],
+)
+def test_noun_phrase_gets_the_right_article(feature, expected):
+    assert format_noun_phrase(feature) == expected
+
+
+@given(
+    st.sampled_from(CopyKind),
+    st.sampled_from(CopyTone),
+    st.sampled_from(Occasion),
+    st.integers(0, 5),
+)
+def test_copy_adds_no_figure_and_no_risky_wording(kind, tone, occasion, version):
+    text = write_body(
+        CopyBrief(kind=kind, tone=tone, occasion=occasion, facts=FACTS, version=version)
+    )
+
+    assert extract_figures(text) <= extract_figures(FACTS.model_dump_json())
+    assert check_wording(text) == []
+
+
+@given(st.text(max_size=200), st.sampled_from(CopyKind))
+def test_any_text_gives_copy(text, kind):
+    assert write_body(CopyBrief(kind=kind, facts=extract_facts(text)))
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "can I write my own listing description?",
+        "do paid ads need approval",
+        "what has to be in an instagram post",
+        "social media post rules",
+        "write an offer for my buyer",
+    ],
+)
+def test_policy_question_is_not_a_copy_request(text):
+    assert not is_copy_request(text, has_property_facts=False)
+
+
+def test_copy_is_labelled_as_a_draft(chat):
+    answer = chat.ask(f"Write listing copy for {FACTS_TEXT}")
+
+    assert answer["text"].startswith("AI draft – review before use")
+    assert (answer["intent"], answer["escalation"]) == ("marketing", None)
+
+
+def test_listing_has_no_contact_details(chat, agent):
+    text = request_copy(
+        chat, f"Write listing copy for {FACTS_TEXT}. Call 555-123-4567, a@b.example"
+    )["text"]
+
+    assert not any(detail in text for detail in ["555", "@", "Call", agent.name, "Larkspur"])
+
+
+@pytest.mark.parametrize("kind_name", ["an Instagram post", "an email"])
+def test_social_and_email_copy_name_the_brokerage(chat, settings, kind_name):
+    assert (
+        settings.brokerage_name in request_copy(chat, f"Write {kind_name} for {FACTS_TEXT}")["text"]
+    )
+
+
+def test_risky_wording_is_reported_and_left_out(chat):
+    copy = request_copy(
+        chat, "Write a listing: 2 bed condo, big deck perfect for singles, no children or pets"
+    )
+
+    assert [flag["phrase"] for flag in copy["omittedWording"]] == [
+        "perfect for singles",
+        "no children",
+    ]
+    assert "big deck" in copy["text"]
+    assert not any(word in copy["text"] for word in ["singles", "children", "pets"])
+
+
+def test_missing_facts_are_asked_for(chat):
+    assert request_copy(chat, "Write an email") is None
+
+    assert request_copy(chat, FACTS_TEXT)["kind"] == "email"
+
+
+def test_every_suggested_revision_changes_the_copy_and_keeps_the_facts(chat):
+    answer = chat.ask(f"Write listing copy for {FACTS_TEXT}")
+
+    texts = [request_copy(chat, reply["text"])["text"] for reply in answer["suggestedReplies"]]
+
+    assert len({answer["marketingCopy"]["text"], *texts}) == len(texts) + 1
+    assert all("412 Maple St" in text and "enced yard" in text for text in texts)
+
+
+def test_new_request_forgets_the_previous_property(chat):
+    chat.ask(f"Write listing copy for {FACTS_TEXT}")
+
+    assert (
+        "Maple"
+        not in request_copy(chat, "Write a listing for a 1 bed condo with a balcony")["text"]
+    )
+
+
+def test_quick_chip_starts_a_new_draft(chat):
+    chat.ask(f"Write an email for {FACTS_TEXT}")
+
+    assert request_copy(chat, "Write listing copy") is None
+
+
+def test_policy_question_interrupts_the_dialogue(chat):
+    chat.ask("Write listing copy")
+
+    assert chat.ask("is virtual staging allowed for a 3 bed house?")["intent"] == "policy"
