@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 from flask import request
 
 from keyhall.core.access import require_admin
+from keyhall.core.clock import list_time_zone_names
 from keyhall.core.pagination import PageQuery
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.accounts.models import Office, Team
@@ -70,6 +71,13 @@ def preview_roster(body: schemas.RosterRequest) -> schemas.RosterReport:
 def import_roster(body: schemas.RosterRequest) -> schemas.RosterReport:
     """Invite the `invitees` of the file's preview. Repeating it invites nobody twice."""
     return roster.import_roster(body.file.read(), get_current_profile())
+
+
+@blueprint.get("/time-zones")
+@require_admin
+@blueprint.output(schemas.TimeZoneList)
+def list_time_zones() -> schemas.TimeZoneList:
+    return schemas.TimeZoneList(names=sorted(list_time_zone_names()))
 
 
 @blueprint.get("/offices")

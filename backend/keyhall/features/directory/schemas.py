@@ -66,6 +66,10 @@ class OfficePage(PageResponse[Office]):
     pass
 
 
+class TimeZoneList(ResponseModel):
+    names: list[str]
+
+
 class CreateTeamRequest(CreateRequest):
     name: Name
 

@@ -20,6 +20,10 @@ def test_unknown_time_zone_is_refused(admin_client):
     assert list(response.json["fields"]) == ["timeZone"]
 
 
+def test_time_zones_are_listed(admin_client):
+    assert "America/Phoenix" in admin_client.get("/time-zones").json["names"]
+
+
 def test_repeated_create_returns_first_team(admin_client):
     body = {"id": str(uuid4()), "name": "Luxury"}
 

@@ -31,6 +31,15 @@ export function describeProfile({ title, team, office }: Profile): string {
   return [title || team, office].filter(Boolean).join(' · ');
 }
 
+/** Keeps the digits, and dials an extension after a pause. */
+export function getPhoneUrl(phone: string): string {
+  return `tel:${phone.replace(/ext|x/i, ',').replace(/[^\d+,]/g, '')}`;
+}
+
+export function getEmailUrl(email: string): string {
+  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+}
+
 export function indexProfiles(profiles: readonly Profile[]): IndexedProfile[] {
   return profiles
     .map((profile) => ({

@@ -9,7 +9,6 @@ import { updateCurrentProfile, useCurrentProfile, type Profile } from '@/api/ses
 import type { Schemas } from '@/api/types';
 import { useIsOffline } from '@/api/useIsOffline';
 import type { ListSource } from '@/components/listSource';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { searchProfiles, type PeopleFilters } from './people';
 import { updateSavedProfile, useSavedDirectory } from './savedDirectory';
@@ -25,10 +24,9 @@ export const PROFILE_ERROR_MESSAGES: MessagesByCode = {
 
 /** Searches the server, or the copy on the device while the server has not answered. */
 export function usePeopleSearch(
-  searchText: string,
+  query: string,
   { officeId, teamId, role, staffOnly, active }: PeopleFilters = {},
 ): ListSource<Profile> {
-  const query = useDebouncedValue(searchText.trim());
   const filters = useMemo(
     () => ({ officeId, teamId, role, staffOnly, active }),
     [officeId, teamId, role, staffOnly, active],
@@ -61,14 +59,18 @@ export function usePeopleSearch(
   return savedList ? { ...savedList, refetch: list.refetch } : list;
 }
 
-/** Falls back to the copy on the device until the server has answered. */
-export function useProfile(id: string) {
-  const savedDirectory = useSavedDirectory();
-  const { data, error, dataUpdatedAt, refetch } = useQuery({
+export function useProfileQuery(id: string) {
+  return useQuery({
     queryKey: [...PROFILES_QUERY_KEY, 'detail', id],
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET('/profiles/{id}', { params: { path: { id } }, signal })),
   });
+}
+
+/** Falls back to the copy on the device until the server has answered. */
+export function useProfile(id: string) {
+  const savedDirectory = useSavedDirectory();
+  const { data, error, dataUpdatedAt, refetch } = useProfileQuery(id);
   return {
     data: data ?? savedDirectory?.index.find(({ profile }) => profile.id === id)?.profile,
     dataUpdatedAt: dataUpdatedAt || (savedDirectory?.savedAt ?? 0),

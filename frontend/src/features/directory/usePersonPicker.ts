@@ -6,8 +6,6 @@ import type { EmptyStateProps } from '@/components/EmptyState';
 import type { PeopleFilters } from './people';
 import { usePeopleSearch } from './queries';
 
-export const SEARCH_PLACEHOLDER = 'Search name, title, team or office';
-
 export const NO_MATCHES: EmptyStateProps = {
   icon: 'search',
   title: 'No one found',
@@ -23,18 +21,11 @@ export type PersonPickerProps = {
 };
 
 export function usePersonPicker({ excludedIds, filters }: PersonPickerProps) {
-  const [searchText, setSearchText] = useState('');
-  const list = usePeopleSearch(searchText, filters);
+  const [query, setQuery] = useState('');
+  const list = usePeopleSearch(query, filters);
   const items = useMemo(
     () => list.items.filter(({ id }) => !excludedIds?.includes(id)),
     [list.items, excludedIds],
   );
-  return {
-    list: { ...list, items },
-    searchProps: {
-      placeholder: SEARCH_PLACEHOLDER,
-      value: searchText,
-      onChangeText: setSearchText,
-    },
-  };
+  return { list: { ...list, items }, setQuery };
 }

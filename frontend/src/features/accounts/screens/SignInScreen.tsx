@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '@/api/errors';
@@ -9,10 +10,14 @@ import { Column } from '@/components/Column';
 import { FormTextField } from '@/components/FormTextField';
 import { playHaptic } from '@/components/haptics';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
+import { TextLink } from '@/components/TextLink';
 
+import { EMAIL_INPUT_PROPS } from '../fields';
 import { SIGN_IN_ERROR_MESSAGES, signInSchema, useSignIn } from '../signIn';
+import { useHasSso, useSsoSignIn } from '../sso';
 
 export function SignInScreen() {
   const form = useForm({
@@ -20,8 +25,16 @@ export function SignInScreen() {
     defaultValues: { email: '', password: '' },
   });
   const signInMutation = useSignIn();
+  const ssoMutation = useSsoSignIn();
+  const hasSso = useHasSso();
   const sessionEndError = useSessionEndError();
-  const error = signInMutation.isIdle ? sessionEndError : signInMutation.error;
+  const lastAttempt =
+    ssoMutation.submittedAt > signInMutation.submittedAt ? ssoMutation : signInMutation;
+  const error = lastAttempt.isIdle ? sessionEndError : lastAttempt.error;
+
+  function openCodeScreen(pathname: '/forgot-password' | '/set-up-account') {
+    router.push({ pathname, params: { email: form.getValues('email') } });
+  }
 
   const submitForm = form.handleSubmit((values) =>
     signInMutation.mutate(values, { onError: () => playHaptic('error') }),
@@ -40,7 +53,7 @@ export function SignInScreen() {
           </Text>
         </Column>
       </Column>
-      <Column gap="xl">
+      <Column gap="sm">
         <Column gap="lg">
           {error && (
             <Notice tone="error" message={getErrorMessage(error, SIGN_IN_ERROR_MESSAGES)} />
@@ -50,11 +63,9 @@ export function SignInScreen() {
             name="email"
             label="Work email"
             placeholder="you@brokerage.com"
-            inputMode="email"
+            {...EMAIL_INPUT_PROPS}
             autoComplete="email"
             textContentType="username"
-            autoCapitalize="none"
-            autoCorrect={false}
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('password')}
@@ -69,11 +80,34 @@ export function SignInScreen() {
             onSubmitEditing={() => void submitForm()}
           />
         </Column>
-        <Button
-          label="Sign in"
-          isLoading={signInMutation.isPending}
-          onPress={() => void submitForm()}
-        />
+        <Row justify="flex-end">
+          <TextLink label="Forgot password?" onPress={() => openCodeScreen('/forgot-password')} />
+        </Row>
+        <Column gap="md">
+          <Button
+            label="Sign in"
+            isLoading={signInMutation.isPending}
+            onPress={() => void submitForm()}
+          />
+          {hasSso && (
+            <Button
+              label="Continue with company sign-in"
+              variant="secondary"
+              icon="shield"
+              isLoading={ssoMutation.isPending}
+              onPress={() => ssoMutation.mutate()}
+            />
+          )}
+          <Row gap="xs" justify="center" wrap>
+            <Text variant="bodySmall" tone="muted">
+              New here?
+            </Text>
+            <TextLink
+              label="Set up your account"
+              onPress={() => openCodeScreen('/set-up-account')}
+            />
+          </Row>
+        </Column>
       </Column>
     </ScrollScreen>
   );

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
 
 import { NO_MATCHES, usePersonPicker, type PersonPickerProps } from '../usePersonPicker';
+import { DebouncedSearchField } from './DebouncedSearchField';
 import { PersonRow } from './PersonRow';
 
 type PersonPickerScreenProps = PersonPickerProps & ScreenFrameProps & { header?: ReactNode };
@@ -18,13 +18,13 @@ export function PersonPickerScreen({
   toolbar,
   ...screenProps
 }: PersonPickerScreenProps) {
-  const { list, searchProps } = usePersonPicker({ onSelect, excludedIds, filters });
+  const { list, setQuery } = usePersonPicker({ onSelect, excludedIds, filters });
   return (
     <ListScreen
       {...screenProps}
       toolbar={
         <>
-          <SearchField {...searchProps} />
+          <DebouncedSearchField onSearch={setQuery} />
           {toolbar}
         </>
       }

@@ -1,11 +1,11 @@
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
-import { SearchField } from '@/components/SearchField';
 import { Sheet, type SheetProps } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 
 import { NO_MATCHES, usePersonPicker, type PersonPickerProps } from '../usePersonPicker';
+import { DebouncedSearchField } from './DebouncedSearchField';
 import { PersonRow } from './PersonRow';
 
 // A sheet does not virtualize its rows.
@@ -24,10 +24,10 @@ export function PersonSheet({ isOpen, title, subtitle, ...pickerProps }: PersonS
 
 function PersonSheetContent(props: PersonPickerProps & Pick<SheetProps, 'onClose'>) {
   const { onSelect, onClose, selectedIds } = props;
-  const { list, searchProps } = usePersonPicker(props);
+  const { list, setQuery } = usePersonPicker(props);
   return (
     <>
-      <SearchField {...searchProps} />
+      <DebouncedSearchField onSearch={setQuery} />
       {selectedIds && (
         <Button
           label={`Done (${selectedIds.length} selected)`}

@@ -1,0 +1,1 @@
+export { EditOfficeScreen as default } from '@/features/directory/admin/OfficeScreens';

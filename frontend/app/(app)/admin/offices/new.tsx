@@ -1,0 +1,1 @@
+export { NewOfficeScreen as default } from '@/features/directory/admin/OfficeScreens';

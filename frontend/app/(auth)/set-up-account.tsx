@@ -1,0 +1,1 @@
+export { SetUpAccountScreen as default } from '@/features/accounts/screens/EmailCodeScreens';

@@ -1,0 +1,3 @@
+export function formatPeopleCount(count: number): string {
+  return `${count.toLocaleString()} ${count === 1 ? 'person' : 'people'}`;
+}
