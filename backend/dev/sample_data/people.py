@@ -1,13 +1,24 @@
 from datetime import timedelta
+from uuid import uuid4
 
 from dev.sample_data.brokerage import Brokerage, read_seed_data
+from dev.sample_data.portraits import draw_portrait
 from keyhall.core.access import Role
 from keyhall.core.clock import get_current_time
 from keyhall.core.records import add_record
-from keyhall.features.accounts.models import Office, Profile, Team
+from keyhall.features.accounts.models import Invitation, Office, Profile, Team
 from keyhall.features.accounts.passwords import hash_password
+from keyhall.features.media.models import MediaAudience
+from keyhall.features.media.uploads import store_upload
 
 TIME_ZONES_BY_OFFICE = {"Downtown": "America/Chicago", "Foothills": "America/Denver"}
+# Name, email, role, office, team and age in days.
+INVITATIONS = [
+    ("Elena Petrova", "elena.petrova@larkspur.example", Role.AGENT, "Downtown", "Residential", 1),
+    ("Kwame Mensah", "kwame.mensah@larkspur.example", Role.AGENT, "Foothills", "Residential", 3),
+    ("Beth Ostrowski", "beth.ostrowski@larkspur.example", Role.STAFF, "Downtown", "Marketing", 6),
+    ("", "t.iverson@larkspur.example", Role.AGENT, "Foothills", "Residential", 12),
+]
 
 
 def seed_people(*, with_sample_data: bool) -> Brokerage:
@@ -40,4 +51,33 @@ def seed_people(*, with_sample_data: bool) -> Brokerage:
                 created_at=brokerage.now - timedelta(days=400 - 12 * index),
             )
         )
+    if with_sample_data:
+        seed_portraits(brokerage)
+        seed_invitations(brokerage)
     return brokerage
+
+
+def seed_portraits(brokerage: Brokerage) -> None:
+    # Every third person keeps the initials that stand in for a missing photo.
+    profiles = [profile for index, profile in enumerate(brokerage.people.values()) if index % 3 < 2]
+    for index, profile in enumerate(profiles):
+        media = store_upload(uuid4(), profile, "portrait.jpg", draw_portrait(index))
+        media.audience = MediaAudience.EVERYONE
+        profile.photo_url = media.url
+
+
+def seed_invitations(brokerage: Brokerage) -> None:
+    for name, email, role, office, team, age_days in INVITATIONS:
+        sent_at = brokerage.now - timedelta(days=age_days)
+        add_record(
+            Invitation(
+                name=name,
+                email=email,
+                role=role,
+                office=brokerage.offices[office],
+                team=brokerage.teams[team],
+                inviter_id=brokerage.people["Dana Whitfield"].id,
+                created_at=sent_at,
+                sent_at=sent_at,
+            )
+        )

@@ -11,6 +11,10 @@ export type DeviceSession = Schemas['DeviceSession'];
 
 const SESSIONS_QUERY_KEY = ['sessions'] as const;
 
+export const CODE_ERROR_MESSAGES = {
+  rate_limited: 'Too many codes were requested. Use the last one, or try again later.',
+};
+
 export function useSendCode() {
   return useMutation({
     mutationFn: (body: Schemas['SendCodeRequest']) =>

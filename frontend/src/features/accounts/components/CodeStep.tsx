@@ -2,16 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { getErrorMessage } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
-import { showToast } from '@/components/ToastHost';
+import { showErrorToast, showToast } from '@/components/ToastHost';
 
-import { useSendCode, useVerifyCode } from '../queries';
+import { CODE_ERROR_MESSAGES, useSendCode, useVerifyCode } from '../queries';
 import { StepIntro } from './StepIntro';
 
 const CODE_LENGTH = 8;
@@ -45,7 +44,7 @@ export function CodeStep({ title, email, onVerified, onChangeEmail }: CodeStepPr
           form.reset();
           showToast({ type: 'success', message: 'Use the code in the newest email.' });
         },
-        onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }),
+        onError: (error) => showErrorToast(error, CODE_ERROR_MESSAGES),
       },
     );
   }

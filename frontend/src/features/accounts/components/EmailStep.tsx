@@ -6,7 +6,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 
 import { createEmailSchema, EMAIL_INPUT_PROPS } from '../fields';
-import { useSendCode } from '../queries';
+import { CODE_ERROR_MESSAGES, useSendCode } from '../queries';
 import { StepIntro } from './StepIntro';
 
 const emailFormSchema = z.object({ email: createEmailSchema('Enter your work email.') });
@@ -37,7 +37,7 @@ export function EmailStep({ title, message, initialEmail, onSent }: EmailStepPro
       mutation={sendCode}
       submitLabel="Email me a code"
       hasDiscardGuard={false}
-      errorMessages={{ rate_limited: 'Too many codes were requested. Try again in an hour.' }}
+      errorMessages={CODE_ERROR_MESSAGES}
       onSubmit={submitEmail}
     >
       <StepIntro icon="mail" heading="What’s your email?" message={message} />

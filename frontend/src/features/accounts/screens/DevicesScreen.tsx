@@ -1,4 +1,3 @@
-import { getErrorMessage } from '@/api/errors';
 import { useIsOffline } from '@/api/useIsOffline';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -6,7 +5,7 @@ import { useConfirm } from '@/components/DialogProvider';
 import { IconButton } from '@/components/IconButton';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
-import { showToast } from '@/components/ToastHost';
+import { showErrorToast, showToast } from '@/components/ToastHost';
 import { formatRelativeTime, formatShortDate } from '@/lib/dates';
 
 import { useDeviceSessions, useSignOutDevices, type DeviceSession } from '../queries';
@@ -32,7 +31,7 @@ export function DevicesScreen() {
     if (isConfirmed) {
       signOutDevices.mutate(session?.id ?? null, {
         onSuccess: () => showToast({ type: 'success', message: 'Signed out' }),
-        onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }),
+        onError: (error) => showErrorToast(error),
       });
     }
   }

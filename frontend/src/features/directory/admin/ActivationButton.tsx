@@ -1,8 +1,7 @@
-import { getErrorMessage } from '@/api/errors';
 import type { Profile } from '@/api/session';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
-import { showToast } from '@/components/ToastHost';
+import { showErrorToast, showToast } from '@/components/ToastHost';
 
 import { PROFILE_ERROR_MESSAGES, useUpdateProfile } from '../queries';
 
@@ -17,7 +16,7 @@ export function ActivationButton({ profile: { id, name, active } }: { profile: P
       {
         onSuccess: () => showToast({ type: 'success', message }),
         onError: (error) =>
-          showToast({ type: 'error', message: getErrorMessage(error, PROFILE_ERROR_MESSAGES) }),
+          showErrorToast(error, PROFILE_ERROR_MESSAGES),
       },
     );
   }

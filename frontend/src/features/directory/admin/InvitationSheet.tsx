@@ -1,17 +1,14 @@
-import { getErrorMessage } from '@/api/errors';
 import { ActionSheet } from '@/components/ActionSheet';
 import { useConfirm } from '@/components/DialogProvider';
-import { showToast } from '@/components/ToastHost';
+import { showErrorToast, showToast } from '@/components/ToastHost';
 import { ROLE_LABELS } from '@/features/accounts/roles';
 
 import { useOffices, useTeams } from '../groups';
 import { useResendInvitation, useRevokeInvitation, type Invitation } from './queries';
 
 function showFailure(error: Error) {
-  const message = getErrorMessage(error, {
-    not_found: 'This invitation was already accepted or revoked.',
+  showErrorToast(error, { not_found: 'This invitation was already accepted or revoked.',
   });
-  showToast({ type: 'error', message });
 }
 
 type InvitationSheetProps = { invitation: Invitation | null; onClose: () => void };

@@ -11,7 +11,7 @@ import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
 import { useConfirm } from '@/components/DialogProvider';
 import { FormScreen } from '@/components/FormScreen';
-import { QueryScreen } from '@/components/QueryScreen';
+import { QueryFormLoader } from '@/components/QueryFormLoader';
 import { Row } from '@/components/Row';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
@@ -95,12 +95,10 @@ export function UserScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const profileQuery = useProfileQuery(id);
   // The form keeps its first values, so it waits for a fresh profile instead of a cached one.
-  const profile = profileQuery.isFetchedAfterMount ? profileQuery.data : undefined;
-  return profile ? (
-    <UserForm profile={profile} />
-  ) : (
-    <QueryScreen title="User" query={{ ...profileQuery, data: undefined }}>
-      {() => null}
-    </QueryScreen>
+  const data = profileQuery.isFetchedAfterMount ? profileQuery.data : undefined;
+  return (
+    <QueryFormLoader title="User" query={{ ...profileQuery, data }}>
+      {(profile) => <UserForm profile={profile} />}
+    </QueryFormLoader>
   );
 }

@@ -1,0 +1,198 @@
+import type { Page } from '@playwright/test';
+
+import {
+  answerNotificationPrompt,
+  blockApi,
+  changeNotificationPermission,
+  chooseFile,
+  createApiSession,
+  expect,
+  getAccount,
+  signInAs,
+  test,
+  waitForCachedText,
+  type Account,
+} from '../support';
+import { createAccount, createEmail, NEW_PASSWORD, readMailedCode } from '../support/people';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+async function submitSignInForm(page: Page, { email, password }: Account) {
+  await page.getByLabel('Work email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await pressButton(page, 'Sign in');
+}
+
+async function proveEmail(page: Page, email: string, skippedCodeCount = 0) {
+  await page.getByLabel('Your work email').fill(email);
+  await pressButton(page, 'Email me a code');
+  await page.getByLabel('Code', { exact: true }).fill(await readMailedCode(email, skippedCodeCount));
+  await pressButton(page, 'Continue');
+}
+
+test('acceptance 1: an invited admin signs in and sees the Admin tab', async ({ page }) => {
+  const admin = await createApiSession('admin');
+  const email = createEmail();
+  await admin.post('/invitations', { email, role: 'admin' });
+  await page.goto('/');
+
+  await pressButton(page, 'Set up your account');
+  await proveEmail(page, email);
+  await page.getByLabel('Full name').fill('Olive Owner');
+  await page.getByLabel('New password').fill(NEW_PASSWORD);
+  await pressButton(page, 'Create my account');
+
+  await expect(page.getByRole('tab', { name: 'Admin' })).toBeVisible();
+  const { profile } = await createApiSession({ email, password: NEW_PASSWORD });
+  expect(profile).toMatchObject({ name: 'Olive Owner', role: 'admin' });
+  // Other flows count on the sample brokerage having one admin.
+  await admin.patch(`/profiles/${profile.id}`, { active: false });
+});
+
+test('acceptance 11: the app works after push permission is denied', async ({ page }) => {
+  await answerNotificationPrompt(page, 'denied');
+  await page.goto('/');
+  await submitSignInForm(page, getAccount('agent'));
+
+  await openTab(page, 'More');
+  await pressButton(page, /^Directory/);
+  await expect(page.getByText('Aaliyah Brooks').last()).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Settings/);
+  await expect(page.getByRole('button', { name: /Notifications off.*system settings/ })).toBeVisible();
+
+  await changeNotificationPermission(page, 'granted');
+  await expect(page.getByText('Notifications on')).toBeVisible();
+});
+
+test('acceptance 12: a deactivated user cannot sign in and leaves the directory', async ({
+  page,
+  secondPage,
+}) => {
+  const account = await createAccount(page, 'Quentin Leaver');
+  await signInAs(secondPage, account);
+  await signInAs(page, 'admin', '/admin/users');
+
+  await page.getByRole('searchbox').fill('quentin');
+  await pressButton(page, /^Quentin Leaver/);
+  await pressButton(page, 'Deactivate account');
+  await pressButton(page, 'Deactivate');
+
+  await expect(secondPage.getByText('Account disabled')).toBeVisible();
+  await secondPage.reload();
+  await submitSignInForm(secondPage, account);
+  await expect(secondPage.getByText('Account disabled')).toBeVisible();
+  await page.goto('/directory');
+  await page.getByRole('searchbox').fill('quentin');
+  await expect(page.getByText('No one found')).toBeVisible();
+});
+
+test('an invited person joins through company sign-in', async ({ page }) => {
+  const email = createEmail();
+  await signInAs(page, 'admin', '/admin/users/invite');
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await pressButton(page, 'Send invitation');
+  await expect(page.getByText(`Invitation sent to ${email}`)).toBeVisible();
+  await page.goto('/settings');
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  const popupPromise = page.waitForEvent('popup');
+  await pressButton(page, 'Continue with company sign-in');
+  const providerPage = await popupPromise;
+  await providerPage.getByLabel('Company email').fill(email);
+  await pressButton(providerPage, 'Continue');
+
+  await openTab(page, 'More');
+  await expect(page.getByText(email, { exact: true })).toBeVisible();
+});
+
+test('a forgotten password is reset with a mailed code', async ({ page }) => {
+  const { email } = await createAccount(page, 'Rhea Forgetful');
+  await page.goto('/');
+
+  await pressButton(page, 'Forgot password?');
+  await proveEmail(page, email, 1);
+  await page.getByLabel('New password').fill('another long password');
+  await pressButton(page, 'Save and sign in');
+
+  await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+});
+
+test('the directory is searchable on a cold start without the API', async ({ page }) => {
+  await signInAs(page, 'agent', '/settings');
+  await waitForCachedText(page, 'marian.kovac');
+
+  await blockApi(page);
+  await page.goto('/directory');
+  await page.getByRole('searchbox').fill('Marian');
+  await expect(page.getByText('Aaliyah Brooks')).toBeHidden();
+  await pressButton(page, /^Marián Kováč/);
+
+  await expect(page.getByRole('button', { name: 'Call' })).toBeVisible();
+});
+
+test('an admin previews a roster, imports it and revokes an invitation', async ({ page }) => {
+  const email = createEmail();
+  const roster = `\ufeffRoster\r\n\r\nNAME;EMAIL\r\nUna Import;${email}\r\nNo Address;nowhere\r\n`;
+  await signInAs(page, 'admin', '/admin/users');
+  await pressButton(page, 'Import roster');
+
+  await chooseFile(page, () => pressButton(page, 'Choose a CSV file'), {
+    name: 'roster.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(roster),
+  });
+  await expect(page.getByText('Row 5: nowhere')).toBeVisible();
+  await pressButton(page, 'Invite 1 person');
+  await pressButton(page, 'Send invitations');
+  await page.getByRole('radio', { name: /^Invited/ }).click();
+  await pressButton(page, /^Una Import/);
+  await pressButton(page, 'Revoke invitation');
+  await pressButton(page, 'Revoke');
+
+  await expect(page.getByText('Una Import')).toBeHidden();
+});
+
+test('a user adds a photo and a title to their profile', async ({ page }) => {
+  const session = await signInAs(page, await createAccount(page, 'Pia Editor'), '/settings');
+  await pressButton(page, 'Edit profile');
+
+  await page.getByLabel('Job title').fill('Leasing Agent');
+  await pressButton(page, 'Add a photo');
+  await chooseFile(
+    page,
+    () => pressButton(page, 'Choose from library'),
+    require.resolve('../../assets/icon.png'),
+  );
+  await expect(page.getByRole('button', { name: 'Remove', exact: true })).toBeVisible();
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  expect(await session.get('/me')).toMatchObject({
+    title: 'Leasing Agent',
+    photoUrl: expect.stringContaining('/media/'),
+  });
+});
+
+test('an admin adds an office and deletes it', async ({ page }) => {
+  await signInAs(page, 'admin', '/admin/offices');
+
+  await pressButton(page, 'Add an office');
+  await page.getByLabel('Name', { exact: true }).fill('Tucson');
+  await pressButton(page, 'Time zone');
+  await page.getByRole('radio', { name: /^Arizona time/ }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Tucson, Arizona time/);
+  await pressButton(page, 'Delete office');
+  await pressButton(page, 'Delete');
+
+  await expect(page.getByText('Tucson deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Tucson/ })).toBeHidden();
+});

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+
+import { createApiSession, getRecordedMail, type Account, type Role } from './accounts';
+import { API_URL } from './environment';
+
+export const NEW_PASSWORD = 'a new long password';
+
+export function createEmail(): string {
+  return `${randomUUID().slice(0, 8)}@larkspur.example`;
+}
+
+/** Waits for the first code mailed to `email` after `skippedCount` earlier ones. */
+export async function readMailedCode(email: string, skippedCount = 0): Promise<string> {
+  async function findCode(): Promise<string> {
+    const messages: { recipient: string; body: string }[] = await getRecordedMail();
+    const codes = messages
+      .filter(({ recipient }) => recipient === email)
+      .flatMap(({ body }) => body.match(/^\d{8}$/m) ?? []);
+    return codes[skippedCount] ?? '';
+  }
+  await expect.poll(findCode).not.toBe('');
+  return findCode();
+}
+
+/** A new person, for a flow that must not change the test logins. */
+export async function createAccount(page: Page, name: string, role: Role = 'agent') {
+  const account: Account = { email: createEmail(), password: NEW_PASSWORD };
+  await (await createApiSession('admin')).post('/invitations', { email: account.email, role });
+  await page.request.post(`${API_URL}/auth/codes`, { data: { email: account.email } });
+  await page.request.post(`${API_URL}/auth/set-password`, {
+    data: { ...account, name, code: await readMailedCode(account.email), deviceName: 'Pixel 8' },
+    failOnStatusCode: true,
+  });
+  return account;
+}
