@@ -1,4 +1,6 @@
 import type { Services } from '@/services/types';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
 
 import { BROWSER_KEYS } from './browserKeys';
 import { getDevApiUrl } from './devApi';
@@ -9,6 +11,8 @@ import { BrowserWebView } from './fakes/BrowserWebView';
 import { consoleCrashReporter } from './fakes/consoleCrashReporter';
 
 export function createBrowserServices(): Services {
+  // In a browser, company sign-in ends in a popup, which hands its result to the opener.
+  maybeCompleteAuthSession();
   return {
     apiUrl: localStorage.getItem(BROWSER_KEYS.apiUrl) ?? getDevApiUrl(location.hostname),
     crashReporter: consoleCrashReporter,

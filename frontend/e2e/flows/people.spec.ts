@@ -32,7 +32,9 @@ async function submitSignInForm(page: Page, { email, password }: Account) {
 async function proveEmail(page: Page, email: string, skippedCodeCount = 0) {
   await page.getByLabel('Your work email').fill(email);
   await pressButton(page, 'Email me a code');
-  await page.getByLabel('Code', { exact: true }).fill(await readMailedCode(email, skippedCodeCount));
+  await page
+    .getByLabel('Code', { exact: true })
+    .fill(await readMailedCode(email, skippedCodeCount));
   await pressButton(page, 'Continue');
 }
 
@@ -65,7 +67,9 @@ test('acceptance 11: the app works after push permission is denied', async ({ pa
   await expect(page.getByText('Aaliyah Brooks').last()).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, /^Settings/);
-  await expect(page.getByRole('button', { name: /Notifications off.*system settings/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Notifications off.*system settings/ }),
+  ).toBeVisible();
 
   await changeNotificationPermission(page, 'granted');
   await expect(page.getByText('Notifications on')).toBeVisible();

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useIsSignedIn } from '@/api/session';
 import { SessionSync } from '@/api/SessionSync';
+import { SavedDirectorySync } from '@/features/directory/components/SavedDirectorySync';
 import { MessageSync } from '@/features/messages/components/MessageSync';
 import { NotificationSync } from '@/features/notifications/components/NotificationSync';
 
@@ -25,6 +26,7 @@ export function SignedInLayout() {
   return (
     <SessionSync>
       <MessageSync />
+      <SavedDirectorySync />
       <Stack screenOptions={STACK_OPTIONS} />
       <NotificationSync />
     </SessionSync>

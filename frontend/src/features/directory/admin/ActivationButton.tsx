@@ -15,8 +15,7 @@ export function ActivationButton({ profile: { id, name, active } }: { profile: P
       { active: isActive },
       {
         onSuccess: () => showToast({ type: 'success', message }),
-        onError: (error) =>
-          showErrorToast(error, PROFILE_ERROR_MESSAGES),
+        onError: (error) => showErrorToast(error, PROFILE_ERROR_MESSAGES),
       },
     );
   }

@@ -7,8 +7,7 @@ import { useOffices, useTeams } from '../groups';
 import { useResendInvitation, useRevokeInvitation, type Invitation } from './queries';
 
 function showFailure(error: Error) {
-  showErrorToast(error, { not_found: 'This invitation was already accepted or revoked.',
-  });
+  showErrorToast(error, { not_found: 'This invitation was already accepted or revoked.' });
 }
 
 type InvitationSheetProps = { invitation: Invitation | null; onClose: () => void };
