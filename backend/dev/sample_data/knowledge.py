@@ -5,7 +5,7 @@ from dev.sample_data.brokerage import Brokerage, read_seed_data
 from keyhall.core.database import get_session
 from keyhall.features.knowledge.excerpts import build_excerpt
 from keyhall.features.knowledge.models import Article, GlossaryEntry, Phrasing
-from keyhall.features.knowledge.service import add_revision, update_article
+from keyhall.features.knowledge.service import add_revision
 
 UNPUBLISHED_ARTICLES: list[dict[str, Any]] = [
     {
@@ -56,6 +56,9 @@ def seed_knowledge(brokerage: Brokerage) -> None:
     session.flush()
     for article in articles.values():
         add_revision(article, author)
-    update_article(splits.id, brokerage.people["Grant Okafor"], {"body": current_splits_body}, None)
+    splits.body = current_splits_body
+    splits.revision += 1
+    splits.updated_at += timedelta(days=14)
+    add_revision(splits, brokerage.people["Grant Okafor"])
     session.add_all(Phrasing(article_id=splits.id, text=text) for text in SPLITS_PHRASINGS)
     session.add_all(GlossaryEntry(terms=terms, author_id=author.id) for terms in GLOSSARY)

@@ -1,3 +1,4 @@
+import re
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal, Self
@@ -26,6 +27,11 @@ from keyhall.features.knowledge.schemas import (
 MAX_REPLY_LENGTH = 3500
 MAX_KEYWORD_COUNT = 100
 MAX_ROUTE_ASSIGNEE_COUNT = 50
+
+
+def remove_team_suffix(team_name: str) -> str:
+    """The app and the assistant append "team" themselves."""
+    return re.sub(r"\s+team$", "", team_name, flags=re.IGNORECASE)
 
 
 class InboxScope(StrEnum):
@@ -134,7 +140,7 @@ class UnansweredQuestionPage(PageResponse[UnansweredQuestion]):
 
 class EscalationRouteValues(RequestModel):
     topic: Name
-    team_name: Name
+    team_name: Annotated[Name, AfterValidator(remove_team_suffix)]
     keywords: Annotated[
         list[Name], Field(max_length=MAX_KEYWORD_COUNT), AfterValidator(remove_repeated_terms)
     ] = Field(default_factory=list)

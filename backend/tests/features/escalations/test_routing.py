@@ -51,6 +51,12 @@ def test_new_route_receives_questions(admin_client, escalate, route_body, staff)
     assert escalate("A client threatens a lawsuit").assignee_id == staff.id
 
 
+def test_team_name_loses_team_suffix(admin_client, route_body):
+    response = admin_client.post("/escalation-routes", json=route_body | {"teamName": "Legal Team"})
+
+    assert response.json["teamName"] == "Legal"
+
+
 def test_repeated_create_returns_first_route(admin_client, route_body):
     body = route_body | {"id": str(uuid4())}
     admin_client.post("/escalation-routes", json=body)

@@ -63,6 +63,7 @@ export function RouteForm({ route, ...headerProps }: RouteFormProps) {
           hint="Separate them with commas. They route questions that no article covers."
           autoCapitalize="none"
           multiline
+          lineCount={6}
         />
       </FormScreen>
     </FormProvider>

@@ -23,9 +23,11 @@ export function RouteList(frameProps: ScreenFrameProps) {
       isGrouped
       renderItem={({ id, topic, teamName, assignees }) => (
         <ListItem
-          title={`${formatTopic(topic)} → ${teamName} team`}
+          title={formatTopic(topic)}
           subtitle={
-            assignees.map(({ name }) => name).join(', ') || 'Nobody assigned: goes to the admins'
+            assignees.length > 0
+              ? `${teamName} team: ${assignees.map(({ name }) => name).join(', ')}`
+              : 'Nobody is assigned, so it goes to the admins'
           }
           icon={assignees.length > 0 ? getTopicIcon(topic) : 'alert-triangle'}
           tone={assignees.length > 0 ? 'primary' : 'warning'}

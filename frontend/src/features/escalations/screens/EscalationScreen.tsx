@@ -80,8 +80,8 @@ export function EscalationScreen() {
             <Notice tone="info" icon="bell" message="The reply will reach you as a message." />
           )}
           <ReplyCard escalation={escalation} />
-          <Transcript escalation={escalation} />
           {escalation.canHandle && <TeachingOptions escalation={escalation} />}
+          <Transcript escalation={escalation} />
         </>
       )}
     </QueryScreen>

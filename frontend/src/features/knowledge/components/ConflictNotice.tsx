@@ -27,7 +27,7 @@ export function ConflictNotice({ latestArticle, onKeepOwn, onUseLatest }: Confli
     <>
       <Notice
         tone="warning"
-        title="Someone else saved this article"
+        title="Edited by someone else"
         message="Your text is still here."
         action={{ label: 'Review', onPress: () => setIsSheetOpen(true) }}
       />
