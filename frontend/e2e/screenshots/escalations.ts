@@ -10,6 +10,11 @@ function chooseOption(page: Page, name: string) {
   return page.getByRole('radio', { name }).click();
 }
 
+async function tryQuestion(page: Page, question: string) {
+  await page.getByRole('textbox', { name: 'Type a question' }).fill(question);
+  await pressButton(page, 'Send');
+}
+
 test('inbox and an open question', async ({ page }) => {
   await signInAs(page, 'staff', '/escalations');
   await captureScreen(page, 'inbox', /subpoena/);
@@ -61,6 +66,12 @@ test('workflows', async ({ page }) => {
   await captureScreen(page, 'workflows-routes', /Accounting team/);
   await chooseOption(page, 'Availability');
   await captureScreen(page, 'workflows-availability', 'Camille Rousseau');
+  await chooseOption(page, 'Try a question');
+  await captureScreen(page, 'workflows-trial', 'Ask as an agent would');
+  await tryQuestion(page, 'What is the split on a lease?');
+  await captureScreen(page, 'workflows-trial-answered', 'Answered directly');
+  await tryQuestion(page, 'Who do I send a subpoena to?');
+  await captureScreen(page, 'workflows-trial-escalated', 'Would be escalated');
   await chooseOption(page, 'Routes');
   await pressButton(page, /^Compliance, /);
   await captureScreen(page, 'route', 'Who answers');

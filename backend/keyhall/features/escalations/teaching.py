@@ -15,7 +15,7 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.escalations.models import Escalation
 from keyhall.features.escalations.schemas import DraftArticleRequest
 from keyhall.features.knowledge.models import Article, Phrasing
-from keyhall.features.knowledge.phrasings import add_phrasing
+from keyhall.features.knowledge.phrasings import add_phrasing, lock_phrasings
 from keyhall.features.knowledge.service import create_article
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service import NotificationContent, notify_matching_profiles
@@ -41,6 +41,7 @@ def create_draft_article(
         return
     if escalation.reply is None:
         raise NotAnsweredError(f"Escalation id={escalation.id} has no reply")
+    lock_phrasings()
     article = create_article(
         draft.id, author, title=draft.title, body=draft.body, topic=draft.topic, published=False
     )

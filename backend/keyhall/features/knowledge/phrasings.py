@@ -1,5 +1,7 @@
 """Alternate questions that lead the assistant to an article."""
 
+from uuid import UUID
+
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
 from keyhall.core.audit import FieldChange
@@ -10,7 +12,10 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.knowledge.models import Article, Phrasing
 from keyhall.features.knowledge.service import record_article_event
 
-PHRASINGS_LOCK = "article_phrasings"
+
+def lock_phrasings() -> None:
+    """Take it before any knowledge write, whose trigger locks the version row, or they deadlock."""
+    acquire_transaction_lock("article_phrasings")
 
 
 def hash_question(question: SQLColumnExpression[str] | str) -> ColumnElement[str]:
@@ -23,7 +28,9 @@ def list_phrasings(article: Article, query: PageQuery) -> Page[Phrasing]:
     return fetch_page(statement, [Phrasing.created_at, Phrasing.id], query, descending=True)
 
 
-def remove_phrasing(phrasing: Phrasing, actor: Profile) -> None:
+def remove_phrasing(phrasing_id: UUID, actor: Profile) -> None:
+    lock_phrasings()
+    phrasing = get_record(Phrasing, phrasing_id)
     article = get_record(Article, phrasing.article_id)
     change = FieldChange(before=phrasing.text, after=None)
     record_article_event(actor, "updated", article, {"phrasing": change})
@@ -33,14 +40,14 @@ def remove_phrasing(phrasing: Phrasing, actor: Profile) -> None:
 
 def add_phrasing(article: Article, question: str, actor: Profile) -> Phrasing:
     """Attach `question` to `article`, and detach it from any other article."""
-    acquire_transaction_lock(PHRASINGS_LOCK)
+    lock_phrasings()
     existing_phrasing = get_session().scalar(
         select(Phrasing).where(hash_question(Phrasing.text) == hash_question(question))
     )
     if existing_phrasing:
         if existing_phrasing.article_id == article.id:
             return existing_phrasing
-        remove_phrasing(existing_phrasing, actor)
+        remove_phrasing(existing_phrasing.id, actor)
     change = FieldChange(before=None, after=question)
     record_article_event(actor, "updated", article, {"phrasing": change})
     return add_record(Phrasing(article_id=article.id, text=question))

@@ -7,7 +7,7 @@ from keyhall.core.pagination import PageQuery
 from keyhall.core.records import get_record
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.knowledge import glossary, phrasings, schemas, service
-from keyhall.features.knowledge.models import Article, ArticleRevision, GlossaryEntry, Phrasing
+from keyhall.features.knowledge.models import Article, ArticleRevision, GlossaryEntry
 
 blueprint = APIBlueprint("knowledge", __name__)
 
@@ -105,7 +105,7 @@ def add_phrasing(id: UUID, body: schemas.AddPhrasingRequest) -> schemas.Phrasing
 @require_admin
 @blueprint.output({}, status_code=204)
 def remove_phrasing(id: UUID) -> None:
-    phrasings.remove_phrasing(get_record(Phrasing, id, lock=True), get_current_profile())
+    phrasings.remove_phrasing(id, get_current_profile())
 
 
 @blueprint.get("/glossary-entries")

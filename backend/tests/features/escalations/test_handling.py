@@ -4,6 +4,7 @@ from keyhall.features.escalations.models import EscalationStatus
 from keyhall.features.messages.models import Message
 from keyhall.features.notifications.models import Notification
 from tests.features.accounts.factories import create_profile
+from tests.features.assistant.chat import Chat
 from tests.features.escalations.factories import create_escalation, create_route, create_staff
 from tests.support.concurrency import run_concurrently
 from tests.support.database import assert_max_queries, list_records, reload
@@ -132,6 +133,18 @@ def test_requester_reads_transcript_but_cannot_handle(agent_client, escalate):
 
     assert detail["transcript"] == [{"role": "user", "text": "Compliance?"}]
     assert not detail["canHandle"]
+
+
+def test_transcript_omits_later_turns(agent_client, admin_client):
+    chat = Chat(agent_client)
+    chat.ask("Hello")
+    escalation_id = chat.ask("Can I land a zeppelin on the roof?")["escalation"]["id"]
+    chat.ask("Thanks")
+
+    transcript = admin_client.get(f"/escalations/{escalation_id}").json["transcript"]
+
+    questions = [entry["text"] for entry in transcript if entry["role"] == "user"]
+    assert questions == ["Hello", "Can I land a zeppelin on the roof?"]
 
 
 def test_inbox_filters_by_scope_and_status(staff_client, escalation, agent, staff, teammate, route):

@@ -1,14 +1,19 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
 
+from keyhall.features.escalations.models import Escalation
 from keyhall.features.knowledge.models import Article, Phrasing
 from keyhall.features.notifications.models import Notification
+from tests.features.assistant.chat import Chat
 from tests.features.escalations.factories import create_escalation
 from tests.features.knowledge.factories import create_article, create_phrasing
+from tests.support.concurrency import run_concurrently
 from tests.support.database import list_records
 from tests.support.paging import list_all_items
 
+QUESTION = "Can I land a zeppelin on the roof?"
 DRAFT = {"title": "Legal requests", "body": "Forward them to counsel.", "topic": "compliance"}
 
 
@@ -30,6 +35,38 @@ def list_unanswered_questions(admin_client):
 def answered_escalation(staff_client, escalation):
     staff_client.post(f"/escalations/{escalation.id}/reply", json={"text": "Counsel does."})
     return escalation
+
+
+@pytest.fixture
+def asked_escalation(agent_client, admin):
+    """The escalation of QUESTION, which the assistant could not answer."""
+    create_article()
+    Chat(agent_client).ask(QUESTION)
+    [escalation] = list_records(Escalation)
+    return escalation
+
+
+def test_attached_question_is_answered_directly(admin_client, agent_client, asked_escalation):
+    article = create_article(title="Building rules", body="Aircraft are not permitted.")
+
+    attach_question(admin_client, asked_escalation, article)
+
+    answer = Chat(agent_client).ask(QUESTION)
+    assert (answer["citedArticleIds"], answer["escalation"]) == ([str(article.id)], None)
+
+
+def test_question_is_answered_directly_once_draft_is_published(
+    admin_client, agent_client, asked_escalation
+):
+    admin_client.post(f"/escalations/{asked_escalation.id}/reply", json={"text": "Ask counsel."})
+    article_id = create_draft(admin_client, asked_escalation).json["taughtArticle"]["id"]
+    answer_before = Chat(agent_client).ask(QUESTION)
+
+    admin_client.patch(f"/articles/{article_id}", json={"published": True})
+
+    answer = Chat(agent_client).ask(QUESTION)
+    assert answer_before["citedArticleIds"] == []
+    assert (answer["citedArticleIds"], answer["escalation"]) == ([article_id], None)
 
 
 def test_attaching_saves_reworded_question(staff_client, escalation):
@@ -61,6 +98,16 @@ def test_repeated_draft_notifies_admins_once(staff_client, answered_escalation, 
 
     [notification] = list_records(Notification, Notification.profile_id == admin.id)
     assert notification.path == f"/articles/{draft_id}"
+
+
+def test_concurrent_drafts_and_attachments_all_succeed(create_client, agent, staff):
+    teach_functions = [create_draft, partial(attach_question, article=create_article())] * 4
+    requests = [
+        partial(teach, create_client(staff), create_escalation(agent, staff, reply="Yes."))
+        for teach in teach_functions
+    ]
+
+    assert {response.status_code for response in run_concurrently(requests)} == {200}
 
 
 def test_draft_needs_reply(staff_client, escalation):

@@ -94,3 +94,9 @@ export function useSetAvailability(id: string) {
     },
   });
 }
+
+export function useTrial() {
+  return useMutation({
+    mutationFn: (text: string) => unwrapResponse(api.POST('/assistant/trials', { body: { text } })),
+  });
+}

@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
 import { AvailabilityList } from '../components/AvailabilityList';
+import { QuestionTrial } from '../components/QuestionTrial';
 import { RouteList } from '../components/RouteList';
 
-const SECTIONS = { routes: RouteList, availability: AvailabilityList };
+const SECTIONS = { routes: RouteList, trial: QuestionTrial, availability: AvailabilityList };
 
 const SECTION_OPTIONS = [
   { value: 'routes', label: 'Routes' },
+  { value: 'trial', label: 'Try a question' },
   { value: 'availability', label: 'Availability' },
 ] as const;
 
