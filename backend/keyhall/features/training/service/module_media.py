@@ -1,0 +1,77 @@
+"""Reads the length of an uploaded video or document from the file itself."""
+
+from typing import IO, BinaryIO, cast
+
+from tinytag import TinyTag, TinyTagException
+
+from keyhall.core.errors import InvalidInputError
+from keyhall.core.threads import run_in_thread
+from keyhall.features.accounts.models import Profile
+from keyhall.features.media.models import MEDIA_URL_PREFIX, MediaAudience, MediaKind
+from keyhall.features.media.service import attach_media, open_media
+from keyhall.features.training.schemas import MAX_DURATION_SEC
+
+# The containers that both iOS and Android play.
+VIDEO_CONTENT_TYPES = frozenset({"video/mp4", "video/quicktime", "video/x-m4v"})
+
+
+class UnreadableVideoError(InvalidInputError):
+    code = "unreadable_video"
+
+    def __init__(self, reason: str) -> None:
+        text = "This video can’t be read. Export it as an MP4 and upload it again."
+        super().__init__(reason, fields={"mediaUrl": text})
+
+
+class UnreadableDocumentError(InvalidInputError):
+    code = "unreadable_document"
+
+    def __init__(self, reason: str) -> None:
+        text = "Upload a PDF that isn’t damaged and has no password."
+        super().__init__(reason, fields={"mediaUrl": text})
+
+
+def read_duration_sec(content: IO[bytes]) -> int:
+    try:
+        # tinytag only reads and seeks, but declares BinaryIO, a subclass of IO[bytes].
+        duration = TinyTag.get("video.mp4", cast(BinaryIO, content), tags=False).duration
+    except TinyTagException as error:
+        raise UnreadableVideoError("The MP4 header cannot be parsed") from error
+    if duration is None or not 1 <= duration <= MAX_DURATION_SEC:
+        raise UnreadableVideoError(f"duration={duration} is outside 1..{MAX_DURATION_SEC}")
+    # Rounding up could put the threshold beyond the end of a short video.
+    return int(duration)
+
+
+def read_page_count(content: IO[bytes]) -> int:
+    # Imported here because only admins' uploads need it, and it adds to every worker's memory.
+    from pypdf import PdfReader
+
+    try:
+        page_count = len(PdfReader(content).pages)
+    except Exception as error:
+        # pypdf raises built-in errors as well as its own for a malformed file.
+        raise UnreadableDocumentError("The PDF cannot be parsed") from error
+    if page_count == 0:
+        raise UnreadableDocumentError("page_count=0")
+    return page_count
+
+
+def attach_video(url: str, actor: Profile) -> int:
+    """Return the duration of the upload in seconds."""
+    media = attach_media(url, actor, MediaAudience.EVERYONE)
+    if media.content_type not in VIDEO_CONTENT_TYPES:
+        raise UnreadableVideoError(f"content_type={media.content_type} is not MP4 or QuickTime")
+    with open_media(media) as content:
+        return run_in_thread(lambda: read_duration_sec(content))
+
+
+def attach_document(url: str, actor: Profile) -> int:
+    """Return the page count of the upload."""
+    if not url.startswith(MEDIA_URL_PREFIX):
+        raise UnreadableDocumentError(f"url={url} is not an upload")
+    media = attach_media(url, actor, MediaAudience.EVERYONE)
+    if media.kind != MediaKind.PDF:
+        raise UnreadableDocumentError(f"kind={media.kind}, expected pdf")
+    with open_media(media) as content:
+        return run_in_thread(lambda: read_page_count(content))

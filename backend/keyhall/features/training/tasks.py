@@ -1,0 +1,13 @@
+from datetime import time
+
+from keyhall.core.tasks import BackgroundTask
+from keyhall.features.training.service.completion import mark_overdue
+from keyhall.features.training.service.enrollment import renew_yearly_assignments
+from keyhall.features.training.service.notices import send_reminders
+
+# The two that notify run in the morning, so that no push wakes anyone.
+TASKS = [
+    BackgroundTask("training.mark_overdue", mark_overdue, time(3, 5)),
+    BackgroundTask("training.renew_assignments", renew_yearly_assignments, time(9, 50)),
+    BackgroundTask("training.send_reminders", send_reminders, time(10, 0)),
+]
