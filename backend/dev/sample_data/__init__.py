@@ -11,6 +11,7 @@ from dev.sample_data.escalations import seed_escalations
 from dev.sample_data.feed import seed_feed
 from dev.sample_data.knowledge import seed_knowledge
 from dev.sample_data.messages import seed_messages
+from dev.sample_data.notifications import seed_notifications
 from dev.sample_data.people import seed_people
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
@@ -23,6 +24,7 @@ FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
     seed_assistant,
     seed_feed,
     seed_messages,
+    seed_notifications,
 ]
 
 

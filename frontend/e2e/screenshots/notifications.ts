@@ -11,7 +11,7 @@ import {
 } from '../support';
 
 test('notifications', async ({ page }) => {
-  await signInAs(page, 'agent', '/notifications');
+  await signInAs(page, 'staff', '/notifications');
   await captureScreen(page, 'notifications', / [AP]M$/);
   await goOffline(page);
   await captureScreen(page, 'notifications-offline', 'Offline');

@@ -1,9 +1,8 @@
-import { getErrorMessage } from '@/api/errors';
 import { useIsOffline } from '@/api/useIsOffline';
 import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListScreen } from '@/components/ListScreen';
-import { showToast } from '@/components/ToastHost';
+import { showErrorToast } from '@/components/ToastHost';
 import { formatDayLabel } from '@/lib/dates';
 
 import { NotificationRow } from '../components/NotificationRow';
@@ -25,10 +24,7 @@ export function NotificationsScreen() {
   const markRead = useMarkNotificationsRead();
 
   function markAllRead() {
-    markRead.mutate(
-      {},
-      { onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }) },
-    );
+    markRead.mutate({}, { onError: (error) => showErrorToast(error) });
   }
 
   function openNotification({ id, path, readAt }: AppNotification) {

@@ -1,0 +1,63 @@
+"""The notifications that the seeded announcements and escalations would have caused."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import insert, select
+
+from dev.sample_data.brokerage import Brokerage
+from keyhall.core.database import get_session
+from keyhall.features.escalations.models import Escalation
+from keyhall.features.feed.models import Post, PostType
+from keyhall.features.notifications.models import Notification, NotificationKind
+from keyhall.features.notifications.service import NotificationContent, shorten_text
+
+UNREAD_AGE = timedelta(hours=30)
+
+Delivery = tuple[UUID, NotificationContent, datetime]
+
+
+def list_announcement_deliveries(brokerage: Brokerage) -> list[Delivery]:
+    deliveries: list[Delivery] = []
+    for post in get_session().scalars(select(Post).where(Post.type == PostType.ANNOUNCEMENT)):
+        content = NotificationContent(
+            NotificationKind.ANNOUNCEMENT,
+            f"Announcement from {post.author.name}",
+            post.body,
+            f"/posts/{post.id}",
+        )
+        deliveries.extend(
+            (profile.id, content, post.created_at)
+            for profile in brokerage.people.values()
+            if profile.id != post.author_id
+        )
+    return deliveries
+
+
+def list_escalation_deliveries() -> list[Delivery]:
+    deliveries: list[Delivery] = []
+    for escalation in get_session().scalars(select(Escalation)):
+        if escalation.assignee_id:
+            content = NotificationContent(
+                NotificationKind.ESCALATION,
+                f"Question from {escalation.requester.name}",
+                escalation.question,
+                f"/escalations/{escalation.id}",
+            )
+            deliveries.append((escalation.assignee_id, content, escalation.created_at))
+    return deliveries
+
+
+def seed_notifications(brokerage: Brokerage) -> None:
+    deliveries = list_announcement_deliveries(brokerage) + list_escalation_deliveries()
+    rows = [
+        {
+            **vars(content),
+            "body": shorten_text(content.body),
+            "profile_id": profile_id,
+            "created_at": created_at,
+            "read_at": created_at if brokerage.now - created_at > UNREAD_AGE else None,
+        }
+        for profile_id, content, created_at in deliveries
+    ]
+    get_session().execute(insert(Notification), rows)
