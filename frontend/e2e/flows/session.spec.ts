@@ -41,6 +41,21 @@ test('a link opened while signed out opens after sign-in', async ({ page }) => {
   await expect(page).toHaveURL(/\/more\?source=link/);
 });
 
+test('a screen opened by a link before sign-in goes back to the feed', async ({ page }) => {
+  await page.goto('/notifications');
+  await submitSignInForm(page);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText(/^Good /)).toBeVisible();
+});
+
+test('an agent who opens an admin link lands on the feed', async ({ page }) => {
+  await signInAs(page, 'agent', '/admin/knowledge');
+
+  await expect(page).toHaveURL('/');
+});
+
 test('a session revoked on the server ends and leaves nothing on the device', async ({ page }) => {
   const postText = await getFirstPostText();
   const session = await signInAs(page, 'agent');

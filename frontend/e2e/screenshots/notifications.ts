@@ -12,7 +12,7 @@ import {
 
 test('notifications', async ({ page }) => {
   await signInAs(page, 'staff', '/notifications');
-  await captureScreen(page, 'notifications', / [AP]M$/);
+  await captureScreen(page, 'notifications', / ago$/);
   await goOffline(page);
   await captureScreen(page, 'notifications-offline', 'Offline');
 });

@@ -45,7 +45,7 @@ export function ImageViewer({ url, accessibilityLabel, onClose }: ImageViewerPro
         ) : (
           <ZoomableImage
             source={source}
-            alt={accessibilityLabel}
+            accessibilityLabel={accessibilityLabel}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('failed')}
           />

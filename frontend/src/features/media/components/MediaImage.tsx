@@ -39,7 +39,7 @@ export function MediaImage({
         source={source}
         recyclingKey={url}
         transition={motion.fadeDuration}
-        alt={opensViewer ? '' : accessibilityLabel}
+        accessibilityLabel={opensViewer ? '' : accessibilityLabel}
         style={StyleSheet.absoluteFill}
       />
     </>

@@ -23,7 +23,7 @@ export function UploadPreview({ upload }: { upload: MediaUpload }) {
   return (
     <Row gap="md" style={[styles.preview, status === 'error' && styles.failed]}>
       {isImage ? (
-        <Image source={file.uri} alt="" style={styles.thumbnail} />
+        <Image source={file.uri} accessibilityLabel="" style={styles.thumbnail} />
       ) : (
         <IconCircle icon="file-text" />
       )}

@@ -3,7 +3,7 @@ import type { IconName } from '@/components/Icon';
 import { ListItem } from '@/components/ListItem';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { formatClockTime } from '@/lib/dates';
+import { formatRelativeTime } from '@/lib/dates';
 
 import type { AppNotification } from '../queries';
 
@@ -26,22 +26,22 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, onPress }: NotificationRowProps) {
   const { kind, title, body, createdAt, readAt } = notification;
-  const time = formatClockTime(createdAt);
+  const time = formatRelativeTime(createdAt);
   return (
     <ListItem
       icon={ICONS_BY_KIND[kind] ?? 'bell'}
       tone={readAt ? 'neutral' : 'primary'}
       title={title}
       subtitle={body}
-      subtitleLineCount={3}
+      hasChevron={false}
       accessibilityLabel={[!readAt && 'New', title, body, time].filter(Boolean).join(', ')}
       onPress={onPress}
     >
-      <Row gap="sm">
-        {!readAt && <Badge label="New" tone="primary" />}
+      <Row gap="sm" justify="space-between">
         <Text variant="caption" tone="muted" isTabular>
           {time}
         </Text>
+        {!readAt && <Badge label="New" tone="primary" />}
       </Row>
     </ListItem>
   );

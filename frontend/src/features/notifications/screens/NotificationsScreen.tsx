@@ -3,7 +3,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListScreen } from '@/components/ListScreen';
 import { showErrorToast } from '@/components/ToastHost';
-import { formatDayLabel } from '@/lib/dates';
+import { getDayOffset } from '@/lib/dates';
 
 import { NotificationRow } from '../components/NotificationRow';
 import { NotificationStatusRow } from '../components/NotificationStatusRow';
@@ -15,6 +15,14 @@ import {
   useUnreadNotificationCount,
   type AppNotification,
 } from '../queries';
+
+function getSectionTitle(createdAt: string): string {
+  const dayOffset = getDayOffset(createdAt);
+  if (dayOffset >= 0) {
+    return 'Today';
+  }
+  return dayOffset >= -7 ? 'Past week' : 'Earlier';
+}
 
 export function NotificationsScreen() {
   const notifications = useNotifications();
@@ -60,7 +68,7 @@ export function NotificationsScreen() {
       }
       list={notifications}
       isGrouped
-      getSectionTitle={({ createdAt }) => formatDayLabel(createdAt)}
+      getSectionTitle={({ createdAt }) => getSectionTitle(createdAt)}
       renderItem={(notification) => (
         <NotificationRow
           notification={notification}
