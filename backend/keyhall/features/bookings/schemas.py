@@ -94,7 +94,7 @@ class SpaceListQuery(PageQuery):
 
 
 class ScheduleQuery(RequestModel):
-    office_id: UUID | None = Field(default=None, description="Defaults to the caller's office.")
+    office_id: UUID
     day: Day | None = Field(default=None, description="Defaults to today in the office.")
 
 

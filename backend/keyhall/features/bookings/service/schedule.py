@@ -9,20 +9,12 @@ from sqlalchemy import select
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
-from keyhall.core.errors import NotFoundError
 from keyhall.core.records import get_record
 from keyhall.features.accounts.models import Office, Profile
 from keyhall.features.bookings import schemas
 from keyhall.features.bookings.models import Booking, Space
 from keyhall.features.bookings.service.availability import is_confirmed_during, list_active_spaces
 from keyhall.features.bookings.slots import TimeRange, get_day_range
-
-
-def get_default_office(viewer: Profile) -> Office:
-    office = viewer.office or get_session().scalar(select(Office).order_by(Office.name).limit(1))
-    if office is None:
-        raise NotFoundError("No office exists")
-    return office
 
 
 def list_bookings_by_space(
@@ -51,10 +43,8 @@ def list_bookings_by_space(
     return bookings_by_space
 
 
-def get_day_schedule(
-    viewer: Profile, office_id: UUID | None, day: date | None
-) -> schemas.DaySchedule:
-    office = get_record(Office, office_id) if office_id else get_default_office(viewer)
+def get_day_schedule(viewer: Profile, office_id: UUID, day: date | None) -> schemas.DaySchedule:
+    office = get_record(Office, office_id)
     time_zone = ZoneInfo(office.time_zone)
     day = day or get_current_time().astimezone(time_zone).date()
     hours_by_space = {space: space.opening_hours for space in list_active_spaces(office.id)}

@@ -1,0 +1,1 @@
+export { EditSpaceScreen as default } from '@/features/bookings/screens/EditSpaceScreen';

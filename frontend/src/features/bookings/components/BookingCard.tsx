@@ -1,0 +1,89 @@
+import { getErrorMessage } from '@/api/errors';
+import { useShareFile } from '@/api/files';
+import { useIsOffline } from '@/api/useIsOffline';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Column } from '@/components/Column';
+import { IconCircle } from '@/components/IconCircle';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/ToastHost';
+
+import {
+  formatDatedSlotRange,
+  formatFloor,
+  formatSlotRange,
+  joinDetails,
+  SPACE_ICONS,
+} from '../format';
+import type { Booking } from '../queries';
+import { useConfirmedCancellation } from '../useConfirmedCancellation';
+
+export function BookingCard({ booking, now }: { booking: Booking; now: number }) {
+  const isOffline = useIsOffline();
+  const shareFile = useShareFile();
+  const { requestCancellation, pendingBookingId } = useConfirmedCancellation();
+  const { space } = booking;
+  const hasStarted = Date.parse(booking.start) <= now;
+  const isViaAssistant = booking.createdVia === 'assistant';
+  const description = `${space.name}, ${formatDatedSlotRange(booking, space.office.timeZone)}`;
+
+  function addToCalendar() {
+    shareFile.mutate(
+      {
+        path: `/bookings/${booking.id}/calendar`,
+        fileName: 'booking.ics',
+        mimeType: 'text/calendar',
+      },
+      { onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }) },
+    );
+  }
+
+  return (
+    <Card tone={hasStarted ? 'success' : 'neutral'}>
+      <Row gap="md">
+        <IconCircle icon={SPACE_ICONS[space.kind]} tone={hasStarted ? 'success' : 'primary'} />
+        <Column flex gap="xxs">
+          <Text variant="heading">{space.name}</Text>
+          <Text variant="bodySmall" tone="neutral">
+            {formatSlotRange(booking, space.office.timeZone)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {joinDetails(space.office.name, formatFloor(space.floor))}
+          </Text>
+        </Column>
+      </Row>
+      {(hasStarted || isViaAssistant) && (
+        <Row gap="sm" wrap>
+          {hasStarted && <Badge label="In progress" tone="success" icon="clock" />}
+          {isViaAssistant && <Badge label="Booked with the assistant" tone="success" icon="zap" />}
+        </Row>
+      )}
+      {!hasStarted && (
+        <Row gap="sm" align="stretch">
+          <Button
+            label="Add to calendar"
+            accessibilityLabel={`Add to calendar: ${description}`}
+            icon="calendar"
+            variant="tonal"
+            size="compact"
+            disabled={isOffline}
+            isLoading={shareFile.isPending}
+            onPress={addToCalendar}
+            flex
+          />
+          <Button
+            label="Cancel"
+            accessibilityLabel={`Cancel: ${description}`}
+            variant="secondary"
+            size="compact"
+            disabled={isOffline}
+            isLoading={pendingBookingId === booking.id}
+            onPress={() => requestCancellation(booking.id, description)}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}

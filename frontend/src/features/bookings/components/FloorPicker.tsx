@@ -1,0 +1,21 @@
+import { Column } from '@/components/Column';
+import { SegmentedControl } from '@/components/SegmentedControl';
+
+import { formatFloor } from '../format';
+import { SelectChip } from './SelectChip';
+
+const MAX_SEGMENT_COUNT = 2;
+
+type FloorPickerProps = { floors: string[]; value: string; onChange: (floor: string) => void };
+
+export function FloorPicker({ floors, ...pickerProps }: FloorPickerProps) {
+  const options = floors.map((floor) => ({ value: floor, label: formatFloor(floor) }));
+  if (floors.length > MAX_SEGMENT_COUNT) {
+    return <SelectChip title="Floor" icon="layers" options={options} {...pickerProps} />;
+  }
+  return (
+    <Column flex>
+      <SegmentedControl accessibilityLabel="Floor" options={options} {...pickerProps} />
+    </Column>
+  );
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { placementsOverlap } from './floorPlan';
+import { WEEKDAY_OPTIONS } from './format';
+import { useSpaces, type Space } from './spaceQueries';
+
+// The time picker has no 24:00; the API reads 00:00 as the midnight that ends the day.
+const MIDNIGHT = '00:00';
+const POSITION_MESSAGE = 'Tap a free cell to place it.';
+const CAPACITY_MESSAGE = 'Enter a number from 1 to 1,000.';
+
+const timeOfDaySchema = z.string().regex(/:[03]0$/, 'Choose the hour or half hour.');
+
+const fieldsSchema = z.object({
+  name: z.string().trim().min(1, 'Enter a name.').max(100, 'Use 100 characters or fewer.'),
+  kind: z.enum(['room', 'resource']),
+  capacity: z
+    .number()
+    .nullable()
+    .pipe(z.number(CAPACITY_MESSAGE).min(1, CAPACITY_MESSAGE).max(1000, CAPACITY_MESSAGE)),
+  floor: z.string().trim().min(1, 'Enter a floor.').max(40, 'Use 40 characters or fewer.'),
+  isWide: z.boolean(),
+  cell: z
+    .object({ gridX: z.number(), gridY: z.number() })
+    .nullable()
+    .pipe(z.object({ gridX: z.number(), gridY: z.number() }, POSITION_MESSAGE)),
+  openFrom: timeOfDaySchema,
+  openTo: timeOfDaySchema,
+  openWeekdays: z.array(z.number()).min(1, 'Choose at least one day.'),
+});
+
+export function getGridWidth(isWide: boolean): number {
+  return isWide ? 2 : 1;
+}
+
+export function createSpaceSchema(otherSpaces: Space[]) {
+  return fieldsSchema
+    .refine(({ openFrom, openTo }) => openTo === MIDNIGHT || openFrom < openTo, {
+      path: ['openTo'],
+      message: 'Choose a closing time after the opening time.',
+    })
+    .transform(({ cell, isWide, ...values }) => ({
+      ...values,
+      ...cell,
+      gridWidth: getGridWidth(isWide),
+    }))
+    .refine(
+      (space) =>
+        !otherSpaces.some(
+          (other) => other.floor === space.floor && placementsOverlap(other, space),
+        ),
+      { path: ['cell'], message: `Another space is there. ${POSITION_MESSAGE}` },
+    );
+}
+
+type SpaceFormValues = z.input<typeof fieldsSchema>;
+
+const NEW_SPACE_VALUES: SpaceFormValues = {
+  name: '',
+  kind: 'room',
+  capacity: 4,
+  floor: '1',
+  isWide: false,
+  cell: null,
+  openFrom: '08:00',
+  openTo: '18:00',
+  openWeekdays: WEEKDAY_OPTIONS.map(({ value }) => value),
+};
+
+function getFormValues(space: Space): SpaceFormValues {
+  const { name, kind, capacity, floor, gridX, gridY, openFrom, openTo, openWeekdays } = space;
+  return {
+    name,
+    kind,
+    capacity,
+    floor,
+    isWide: space.gridWidth > 1,
+    cell: { gridX, gridY },
+    openFrom,
+    openTo: openTo === '24:00' ? MIDNIGHT : openTo,
+    openWeekdays,
+  };
+}
+
+/** The form of `space`, or of a new space, and the office's other spaces that it must not cover. */
+export function useSpaceForm(officeId: string, space?: Space) {
+  const officeSpaces = useSpaces(officeId, { isActive: true });
+  const otherSpaces = officeSpaces.items.filter(({ id }) => id !== space?.id);
+  const form = useForm({
+    resolver: zodResolver(createSpaceSchema(otherSpaces)),
+    defaultValues: space ? getFormValues(space) : NEW_SPACE_VALUES,
+  });
+  return { form, otherSpaces: { ...officeSpaces, items: otherSpaces } };
+}
+
+export type SpaceForm = ReturnType<typeof useSpaceForm>;
