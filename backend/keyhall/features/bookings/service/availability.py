@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.orm import joinedload
 
 from keyhall.core.clock import get_current_time, get_day_end, get_day_start
 from keyhall.core.database import get_session
@@ -40,8 +41,13 @@ def is_confirmed_during(time_range: TimeRange) -> ColumnElement[bool]:
 
 
 def list_active_spaces(office_id: UUID) -> list[Space]:
-    statement = select(Space).where(Space.office_id == office_id, Space.active)
-    return list(get_session().scalars(statement.order_by(Space.name)))
+    statement = (
+        select(Space)
+        .where(Space.office_id == office_id, Space.active)
+        .options(joinedload(Space.office, innerjoin=True))
+        .order_by(Space.name)
+    )
+    return list(get_session().scalars(statement))
 
 
 def list_booked_ranges(space: Space, time_range: TimeRange) -> list[TimeRange]:

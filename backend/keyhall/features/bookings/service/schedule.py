@@ -44,10 +44,11 @@ def list_bookings_by_space(
 
 
 def get_day_schedule(viewer: Profile, office_id: UUID, day: date | None) -> schemas.DaySchedule:
-    office = get_record(Office, office_id)
+    spaces = list_active_spaces(office_id)
+    office = spaces[0].office if spaces else get_record(Office, office_id)
     time_zone = ZoneInfo(office.time_zone)
     day = day or get_current_time().astimezone(time_zone).date()
-    hours_by_space = {space: space.opening_hours for space in list_active_spaces(office.id)}
+    hours_by_space = {space: space.opening_hours for space in spaces}
     # Most spaces of an office share their hours.
     open_ranges_by_hours = {
         hours: [schemas.SlotRange.model_validate(item) for item in hours.list_open_ranges(day)]

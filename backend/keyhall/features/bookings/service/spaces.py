@@ -19,6 +19,7 @@ from keyhall.core.records import (
     find_repeated_create,
     get_record,
 )
+from keyhall.features.accounts.groups import get_selected_group
 from keyhall.features.accounts.models import Office, Profile
 from keyhall.features.bookings import errors, schemas
 from keyhall.features.bookings.models import Booking, BookingStatus, Space
@@ -105,7 +106,7 @@ def create_space(
 ) -> Space:
     if space := find_repeated_create(Space, space_id, Space.creator_id, actor.id):
         return space
-    office = get_record(Office, office_id)
+    office = get_selected_group(Office, office_id)
     validate_hours(values["open_from"], values["open_to"])
     validate_active_space(space_id, office_id, values["name"])
     space = Space(id=space_id, office=office, creator_id=actor.id)
