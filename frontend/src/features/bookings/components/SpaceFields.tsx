@@ -1,5 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 
+import { Column } from '@/components/Column';
 import { ErrorState } from '@/components/ErrorState';
 import { Field } from '@/components/Field';
 import { FormChipsField } from '@/components/FormChipsField';
@@ -8,7 +9,6 @@ import { FormNumberField } from '@/components/FormNumberField';
 import { FormSegmentedField } from '@/components/FormSegmentedField';
 import { FormSwitch } from '@/components/FormSwitch';
 import { FormTextField } from '@/components/FormTextField';
-import { Column } from '@/components/Column';
 import { Row } from '@/components/Row';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
