@@ -1,6 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+} from 'react-native';
 
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -12,10 +18,6 @@ import { Screen, type ScreenFrameProps } from './Screen';
 
 const FOLLOW_NEWEST_ITEM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
 const END_TOLERANCE = 80;
-
-function isAtEnd({ contentOffset, layoutMeasurement, contentSize }: NativeScrollEvent): boolean {
-  return contentOffset.y + layoutMeasurement.height >= contentSize.height - END_TOLERANCE;
-}
 
 type ChatScreenProps<Item> = Omit<ScreenFrameProps, 'footer' | 'floatingAction'> &
   KeyProps<Item> & {
@@ -47,9 +49,17 @@ export function ChatScreen<Item>({
   const flashListRef = listRef ?? ownListRef;
   // Null until the first scroll; a short thread never scrolls.
   const isAtEndRef = useRef<boolean>(null);
+  const heightRef = useRef<number>(null);
+
+  function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    // The event's own height can already be the resized one, before `onLayout` has run.
+    const height = heightRef.current ?? layoutMeasurement.height;
+    isAtEndRef.current = contentOffset.y + height >= contentSize.height - END_TOLERANCE;
+  }
 
   // FlashList follows new items but not a resize, as by the keyboard or a growing input.
-  function keepEndVisible() {
+  function keepEndVisible({ nativeEvent }: LayoutChangeEvent) {
+    heightRef.current = nativeEvent.layout.height;
     if (isAtEndRef.current ?? initialIndex === undefined) {
       flashListRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
@@ -78,9 +88,7 @@ export function ChatScreen<Item>({
           ListHeaderComponent={<NextPageStatus list={list} />}
           ListFooterComponent={<>{listFooter}</>}
           onStartReached={() => loadNextPageOnScroll(list)}
-          onScroll={({ nativeEvent }) => {
-            isAtEndRef.current = isAtEnd(nativeEvent);
-          }}
+          onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
           onLayout={keepEndVisible}
           maintainVisibleContentPosition={FOLLOW_NEWEST_ITEM}
           keyboardShouldPersistTaps="handled"
