@@ -1,4 +1,4 @@
-// Starts the dev API, waits until it answers, then starts Expo in this terminal.
+// Starts the dev API, which prints its address and the test logins, then Expo in this terminal.
 import { spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -33,16 +33,14 @@ process.on('SIGTERM', () => stopAll(0));
 
 startProcess('poetry', ['-C', 'backend', 'run', 'python', '-m', 'dev'], {
   stdio: ['ignore', 'inherit', 'inherit'],
+  // A log line for each request would scroll the QR code away.
+  env: { LOG_LEVEL: 'WARNING', ...process.env },
 });
 while (!(await isApiReady())) {
   await sleep(300);
 }
 
-console.log(`
-API:          ${apiUrl}
-Test logins:  backend/dev/seed_data/accounts.json
-App:          scan the QR code below with a phone on this network, or press w for the browser
-`);
+console.log('App: scan the QR code with a phone on this network, or press w for the browser');
 
 // --offline keeps Expo from contacting its hosted service; the local network still works.
 startProcess('expo', ['start', '--offline', ...process.argv.slice(2)], {
