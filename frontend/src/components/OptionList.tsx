@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { normalizeText } from '@/lib/text';
+
 import { ChoiceRow } from './ChoiceRow';
 import { EmptyState } from './EmptyState';
 import { ListGroup } from './ListGroup';
@@ -15,13 +17,6 @@ type OptionListProps<Value> = {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
 };
-
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Radio rows, with a search that ignores case and accents once the list is long. */
 export function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>) {

@@ -33,6 +33,7 @@ export function usePeopleSearch(
   );
   const isOffline = useIsOffline();
   const savedDirectory = useSavedDirectory();
+  const canUseSavedDirectory = Boolean(savedDirectory?.savedAt) && active !== false;
   const list = usePagedList<Profile>({
     queryKey: [...PROFILES_QUERY_KEY, 'list', query, filters],
     fetchPage: ({ cursor, signal }) =>
@@ -42,21 +43,20 @@ export function usePeopleSearch(
           signal,
         }),
       ),
-    keepsPreviousItems: true,
+    keepsPreviousItems: !canUseSavedDirectory && active !== false,
   });
 
-  const usesSavedDirectory = (isOffline || list.isPending) && active !== false;
-  const savedList = useMemo(
-    () =>
-      usesSavedDirectory && savedDirectory?.savedAt
-        ? {
-            items: searchProfiles(savedDirectory.index, query, filters),
-            dataUpdatedAt: savedDirectory.savedAt,
-          }
-        : undefined,
-    [usesSavedDirectory, savedDirectory, query, filters],
+  const isAwaitingServer = canUseSavedDirectory && (isOffline || list.isPending);
+  const savedIndex = isAwaitingServer ? savedDirectory?.index : undefined;
+  const savedItems = useMemo(
+    () => savedIndex && searchProfiles(savedIndex, query, filters),
+    [savedIndex, query, filters],
   );
-  return savedList ? { ...savedList, refetch: list.refetch } : list;
+  // The copy can lack recent joiners, so online only the server says that no one matches.
+  if (savedItems && (isOffline || savedItems.length > 0)) {
+    return { items: savedItems, dataUpdatedAt: savedDirectory?.savedAt, refetch: list.refetch };
+  }
+  return list;
 }
 
 export function useProfileQuery(id: string) {

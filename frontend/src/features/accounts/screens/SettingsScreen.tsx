@@ -1,38 +1,27 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 
-import { signOut, useCurrentProfile } from '@/api/session';
+import { useCurrentProfile } from '@/api/session';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { useConfirm } from '@/components/DialogProvider';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { NotificationStatusRow } from '@/features/notifications/components/NotificationStatusRow';
 
+import { useConfirmSignOut } from '../useConfirmSignOut';
+
 export function SettingsScreen() {
   const profile = useCurrentProfile();
-  const confirm = useConfirm();
-
-  async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: 'Sign out of Keyhall?',
-      message: 'Anything saved on this phone, including unsent drafts, is removed.',
-      confirmLabel: 'Sign out',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await signOut();
-    }
-  }
+  const confirmSignOut = useConfirmSignOut();
 
   return (
     <ScrollScreen title="Settings" gap="lg">
       <ListGroup>
         <ListItem
           title={profile.name}
-          subtitle="Edit your photo, name, title and phone"
+          subtitle="Edit your profile"
           accessibilityLabel="Edit profile"
           leading={<Avatar name={profile.name} photoUrl={profile.photoUrl} size="lg" />}
           onPress={() => router.push('/settings/profile')}

@@ -85,3 +85,19 @@ test('reveals the password on request', () => {
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });
+
+test('offers company sign-in when the server has it', async () => {
+  stubApi({ 'GET /auth/options': { hasSso: true } });
+  renderSignIn();
+
+  expect(await screen.findByText('Continue with company sign-in')).toBeOnTheScreen();
+});
+
+test('hides company sign-in when the server lacks it', async () => {
+  stubApi({ 'GET /auth/options': { hasSso: false } });
+  const { queryClient } = renderSignIn();
+
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  expect(screen.queryByText('Continue with company sign-in')).toBeNull();
+});

@@ -39,6 +39,11 @@ function formatSegmentLabel(label: string, count: number | undefined): string {
   return count ? `${label} ${count.toLocaleString()}` : label;
 }
 
+function describeInvitation({ name, email, role, sentAt }: Invitation): string {
+  const details = `${ROLE_LABELS[role]} · sent ${formatShortDate(sentAt)}`;
+  return name ? `${email}\n${details}` : details;
+}
+
 function RoleBadge({ role }: Pick<Profile, 'role'>) {
   return role === 'agent' ? null : (
     <Badge label={ROLE_LABELS[role]} tone={role === 'admin' ? 'primary' : 'info'} />
@@ -55,17 +60,15 @@ export function UsersScreen() {
   const list: ListSource<Profile | Invitation> = status === 'invited' ? invitations : profiles;
 
   function renderUser(user: Profile | Invitation) {
-    const roleBadge = <RoleBadge role={user.role} />;
     if ('sentAt' in user) {
       return (
         <ListItem
           icon="mail"
           tone="neutral"
           title={user.name || user.email}
-          subtitle={`${user.name ? `${user.email}\n` : ''}Sent ${formatShortDate(user.sentAt)}`}
+          subtitle={describeInvitation(user)}
           subtitleLineCount={3}
-          trailing={roleBadge}
-          hasChevron
+          hasChevron={false}
           onPress={() => setSelectedInvitation(user)}
         />
       );
@@ -73,7 +76,7 @@ export function UsersScreen() {
     return (
       <PersonRow
         profile={user}
-        trailing={roleBadge}
+        trailing={<RoleBadge role={user.role} />}
         onPress={() => router.push(`/admin/users/${user.id}`)}
       />
     );

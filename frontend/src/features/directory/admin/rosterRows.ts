@@ -17,8 +17,8 @@ export interface RosterRow {
 function describeRemark({ rowNumber, label, message }: Schemas['RosterRemark']) {
   return {
     id: String(rowNumber),
-    title: label ? `Row ${rowNumber}: ${label}` : `Row ${rowNumber}`,
-    subtitle: message,
+    title: `Row ${rowNumber}`,
+    subtitle: label ? `${label}\n${message}` : message,
   };
 }
 

@@ -23,7 +23,7 @@ export function PersonRow({ profile, onPress, isChecked, trailing }: PersonRowPr
     onPress,
   };
   return isChecked === undefined ? (
-    <ListItem {...rowProps} trailing={trailing} hasChevron />
+    <ListItem {...rowProps} trailing={trailing} />
   ) : (
     <ChoiceRow {...rowProps} role="checkbox" isChecked={isChecked} />
   );

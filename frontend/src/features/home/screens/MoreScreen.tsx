@@ -1,8 +1,8 @@
-import { signOut, useCurrentProfile } from '@/api/session';
-import { useConfirm } from '@/components/DialogProvider';
+import { useCurrentProfile } from '@/api/session';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { useConfirmSignOut } from '@/features/accounts/useConfirmSignOut';
 
 import { DestinationGroups } from '../components/DestinationGroups';
 import { ProfileCard } from '../components/ProfileCard';
@@ -10,19 +10,7 @@ import { MORE_DESTINATIONS } from '../destinations';
 
 export function MoreScreen() {
   const profile = useCurrentProfile();
-  const confirm = useConfirm();
-
-  async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: 'Sign out of Keyhall?',
-      message: 'Anything saved on this phone for offline use will be removed.',
-      confirmLabel: 'Sign out',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await signOut();
-    }
-  }
+  const confirmSignOut = useConfirmSignOut();
 
   return (
     <ScrollScreen overline="Your hub" title="More">
