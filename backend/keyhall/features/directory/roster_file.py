@@ -2,11 +2,12 @@
 
 import csv
 import io
+import unicodedata
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
 
-import charset_normalizer
+from bs4.dammit import UnicodeDammit
 
 from keyhall.core.errors import InvalidInputError
 
@@ -14,8 +15,8 @@ MAX_ROW_COUNT = 5000
 MAX_FILE_BYTES = 2 * 1024 * 1024
 MAX_HEADER_ROW_NUMBER = 50
 DELIMITERS = ",;\t|"
-# What Excel writes as "CSV UTF-8", "Unicode Text" and plain "CSV".
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# For a file without a byte-order mark, in order. Excel's plain "CSV" is the second.
+ENCODINGS = ["utf-8", "windows-1252"]
 # Headings without case, spaces or punctuation. Of two in one file, the earlier in its tuple wins.
 HEADINGS_BY_FIELD = {
     "email": ("workemail", "email", "emailaddress", "companyemail"),
@@ -64,7 +65,8 @@ def normalize_heading(cell: str) -> str:
 
 
 def clean_cell(cell: str) -> str:
-    return "".join(filter(str.isprintable, " ".join(cell.split()))).strip()
+    line = " ".join(unicodedata.normalize("NFC", cell).split())
+    return "".join(filter(str.isprintable, line)).strip()
 
 
 def read_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
@@ -135,7 +137,7 @@ def read_data_rows(text: str, header: Header) -> Iterator[FileRow]:
 
 
 def parse_roster_file(content: bytes) -> RosterFile:
-    text = str(charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best())
+    text = UnicodeDammit(content, user_encodings=ENCODINGS).unicode_markup or ""
     header = find_header(text)
     require_unique_headings(header)
     rows = list(islice(read_data_rows(text, header), MAX_ROW_COUNT + 1))

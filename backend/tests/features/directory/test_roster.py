@@ -35,6 +35,7 @@ def list_values(content):
         " E-MAIL ADDRESS ,full_name\nz@b.example , Zoë\n".encode(),
         'sep=;\n"Name";"Email"\n"Zoë";"z@b.example"'.encode(),
         "Roster, spring\n,\nName,Email\n,\nZoë,z@b.example\n\n,\n".encode(),
+        "Name,Email\nZoe\u0308,z@b.example".encode(),
         "Name,Email\rZoë,z@b.example\r".encode(),
     ],
 )
@@ -43,7 +44,7 @@ def test_saved_variant_reads_like_clean_file(content):
 
 
 @given(
-    st.lists(st.text("aé,;\"'|", min_size=1, max_size=8), min_size=1, max_size=4),
+    st.lists(st.text("aé覆斤,;\"'|", min_size=1, max_size=8), min_size=1, max_size=4),
     st.sampled_from(",;\t"),
 )
 def test_written_names_are_read_back(names, delimiter):
