@@ -41,7 +41,7 @@ async function renderSavedDirectory() {
     </>,
   );
   await waitFor(() => expect(view.queryClient.isFetching()).toBe(0));
-  return view;
+  await screen.findByText(marian.name);
 }
 
 async function searchForZoe() {
