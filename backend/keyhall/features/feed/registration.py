@@ -1,4 +1,6 @@
 from keyhall.core.feature import Feature
 from keyhall.features.feed.routes import blueprint
+from keyhall.features.feed.schemas import PollUpdate, PostEvent
+from keyhall.features.feed.tasks import TASKS
 
-FEATURE = Feature(blueprints=[blueprint])
+FEATURE = Feature(blueprints=[blueprint], tasks=TASKS, event_schemas=[PollUpdate, PostEvent])

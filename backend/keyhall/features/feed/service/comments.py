@@ -1,0 +1,81 @@
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from keyhall.core.audit import FieldChange, apply_changes, record_audit_event
+from keyhall.core.clock import get_current_time
+from keyhall.core.errors import ForbiddenError, NotFoundError
+from keyhall.core.pagination import Page, PageQuery, fetch_page
+from keyhall.core.records import add_record, find_repeated_create, get_record
+from keyhall.features.accounts.models import Profile
+from keyhall.features.feed.models import Comment, Post
+from keyhall.features.feed.service.lookup import can_manage_post, get_headline, get_post
+from keyhall.features.notifications.models import NotificationKind
+from keyhall.features.notifications.service import NotificationContent, notify_profiles
+
+
+def list_comments(post_id: UUID, query: PageQuery) -> Page[Comment]:
+    get_post(post_id)
+    statement = (
+        select(Comment)
+        .where(Comment.post_id == post_id, Comment.deleted_at.is_(None))
+        .options(joinedload(Comment.author, innerjoin=True))
+    )
+    return fetch_page(statement, [Comment.created_at, Comment.id], query, descending=True)
+
+
+def create_comment(comment_id: UUID, post_id: UUID, author: Profile, body: str) -> Comment:
+    if comment := find_repeated_create(Comment, comment_id, Comment.author_id, author.id):
+        return comment
+    post = get_post(post_id, lock=True)
+    post.comment_count += 1
+    comment = add_record(Comment(id=comment_id, post_id=post_id, author=author, body=body))
+    if author.id != post.author_id:
+        content = NotificationContent(
+            NotificationKind.COMMENT, f"{author.name} commented on your post", body, post.path
+        )
+        notify_profiles([post.author_id], content)
+    return comment
+
+
+def lock_comment(comment_id: UUID) -> tuple[Comment, Post]:
+    comment = get_record(Comment, comment_id, lock=True)
+    if comment.deleted_at is not None:
+        raise NotFoundError(f"Comment id={comment_id} does not exist")
+    return comment, get_post(comment.post_id, lock=True)
+
+
+def audit_moderation(
+    comment: Comment, post: Post, actor: Profile, action: str, changes: Mapping[str, FieldChange]
+) -> None:
+    if actor.id != comment.author_id:
+        record_audit_event(
+            actor.id,
+            action,
+            subject_type="comment",
+            subject_id=comment.id,
+            subject_label=f"{comment.author.name}, on “{get_headline(post)}”",
+            changes=changes,
+        )
+
+
+def edit_comment(comment_id: UUID, editor: Profile, body: str) -> Comment:
+    comment, post = lock_comment(comment_id)
+    if editor.id != comment.author_id and not editor.is_admin:
+        raise ForbiddenError(f"profile_id={editor.id} cannot edit comment_id={comment_id}")
+    if changes := apply_changes(comment, {"body": body}):
+        comment.edited_at = get_current_time()
+        audit_moderation(comment, post, editor, "updated", changes)
+    return comment
+
+
+def delete_comment(comment_id: UUID, actor: Profile) -> None:
+    comment, post = lock_comment(comment_id)
+    if actor.id != comment.author_id and not can_manage_post(actor, post):
+        raise ForbiddenError(f"profile_id={actor.id} cannot delete comment_id={comment_id}")
+    comment.deleted_at = get_current_time()
+    post.comment_count -= 1
+    changes = {"body": FieldChange(before=comment.body, after=None)}
+    audit_moderation(comment, post, actor, "deleted", changes)
