@@ -1,36 +1,64 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Column } from '@/components/Column';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
-import { formatRelativeTime } from '@/lib/dates';
+import { MediaImage } from '@/features/media/components/MediaImage';
+import { opacities, spacing, type Accent } from '@/theme/tokens';
 
-import type { Post } from '../queries';
+import type { Post } from '../postCache';
+import { EventPanel } from './EventPanel';
+import { PollPanel } from './PollPanel';
+import { PostBody } from './PostBody';
+import { PostFooter } from './PostFooter';
+import { PostHeader } from './PostHeader';
 
-const POST_TYPE_LABELS: Record<Post['type'], string> = {
-  update: 'Update',
-  announcement: 'Announcement',
-};
+interface PostCardProps {
+  post: Post;
+  /** The card on the post's own screen: unfolded, with the full image. */
+  isDetail?: boolean;
+}
 
-export const PostCard = memo(function PostCard({ post }: { post: Post }) {
+function getCardTone(post: Post): Accent {
+  if (post.pinned) {
+    return 'primary';
+  }
+  return post.type === 'announcement' ? 'info' : 'neutral';
+}
+
+export const PostCard = memo(function PostCard({ post, isDetail = false }: PostCardProps) {
+  const { eventStart, eventEnd } = post;
+  const openPost = isDetail ? undefined : () => router.push(`/posts/${post.id}`);
+
   return (
-    <Card tone={post.pinned ? 'primary' : 'neutral'}>
-      <Row gap="md">
-        <Avatar name={post.author.name} photoUrl={post.author.photoUrl} />
-        <Column flex>
-          <Text variant="label" numberOfLines={1}>
-            {post.author.name}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {POST_TYPE_LABELS[post.type]} · {formatRelativeTime(post.createdAt)}
-          </Text>
-        </Column>
-        {post.pinned && <Badge label="Pinned" tone="primary" icon="bookmark" />}
-      </Row>
-      <Text>{post.body}</Text>
+    <Card tone={getCardTone(post)} style={styles.card}>
+      {/* Not one element to a screen reader, which must reach the links; the footer opens the post. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={openPost}
+        style={({ pressed }) => [styles.summary, pressed && !isDetail && styles.pressed]}
+      >
+        <PostHeader post={post} />
+        <PostBody post={post} isFoldable={!isDetail} />
+      </Pressable>
+      {post.imageUrl && (
+        <MediaImage
+          url={post.imageUrl}
+          size={isDetail ? 'full' : 'thumbnail'}
+          accessibilityLabel={`Photo from ${post.author.name}`}
+        />
+      )}
+      {post.type === 'poll' && <PollPanel post={post} />}
+      {eventStart && eventEnd && <EventPanel post={post} start={eventStart} end={eventEnd} />}
+      <PostFooter post={post} onOpen={openPost} />
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  // The footer's touch targets supply the rest of the bottom padding.
+  card: { paddingBottom: spacing.xs },
+  summary: { gap: spacing.md },
+  pressed: { opacity: opacities.pressed },
 });

@@ -1,25 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createProfile } from '@/testing/createProfile';
 import { goOffline, renderScreen } from '@/testing/renderScreen';
 import { createPage, neverReply, replyWithError, stubApi } from '@/testing/stubApi';
 
-import type { Post } from '../queries';
 import { FeedScreen } from './FeedScreen';
-
-function createPost(overrides: Partial<Post> = {}): Post {
-  const author = createProfile({ name: 'Dana Whitfield' });
-  return {
-    id: 'post-1',
-    type: 'update',
-    author,
-    authorId: author.id,
-    body: 'Lockboxes are back in stock.',
-    pinned: false,
-    createdAt: '2026-01-05T15:00:00Z',
-    ...overrides,
-  };
-}
+import { createPost } from '../testing/createPost';
 
 test('shows a post with its author and type', async () => {
   stubApi({ 'GET /posts': createPage([createPost({ type: 'announcement' })]) });

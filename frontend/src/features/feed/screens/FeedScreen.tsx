@@ -1,25 +1,64 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import dayjs from 'dayjs';
+import { router } from 'expo-router';
+import { useRef } from 'react';
 
+import { isStaffOrAdmin, useCurrentProfile } from '@/api/session';
+import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/ListScreen';
+import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 
 import { PostCard } from '../components/PostCard';
 import { getGreeting } from '../greeting';
+import { useHasNewPosts, usePostEvents } from '../liveUpdates';
+import type { Post } from '../postCache';
 import { usePosts } from '../queries';
 
+const NEW_POST_ACTION = {
+  accessibilityLabel: 'New post',
+  onPress: () => router.push('/posts/new'),
+};
+
 export function FeedScreen() {
+  const canPublish = isStaffOrAdmin(useCurrentProfile());
   const posts = usePosts();
+  const hasNewPosts = useHasNewPosts(posts.items);
+  const listRef = useRef<FlashListRef<Post>>(null);
   const now = dayjs();
+  usePostEvents();
+
+  function showNewPosts() {
+    listRef.current?.scrollToTop({ animated: true });
+    void posts.refetch();
+  }
 
   return (
     <ListScreen
       overline={now.format('dddd, MMMM D')}
       title={getGreeting(now.hour())}
+      actions={<NotificationBell />}
+      toolbar={
+        hasNewPosts && (
+          <Button
+            label="New posts"
+            icon="arrow-up"
+            variant="tonal"
+            size="compact"
+            onPress={showNewPosts}
+          />
+        )
+      }
+      floatingAction={canPublish ? NEW_POST_ACTION : undefined}
       list={posts}
+      listRef={listRef}
       renderItem={(post) => <PostCard post={post} />}
+      getItemType={(post) => post.type}
       empty={{
         icon: 'radio',
         title: 'No posts yet',
-        message: 'Updates, events and polls from your brokerage will appear here.',
+        message: canPublish
+          ? 'Tap + to share the first update, event or poll.'
+          : 'Updates, events and polls from your brokerage will appear here.',
       }}
     />
   );

@@ -1,0 +1,1 @@
+export { AttendeesScreen as default } from '@/features/feed/screens/AttendeesScreen';

@@ -1,0 +1,1 @@
+export { PostHistoryScreen as default } from '@/features/feed/screens/PostHistoryScreen';

@@ -1,0 +1,68 @@
+import { useWatch, type Control } from 'react-hook-form';
+
+import { FormDateTimeField } from '@/components/FormDateTimeField';
+import { FormTextField } from '@/components/FormTextField';
+import { FormImageField } from '@/features/media/components/FormImageField';
+
+import { MAX_BODY_LENGTH, MAX_LOCATION_LENGTH, type PostValues } from '../postForm';
+import { PollOptionFields } from './PollOptionFields';
+
+const BODY_FIELDS = {
+  update: { label: 'Message', placeholder: 'What’s new?', lineCount: 6 },
+  announcement: { label: 'Message', placeholder: 'What does everyone need to know?', lineCount: 6 },
+  event: { label: 'Event', placeholder: 'Name on the first line, details below', lineCount: 4 },
+  poll: { label: 'Question', placeholder: 'What do you want to ask?', lineCount: 2 },
+} as const;
+
+interface PostFieldsProps {
+  control: Control<PostValues>;
+  /** Hides the question and options of a poll that has votes. */
+  isPollLocked?: boolean;
+}
+
+export function PostFields({ control, isPollLocked = false }: PostFieldsProps) {
+  const [type, eventStart] = useWatch({ control, name: ['type', 'eventStart'] });
+
+  return (
+    <>
+      {!isPollLocked && (
+        <FormTextField
+          {...BODY_FIELDS[type]}
+          control={control}
+          name="body"
+          multiline
+          characterLimit={MAX_BODY_LENGTH}
+        />
+      )}
+      {type === 'event' && (
+        <>
+          <FormDateTimeField control={control} name="eventStart" label="Starts" mode="datetime" />
+          <FormDateTimeField
+            control={control}
+            name="eventEnd"
+            label="Ends"
+            mode="datetime"
+            minimumDate={eventStart ? new Date(eventStart) : undefined}
+          />
+          <FormTextField
+            control={control}
+            name="location"
+            label="Location"
+            placeholder="A room, an address or a link"
+            maxLength={MAX_LOCATION_LENGTH}
+          />
+        </>
+      )}
+      {type === 'poll' && !isPollLocked && <PollOptionFields control={control} />}
+      {type === 'poll' && (
+        <FormDateTimeField
+          control={control}
+          name="pollClosesAt"
+          label="Voting closes"
+          mode="datetime"
+        />
+      )}
+      <FormImageField control={control} name="imageUrl" label="Photo (optional)" />
+    </>
+  );
+}

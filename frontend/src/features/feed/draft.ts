@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { getAccountStorageKey } from '@/api/accountStorage';
+import { reportError } from '@/api/config';
+import { createId } from '@/api/createId';
+import { useCurrentProfile } from '@/api/session';
+
+import { postValuesSchema, type PostValues } from './postForm';
+
+const draftSchema = z.object({ postId: z.string(), values: postValuesSchema });
+
+export type Draft = z.infer<typeof draftSchema>;
+
+function useDraftKey(): string {
+  return getAccountStorageKey(useCurrentProfile().id, 'post-draft');
+}
+
+/** The data is null without a draft, or with one in the format of another app version. */
+export function useSavedDraft() {
+  const draftKey = useDraftKey();
+  return useQuery({
+    queryKey: [draftKey],
+    queryFn: async () => {
+      const json = await AsyncStorage.getItem(draftKey);
+      return draftSchema.safeParse(JSON.parse(json ?? 'null')).data ?? null;
+    },
+    gcTime: 0,
+  });
+}
+
+/**
+ * Stores the form after each change. The post ID changes with the input: an unchanged retry, even
+ * after a restart, cannot publish twice, and a changed one is not mistaken for the first attempt.
+ */
+export function useDraftStorage(form: UseFormReturn<PostValues>, savedDraft: Draft | null) {
+  const draftKey = useDraftKey();
+  const draftRef = useRef(savedDraft);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values: formValues }) => {
+          const values = postValuesSchema.parse(formValues);
+          if (JSON.stringify(values) !== JSON.stringify(draftRef.current?.values)) {
+            draftRef.current = { postId: createId(), values };
+            AsyncStorage.setItem(draftKey, JSON.stringify(draftRef.current)).catch(reportError);
+          }
+        },
+      }),
+    [form, draftKey],
+  );
+
+  return {
+    getPostId: () => draftRef.current?.postId ?? createId(),
+    deleteDraft: () => void AsyncStorage.removeItem(draftKey).catch(reportError),
+  };
+}
