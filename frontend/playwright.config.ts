@@ -12,7 +12,7 @@ import {
 } from './e2e/support/environment';
 
 const FIND_CHROMIUM =
-  'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || command -v google-chrome';
 
 export default defineConfig({
   // The tests share one database.
