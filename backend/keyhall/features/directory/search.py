@@ -1,17 +1,21 @@
 """Listing and searching profiles."""
 
+from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, any_, func, or_, select, true
+from sqlalchemy import ColumnElement, Row, Select, and_, func, select, true, union_all
 
 from keyhall.core.access import STAFF_ROLES
+from keyhall.core.database import get_session
 from keyhall.core.errors import ForbiddenError
 from keyhall.core.pagination import Page, fetch_row_page
 from keyhall.core.services import get_settings
 from keyhall.core.text_search import MAX_QUERY_WORD_COUNT, contains_words, normalize_text
-from keyhall.features.accounts.groups import Group
 from keyhall.features.accounts.models import Office, Profile, Team
 from keyhall.features.directory.schemas import ProfileQuery
+
+TRIGRAM_LENGTH = 3
 
 SELECT_CONTACTS: Select[*tuple[Any, ...]] = (
     select(
@@ -31,25 +35,39 @@ SELECT_CONTACTS: Select[*tuple[Any, ...]] = (
 )
 
 
-def select_matching_group_ids(model: type[Group], word: str) -> ColumnElement[Any]:
-    # With an array, unlike IN (subquery), PostgreSQL can OR the results of the three indexes.
-    statement = select(model.id).where(contains_words(normalize_text(model.name), word))
-    return func.array(statement.correlate(None).scalar_subquery())
+def find_matching_groups(words: Sequence[str]) -> list[list[UUID]]:
+    """Return, for each word, the IDs of the offices and teams whose name holds it."""
+    groups = union_all(select(Office.id, Office.name), select(Team.id, Team.name)).subquery()
+    matching_ids = [
+        func.array_agg(groups.c.id).filter(contains_words(normalize_text(groups.c.name), word))
+        for word in words
+    ]
+    return [ids or [] for ids in get_session().execute(select(*matching_ids)).one()]
 
 
-def matches_word(word: str) -> ColumnElement[bool]:
+def matches_word(word: str, group_ids: Sequence[UUID]) -> ColumnElement[bool]:
     if "@" in word:
         return Profile.email.contains(word.lower(), autoescape=True)
-    return or_(
-        contains_words(Profile.search_text, word),
-        Profile.office_id == any_(select_matching_group_ids(Office, word)),
-        Profile.team_id == any_(select_matching_group_ids(Team, word)),
-    )
+    if len(word) < TRIGRAM_LENGTH:
+        # For so short a word, LIKE can read the whole trigram index, which is slower than a scan.
+        condition = func.strpos(Profile.search_text, normalize_text(word)) > 0
+    else:
+        condition = contains_words(Profile.search_text, word)
+    if group_ids:
+        condition |= Profile.office_id.in_(group_ids) | Profile.team_id.in_(group_ids)
+    return condition
 
 
 def matches_search(text: str) -> ColumnElement[bool]:
-    """Match profiles that have every word of `text` in their name, title, team or office."""
-    return and_(true(), *map(matches_word, text.split()[:MAX_QUERY_WORD_COUNT]))
+    """Match profiles that have every word of `text` in their name, title, team or office.
+
+    The groups are found by a query of their own. With a subquery, PostgreSQL expects many
+    matches and scans the table in name order instead of using the trigram index.
+    """
+    words = text.split()[:MAX_QUERY_WORD_COUNT]
+    if not words:
+        return true()
+    return and_(*map(matches_word, words, find_matching_groups(words)))
 
 
 def list_profiles(query: ProfileQuery, actor: Profile) -> Page[Row[*tuple[Any, ...]]]:
