@@ -265,6 +265,7 @@ class LearnerModule(ModuleSummary):
 
 class Assignment(AssignmentBase):
     course: AssignedCourseDetail
+    user: PersonSummary
     modules: list[LearnerModule] = Field(default=[])
 
 

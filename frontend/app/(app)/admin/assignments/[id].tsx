@@ -1,0 +1,1 @@
+export { ExtendAssignmentScreen as default } from '@/features/training/admin/ExtendAssignmentScreen';

@@ -1,0 +1,1 @@
+export { EditModuleScreen as default } from '@/features/training/admin/EditModuleScreen';

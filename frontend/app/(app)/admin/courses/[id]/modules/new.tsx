@@ -1,0 +1,1 @@
+export { NewModuleScreen as default } from '@/features/training/admin/NewModuleScreen';

@@ -1,0 +1,1 @@
+export { AttemptsScreen as default } from '@/features/training/screens/AttemptsScreen';

@@ -1,0 +1,1 @@
+export { CourseLinkScreen as default } from '@/features/training/screens/CourseLinkScreen';

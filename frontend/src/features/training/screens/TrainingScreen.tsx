@@ -1,0 +1,40 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { ListScreen } from '@/components/ListScreen';
+
+import { AssignmentCard } from '../components/AssignmentCard';
+import { TrainingSummaryCard } from '../components/TrainingSummaryCard';
+import { formatCount } from '../labels';
+import { useAssignments, useTrainingSummary } from '../queries';
+
+export function TrainingScreen() {
+  const assignments = useAssignments();
+  const { data: summary, refetch: refetchSummary } = useTrainingSummary();
+  const refetchAssignments = assignments.refetch;
+  const refresh = useCallback(
+    () => Promise.all([refetchAssignments(), refetchSummary()]),
+    [refetchAssignments, refetchSummary],
+  );
+  // A tab stays mounted, and would otherwise miss a course assigned meanwhile.
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+  const hasCourses = summary !== undefined && summary.courseCount > 0;
+  return (
+    <ListScreen
+      overline={
+        hasCourses ? `${formatCount(summary.courseCount, 'course')} assigned` : 'Your courses'
+      }
+      title="Training"
+      list={assignments}
+      onRefresh={refresh}
+      header={hasCourses && <TrainingSummaryCard summary={summary} />}
+      renderItem={(assignment) => <AssignmentCard assignment={assignment} />}
+      empty={{
+        icon: 'book-open',
+        title: 'No courses assigned',
+        message: 'You’ll get a notification when your brokerage assigns you one.',
+      }}
+    />
+  );
+}
