@@ -13,6 +13,7 @@ from dev.sample_data.knowledge import seed_knowledge
 from dev.sample_data.messages import seed_messages
 from dev.sample_data.notifications import seed_notifications
 from dev.sample_data.people import seed_people
+from dev.sample_data.training import seed_training
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
 
@@ -21,6 +22,7 @@ FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
     seed_knowledge,
     seed_escalations,
     seed_bookings,
+    seed_training,
     seed_assistant,
     seed_feed,
     seed_messages,

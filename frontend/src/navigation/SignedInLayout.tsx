@@ -6,6 +6,7 @@ import { SessionSync } from '@/api/SessionSync';
 import { SavedDirectorySync } from '@/features/directory/components/SavedDirectorySync';
 import { MessageSync } from '@/features/messages/components/MessageSync';
 import { NotificationSync } from '@/features/notifications/components/NotificationSync';
+import { ProgressSync } from '@/features/training/components/ProgressSync';
 
 import { STACK_OPTIONS } from './stackOptions';
 
@@ -26,6 +27,7 @@ export function SignedInLayout() {
   return (
     <SessionSync>
       <MessageSync />
+      <ProgressSync />
       <SavedDirectorySync />
       <Stack screenOptions={STACK_OPTIONS} />
       <NotificationSync />

@@ -15,7 +15,9 @@ export function CourseLearners({ course }: { course: Course }) {
   const confirm = useConfirm();
   const { counts, teams } = course;
   const learnerCount = countLearners(counts);
-  const audiences: Audience[] = course.assignedToEveryone ? [{ name: 'Everyone' }, ...teams] : teams;
+  const audiences: Audience[] = course.assignedToEveryone
+    ? [{ name: 'Everyone' }, ...teams]
+    : teams;
 
   async function confirmRemoval({ id, name }: Audience) {
     const isConfirmed = await confirm({

@@ -18,7 +18,9 @@ const SUGGESTED_DAY_COUNT = 7;
 
 function ExtensionForm({ assignment }: { assignment: Assignment }) {
   const extendAssignment = useExtendAssignment(assignment.id);
-  const earliestDay = toZonedTime(assignment.status === 'overdue' ? new Date() : assignment.dueDate);
+  const earliestDay = toZonedTime(
+    assignment.status === 'overdue' ? new Date() : assignment.dueDate,
+  );
   const form = useForm({
     defaultValues: { dueDate: getDateKey(earliestDay.add(SUGGESTED_DAY_COUNT, 'day')) },
   });

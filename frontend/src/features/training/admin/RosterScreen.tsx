@@ -43,7 +43,10 @@ export function RosterScreen() {
       onSuccess: ({ learnerCount }) =>
         showToast(
           learnerCount > 0
-            ? { type: 'success', message: `Reminded ${formatCount(learnerCount, 'person', 'people')}` }
+            ? {
+                type: 'success',
+                message: `Reminded ${formatCount(learnerCount, 'person', 'people')}`,
+              }
             : { type: 'info', message: 'Already reminded today' },
         ),
     });

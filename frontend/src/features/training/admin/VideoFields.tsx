@@ -40,7 +40,11 @@ function VideoPreview({ url, onMeasured }: VideoPreviewProps) {
     <>
       <VideoFrame player={player} title="Video preview" isLoading={status === 'loading'} />
       {durationSec > 0 && (
-        <Notice tone="success" icon="clock" message={`Length: ${formatPlaybackTime(durationSec)}`} />
+        <Notice
+          tone="success"
+          icon="clock"
+          message={`Length: ${formatPlaybackTime(durationSec)}`}
+        />
       )}
       {durationSec <= 0 && !isLoading && (
         <Notice

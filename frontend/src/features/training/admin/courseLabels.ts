@@ -9,5 +9,7 @@ export function getCourseBadge(course: Schemas['CourseSummary']): { label: strin
   if (course.published) {
     return { label: 'Published', tone: 'success' };
   }
-  return course.archived ? { label: 'Archived', tone: 'neutral' } : { label: 'Draft', tone: 'info' };
+  return course.archived
+    ? { label: 'Archived', tone: 'neutral' }
+    : { label: 'Draft', tone: 'info' };
 }

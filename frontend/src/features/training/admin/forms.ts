@@ -11,7 +11,11 @@ export const MAX_QUESTION_COUNT = 100;
 const MAX_DURATION_SEC = 8 * 60 * 60;
 
 function createTextSchema(emptyMessage: string, maxLength: number) {
-  return z.string().trim().min(1, emptyMessage).max(maxLength, `Use up to ${maxLength} characters.`);
+  return z
+    .string()
+    .trim()
+    .min(1, emptyMessage)
+    .max(maxLength, `Use up to ${maxLength} characters.`);
 }
 
 function createRangeSchema(max: number) {

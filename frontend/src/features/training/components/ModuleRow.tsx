@@ -20,7 +20,9 @@ export function ModuleRow({ module, onPress }: { module: LearnerModule; onPress?
   return (
     <ListItem
       title={module.title}
-      subtitle={[describeModule(module), describeModuleProgress(module)].filter(Boolean).join(' · ')}
+      subtitle={[describeModule(module), describeModuleProgress(module)]
+        .filter(Boolean)
+        .join(' · ')}
       icon={module.done ? 'check' : MODULE_KINDS[module.kind].icon}
       tone={module.done ? 'success' : 'primary'}
       onPress={onPress}
