@@ -157,6 +157,33 @@ def test_every_suggested_revision_changes_the_copy_and_keeps_the_facts(chat):
     assert all("412 Maple St" in text and "enced yard" in text for text in texts)
 
 
+@pytest.mark.parametrize(
+    ("edit", "expected_text", "removed_text"),
+    [
+        ("change the price to 500k", "$500,000", "$485,000"),
+        ("remove the yard", "$485,000", "yard"),
+        ("don't mention the price", "yard", "$"),
+        ("add a screened porch", "a fenced yard and a screened porch", "add"),
+        ("make it shorter", "yard", "Come see"),
+    ],
+)
+def test_edit_changes_only_its_subject(chat, edit, expected_text, removed_text):
+    chat.ask(f"Write listing copy for {FACTS_TEXT}")
+
+    text = request_copy(chat, edit)["text"]
+
+    assert expected_text in text
+    assert removed_text not in text
+
+
+def test_unsupported_edit_is_explained_and_not_escalated(chat):
+    chat.ask(f"Write listing copy for {FACTS_TEXT}")
+
+    answer = chat.ask("make it rhyme")
+
+    assert (answer["marketingCopy"], answer["escalation"]) == (None, None)
+
+
 def test_new_request_forgets_the_previous_property(chat):
     chat.ask(f"Write listing copy for {FACTS_TEXT}")
 

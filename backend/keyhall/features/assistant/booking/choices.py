@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 from datetime import date, timedelta
+from math import ceil
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.interfaces.assistant import SuggestedReply
 from keyhall.features.assistant.booking import formatting
-from keyhall.features.assistant.booking.times import DAY_PART_STARTS
+from keyhall.features.assistant.booking.times import DAY_PARTS, MIDNIGHT
 from keyhall.features.bookings.models import Space
 from keyhall.features.bookings.service.availability import find_alternatives, list_booked_ranges
 from keyhall.features.bookings.slots import TimeRange, get_day_range
@@ -42,19 +43,21 @@ def list_free_ranges(
     """Return ranges that do not overlap each other, spread over the rest of `day`."""
     day_range = get_day_range(day, space.time_zone)
     booked_ranges = list_booked_ranges(space, day_range)
-    day_part_start = day_range.start + timedelta(minutes=DAY_PART_STARTS[day_part or "morning"])
-    earliest_start = max(get_current_time(), day_part_start)
+    start_minutes = DAY_PARTS[day_part] if day_part else range(MIDNIGHT)
+    earliest_start = get_current_time()
     free_ranges = []
     for start in day_range.list_slot_starts():
         candidate = TimeRange(start, start + duration)
+        local_start = start.astimezone(space.time_zone)
         if (
             start >= earliest_start
+            and local_start.hour * 60 + local_start.minute in start_minutes
             and space.opening_hours.includes_range(candidate)
             and not any(map(candidate.overlaps, booked_ranges))
         ):
             free_ranges.append(candidate)
             earliest_start = candidate.end
-    step = 1 if day_part else max(1, round(len(free_ranges) / MAX_TIME_CHOICE_COUNT))
+    step = 1 if day_part else max(1, ceil(len(free_ranges) / MAX_TIME_CHOICE_COUNT))
     return free_ranges[::step][:MAX_TIME_CHOICE_COUNT]
 
 

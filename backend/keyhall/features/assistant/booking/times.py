@@ -9,7 +9,11 @@ NOON = 12 * 60
 MIDNIGHT = 24 * 60
 # Without am or pm, 7 to 11 are morning hours and 12 to 6 afternoon hours.
 EARLIEST_IMPLIED_TIME = 7 * 60
-DAY_PART_STARTS = {"morning": 0, "afternoon": NOON, "evening": 17 * 60}
+DAY_PARTS = {
+    "morning": range(NOON),
+    "afternoon": range(NOON, 18 * 60),
+    "evening": range(17 * 60, MIDNIGHT),
+}
 
 _CLOCK = r"(?<![\d:$])(?:2[0-4]|[01]?\d)(?::[0-5]\d)?(?: ?[ap]m)?\b(?![:%])"
 CLOCK_PARTS = re.compile(r"(\d+)(?::(\d+))? ?([ap]m)?")

@@ -15,9 +15,9 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.assistant import intent
 from keyhall.features.assistant.engine.model_prompts import write_copy_with_model
 from keyhall.features.assistant.engine.state import DialogueState
-from keyhall.features.assistant.marketing import instructions
+from keyhall.features.assistant.marketing import revisions
 from keyhall.features.assistant.marketing.brief import CopyBrief, PropertyFacts
-from keyhall.features.assistant.marketing.facts import MAX_FEATURE_COUNT, extract_facts
+from keyhall.features.assistant.marketing.facts import extract_facts
 from keyhall.features.assistant.marketing.signature import list_signature_lines
 from keyhall.features.assistant.marketing.writer import sign_copy, write_body
 from keyhall.features.drafts.wording import check_wording
@@ -30,7 +30,10 @@ KIND_REPLIES = {
     CopyKind.SOCIAL: SuggestedReply(label="As a social post", text="Make it a social post"),
     CopyKind.EMAIL: SuggestedReply(label="As an email", text="Make it an email"),
 }
-FACT_ADDITIONS = ("add ", "also mention ", "mention ", "include ", "it also has ", "it has ")
+UNCHANGED_TEXT = (
+    "I can write another version, change the tone or format, shorten it, or add, change and remove "
+    "facts, as in “add a screened porch”. For anything else, save the draft and edit it."
+)
 
 
 def is_revision(text: str, facts: PropertyFacts, earlier: CopyBrief) -> bool:
@@ -38,29 +41,7 @@ def is_revision(text: str, facts: PropertyFacts, earlier: CopyBrief) -> bool:
         return False
     if not earlier.facts.is_sufficient:
         return "?" not in text and (facts.is_sufficient or facts.property_type is not None)
-    if text.lower().startswith(FACT_ADDITIONS):
-        return True
-    has_instruction = (
-        instructions.ANOTHER_VERSION.search(text)
-        or instructions.find_tone(text)
-        or instructions.find_kind(text)
-    )
-    return bool(has_instruction) and not facts.features and not facts.has_figures
-
-
-def merge_facts(earlier: PropertyFacts, added: PropertyFacts) -> PropertyFacts:
-    features = list(dict.fromkeys(earlier.features + added.features))[:MAX_FEATURE_COUNT]
-    return earlier.model_copy(update=added.model_dump(exclude_none=True) | {"features": features})
-
-
-def build_brief(text: str, facts: PropertyFacts, earlier: CopyBrief) -> CopyBrief:
-    return CopyBrief(
-        kind=instructions.find_kind(text) or earlier.kind,
-        tone=instructions.find_tone(text) or earlier.tone,
-        occasion=instructions.find_occasion(text) or earlier.occasion,
-        facts=merge_facts(earlier.facts, facts),
-        version=earlier.version + bool(instructions.ANOTHER_VERSION.search(text)),
-    )
+    return revisions.is_edit(text) or revisions.has_only_choices(text, facts)
 
 
 def suggest_revisions(brief: CopyBrief) -> list[SuggestedReply]:
@@ -99,14 +80,17 @@ def answer_copy_request(
         earlier = CopyBrief()
     else:
         return None
-    state.brief = brief = build_brief(text, facts, earlier)
+    state.brief = brief = revisions.revise_brief(earlier, text, facts)
     omitted_wording = check_wording(text)
     if not brief.facts.is_sufficient:
         return ask_for_facts(omitted_wording)
+    if brief == earlier and not omitted_wording:
+        return AssistantAnswer(
+            text=UNCHANGED_TEXT, intent=Intent.MARKETING, suggested_replies=suggest_revisions(brief)
+        )
 
-    signature_lines = list_signature_lines(user)
     body = (write_copy_with_model(model, brief) if model else None) or write_body(brief)
-    copy_text = sign_copy(body, brief, signature_lines)
+    copy_text = sign_copy(body, brief, list_signature_lines(user))
     return AssistantAnswer(
         text=f"{DRAFT_LABEL}\n\n{copy_text}",
         intent=Intent.MARKETING,

@@ -69,7 +69,7 @@ def create_guide_reply(passage: Passage, confidence: float) -> AssistantAnswer:
     answer = create_cited_reply(passage.text, [passage], confidence)
     answer.intent = Intent.GUIDE
     answer.guide = Guide(
-        title=passage.article_title,
+        title=passage.heading or passage.article_title,
         introduction=FIRST_STEP.split(passage.text)[0].strip(),
         steps=list(passage.steps),
     )

@@ -48,5 +48,6 @@ class CopyBrief(BaseModel):
     tone: CopyTone = CopyTone.WARM
     occasion: Occasion = Occasion.FOR_SALE
     facts: PropertyFacts = PropertyFacts()
+    is_short: bool = False
     # Selects among the phrasings of a tone.
     version: int = 0

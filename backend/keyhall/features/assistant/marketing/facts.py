@@ -25,7 +25,7 @@ _UNIT_WORDS = (
     r"(?:bed|bath|br\b|bd\b|ba\b|sq|sf\b|car\b|acre|min|mile|block|stor[yi]|to\b|on\b|in\b|[ap]m\b)"
 )
 CONTACT_DETAILS = re.compile(
-    r"\S{1,64}@\S+\.\w+|(?:https?://|www\.)\S+|\b[\w-]{1,63}\.(?:com|net|org|realtor)\b\S*"
+    r"[\w.+-]{1,64}@[\w-]+\.[\w.-]*\w|(?:https?://|www\.)\S+|\b[\w-]{1,63}\.(?:com|net|org|realtor)\b\S*"
     r"|(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]?\d{4}\b|\b\d{3}[.-]\d{4}\b|(?<!\w)@[a-z]\w+",
     re.I,
 )
@@ -146,10 +146,12 @@ def format_previous_price(match: re.Match[str]) -> str:
 
 def extract_price(text: str) -> tuple[str | None, str]:
     for match in PRICE.finditer(text):
+        price = format_price(match)
+        if price is None:
+            continue
         before = CLAUSE_BREAK.split(text[: match.start()])[-1].split()[-2:]
         after = CLAUSE_BREAK.split(text[match.end() :])[0].split()[:2]
-        price = format_price(match)
-        if price and not OTHER_AMOUNT.search(" ".join(before + after)):
+        if not OTHER_AMOUNT.search(" ".join(before + after)):
             return price, replace_with_break(text, match)
     return None, text
 
@@ -188,7 +190,7 @@ def split_features(text: str) -> list[str]:
             feature = TRAILING_FILLER.sub(
                 "", LEADING_FILLER.sub("", " ".join(before_omission.split()))
             )
-            if re.search(r"[^\W\d_]{2}", feature) and (not marker or names_amenity(feature)):
+            if re.search(r"[^\W\d_]/?[^\W\d_]", feature) and (not marker or names_amenity(feature)):
                 features.append(feature)
     return list(dict.fromkeys(features))[:MAX_FEATURE_COUNT]
 

@@ -31,7 +31,8 @@ GROUP_PATTERNS = [
         ),
         (
             FeatureGroup.LOCATION,
-            r"^(?:near|downtown$|uptown$|close to|next to|across from|steps|minutes"
+            r"^(?:(?:quiet |tree-lined )*(?:street|cul-de-sac)$|near|downtown$|uptown$"
+            r"|close to|next to|across from|steps|minutes"
             r"|blocks?|walking distance)\b"
             r"|^\w+[ -](?:min(?:ute)?s?|blocks?|miles?) (?:to|from)\b",
         ),
@@ -55,7 +56,7 @@ GROUP_PATTERNS = [
         ),
         (
             FeatureGroup.INTERIOR,
-            r"\b(?:kitchen|range|theater|counter(?:top)?s|island|appliances|pantry|cabinet\w*|floor\w*|hardwoods?"
+            r"\b(?:kitchen|w/d|washer|range|theater|counter(?:top)?s|island|appliances|pantry|cabinet\w*|floor\w*|hardwoods?"
             r"|ceilings?|fireplace|closets?|suite|basement|office|rooms?|windows|laundry|layout|light"
             r"|bath\w*|bedrooms?|den|built-ins|tub|shower|carpet|paint|brick|beams|cellar|sunroom)\b",
         ),
@@ -66,7 +67,7 @@ UNCOUNTABLE_NOUNS = frozenset(
     construction flooring frontage granite hardwood heat heating hvac insulation internet
     landscaping laundry light lighting marble millwork molding paint parking plumbing privacy quartz
     security siding solar space storage tile trim water wiring woodwork electrical potential land
-    acreage steel fencing irrigation furniture seating dining living""".split()  # noqa: SIM905
+    acreage steel fencing irrigation septic furniture seating dining living""".split()  # noqa: SIM905
 )
 QUANTIFIER = re.compile(
     r"(?:an?|the|its|no|lots|plenty|tons|all|some|many|several|two|three|four|one)\b(?!-"
@@ -80,7 +81,10 @@ POSTMODIFIER = re.compile(
 TRAILING_YEAR = re.compile(r"(?<!in)(?<!from) ((?:19|20)\d\d)$")
 VOWEL_SOUND = re.compile(r"(?!one|uni|uti|eu)[aeiou]|8|1[18]\b|hvac|hoa|rv\b", re.I)
 ABBREVIATIONS = {
+    r"\b(?:w/d|washer/dryer) in[ -]unit\b": "in-unit washer and dryer",
+    r"\bw/d\b": "washer and dryer",
     r"\bw/ ?": "with ",
+    r"\bok\b": "OK",
     r"\bss(?= appl)": "stainless steel",
     r"\b(\d|one|two|three) car\b": r"\1-car",
     r"(\d) acre\b": r"\1-acre",
@@ -91,7 +95,8 @@ ABBREVIATIONS = {
     r"\bev\b": "EV",
     r"\bwalk in\b": "walk-in",
     r"\bin unit\b": "in-unit",
-    r"^walking distance": "within walking distance",
+    r"^walking distance (?:to|from|of)": "within walking distance of",
+    r"^((?:quiet |tree-lined )*(?:street|cul-de-sac))$": r"on a \1",
 }
 
 
@@ -128,10 +133,14 @@ def names_amenity(feature: str) -> bool:
     return any(pattern.search(feature) for pattern in noun_patterns)
 
 
+def is_adjective(feature: str) -> bool:
+    return feature.isalpha() and classify_feature(feature) is FeatureGroup.CONDITION
+
+
 def lowercase_common_word(feature: str) -> str:
     """Undo the capital that begins a line; "Viking range" and "Lake Travis views" keep theirs."""
     is_common = re.match(
-        r"(?:New|Large|Big|Huge|Small|Open|Private|Covered|Finished|Fenced|Attached|Detached|Two"
+        r"(?:New|Quiet|Large|Big|Huge|Small|Open|Private|Covered|Finished|Fenced|Attached|Detached|Two"
         r"|Three|Gas|Quartz|Granite|Stainless|Vaulted|High|Corner|Primary|Original|Mature|Walk\S*"
         r"|Close|Near|Steps|Minutes|Chef\S*|Home|Central|Rooftop|City|Mountain|Screened|In-\w+|\w+(?:ed|ly))\b",
         feature,

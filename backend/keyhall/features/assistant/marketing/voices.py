@@ -29,7 +29,7 @@ VOICES = {
         ),
         interiors=("Inside, you’ll find {}.", "Step inside to {}.", "Settle in and enjoy {}."),
         outdoors=(
-            "Outside, unwind with {}.",
+            "Outside, enjoy {}.",
             "Head outdoors to {}.",
             "There’s more to love outside, with {}.",
         ),

@@ -10,6 +10,7 @@ from keyhall.features.assistant.marketing.features import (
     add_indefinite_article,
     expand_abbreviations,
     group_features,
+    is_adjective,
 )
 from keyhall.features.assistant.marketing.voices import (
     COMING_SOON_INVITATIONS,
@@ -20,6 +21,8 @@ from keyhall.features.assistant.marketing.voices import (
 )
 
 MAX_ITEMS_PER_SENTENCE = 4
+SHORT_FEATURE_COUNT = 3
+GENERIC_DESCRIPTION = "property"
 
 
 def select_pattern(patterns: Sequence[str], version: int) -> str:
@@ -51,13 +54,14 @@ def describe_property(facts: PropertyFacts) -> str:
     )
     description = join_parts(
         " ",
+        ", ".join(item.lower() for item in facts.features if is_adjective(item)),
         rooms,
-        facts.property_type or "home",
+        facts.property_type or ("home" if rooms else GENERIC_DESCRIPTION),
         facts.neighborhood and f"in {facts.neighborhood}",
     )
     if not facts.address:
         return f"this {description}"
-    if description == "home":
+    if description == GENERIC_DESCRIPTION:
         return facts.address
     return f"{facts.address}, {add_indefinite_article(description)}"
 
@@ -75,8 +79,14 @@ def write_size_sentence(facts: PropertyFacts) -> str | None:
     return facts.year_built and f"It was built in {facts.year_built}."
 
 
+def list_highlights(brief: CopyBrief) -> list[str]:
+    """Return the features that the description of the property has not used."""
+    features = [item for item in brief.facts.features if not is_adjective(item)]
+    return features[:SHORT_FEATURE_COUNT] if brief.is_short else features
+
+
 def write_feature_sentences(brief: CopyBrief) -> list[str]:
-    voice, groups = VOICES[brief.tone], group_features(brief.facts.features)
+    voice, groups = VOICES[brief.tone], group_features(list_highlights(brief))
     sentences = []
     if conditions := groups[FeatureGroup.CONDITION]:
         sentences.append(f"The home is {join_phrases(conditions)}.")
@@ -115,6 +125,7 @@ def write_open_house_sentence(facts: PropertyFacts) -> str | None:
 
 def write_listing(brief: CopyBrief) -> str:
     facts = brief.facts
+    can_be_toured = brief.occasion not in (*OFF_MARKET_OPENINGS, Occasion.COMING_SOON)
     return join_parts(
         " ",
         f"{HEADLINES[brief.occasion]}." if brief.occasion is Occasion.COMING_SOON else None,
@@ -124,14 +135,16 @@ def write_listing(brief: CopyBrief) -> str:
         facts.price and f"Offered at {facts.price}.",
         write_open_house_sentence(facts),
         select_pattern(VOICES[brief.tone].listing_closings, brief.version)
-        if brief.occasion not in (*OFF_MARKET_OPENINGS, Occasion.COMING_SOON)
+        if can_be_toured and not brief.is_short
         else None,
     )
 
 
 def write_social_post(brief: CopyBrief) -> str:
     facts = brief.facts
-    highlights = [f"✓ {capitalize_first(expand_abbreviations(item))}" for item in facts.features]
+    highlights = [
+        f"✓ {capitalize_first(expand_abbreviations(item))}" for item in list_highlights(brief)
+    ]
     figures = join_parts(
         " · ",
         facts.price,
@@ -140,13 +153,13 @@ def write_social_post(brief: CopyBrief) -> str:
     )
     # The headline has already named the address.
     subject = brief.model_copy(update={"facts": facts.model_copy(update={"address": None})})
-    has_description = describe_property(subject.facts) != "this home"
+    has_description = describe_property(subject.facts) != f"this {GENERIC_DESCRIPTION}"
     return join_parts(
         "\n\n",
         join_parts(
             "\n",
-            f"🏡 {write_headline(brief)}",
-            facts.open_house_time and f"📅 {facts.open_house_time}",
+            write_headline(brief),
+            facts.open_house_time,
         ),
         join_parts("\n", write_opening(subject) if has_description else None, figures),
         "\n".join(highlights),
@@ -156,9 +169,9 @@ def write_social_post(brief: CopyBrief) -> str:
 
 def write_email(brief: CopyBrief) -> str:
     facts, voice = brief.facts, VOICES[brief.tone]
-    is_off_market = brief.occasion in OFF_MARKET_OPENINGS
     price_label = "Sale price" if brief.occasion is Occasion.JUST_SOLD else "Price"
-    if is_off_market:
+    if brief.occasion in OFF_MARKET_OPENINGS:
+        # The other voices describe the features to someone who might move in.
         brief = brief.model_copy(update={"tone": CopyTone.PROFESSIONAL})
     return join_parts(
         "\n\n",

@@ -32,6 +32,7 @@ from keyhall.features.escalations.service import MAX_TRANSCRIPT_ENTRY_COUNT, cre
 MAX_TITLE_LENGTH = 200
 # An answer sorts directly after its question, however long the engine took.
 ANSWER_SORT_OFFSET = timedelta(microseconds=1)
+INSERT_NEW_TURN = insert(AssistantTurn).on_conflict_do_nothing().returning(AssistantTurn)
 FAILED_ANSWER = AssistantAnswer(
     text="I couldn't answer that. Tap Escalate and I’ll send your question to the right team.",
     intent=Intent.OTHER,
@@ -91,8 +92,7 @@ def build_answer_values(
 
 def insert_turn(values: Mapping[str, object]) -> AssistantTurn | None:
     """Return None if the ID exists. An uncommitted insert of the same ID is waited for."""
-    statement = insert(AssistantTurn).on_conflict_do_nothing().returning(AssistantTurn)
-    return get_session().scalar(statement, values)
+    return get_session().scalar(INSERT_NEW_TURN, values)
 
 
 def get_repeated_turn(turn_id: UUID, session: AssistantSession, role: TurnRole) -> AssistantTurn:
