@@ -1,0 +1,1 @@
+export { ListingFormScreen as default } from '@/features/assistant/screens/ListingFormScreen';
