@@ -17,6 +17,8 @@ UPCOMING_DAYS = 7
 # Free on every day, so that "book Room A tomorrow 2–3pm" works whenever it is tried.
 FREE_SPACE_NAME = "Room A"
 FREE_HOURS = (14, 15)
+# Gives today's grid a free and a full tile.
+TODAY_DEMAND_BY_SPACE = {"Room A": 0.0, "Closing Room": 1.0}
 # Each test login's upcoming bookings: space name, days from today and starting hour.
 LOGIN_BOOKINGS = {
     "Jordan Ellis": [("Room B", 0, 16), ("Closing Room", 1, 10), ("Drone Kit", 3, 9)],
@@ -86,7 +88,8 @@ def generate_bookings(
                 if (space_name, planned_offset) == (space.name, day_offset):
                     reserved_ranges.append(get_hour_range(space, day, hour, hour + 1))
                     yield brokerage.people[person_name], reserved_ranges[-1]
-        for time_range in generate_ranges(space, day, demand, random):
+        day_demand = TODAY_DEMAND_BY_SPACE.get(space.name, demand) if day == today else demand
+        for time_range in generate_ranges(space, day, day_demand, random):
             if not any(map(time_range.overlaps, reserved_ranges)):
                 yield random.choice(colleagues), time_range
 

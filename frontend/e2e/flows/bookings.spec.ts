@@ -20,7 +20,7 @@ const BOOKING_DAY = toZonedTime(Date.now(), TIME_ZONE).add(2, 'day');
 /** Each test has its own office, so that it meets no other test's spaces or bookings. */
 async function createOffice(roomNames: string[] = []) {
   const admin = await createApiSession('admin');
-  const name = `Annex ${randomUUID().slice(0, 6)}`;
+  const name = `West Annex ${randomUUID().slice(0, 6)}`;
   const office = await admin.post('/offices', { name, timeZone: TIME_ZONE });
   const rooms = await Promise.all(
     roomNames.map((roomName, gridX) =>

@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { getDateKey, parseZonedTime } from '../../src/lib/dates';
 import {
   captureScreen,
+  createApiSession,
+  expect,
   goOffline,
   signInAs,
   stubEmptyList,
@@ -9,6 +12,8 @@ import {
   stubLoading,
   test,
 } from '../support';
+
+const TIME_ZONE = 'America/Chicago';
 
 function chooseTomorrow(page: Page) {
   return page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').nth(1).click();
@@ -50,15 +55,53 @@ test('timeline', async ({ page }) => {
   await page.getByRole('checkbox', { name: '2:00 PM to 2:30 PM' }).click();
   await page.getByRole('checkbox', { name: '2:30 PM to 3:00 PM' }).click();
   await captureScreen(page, 'timeline-selection', 'Room A · 1 h');
-  await stubError(page, 'POST /bookings', 409, 'slot_taken');
+
+  // A colleague books the same range while this request is held.
+  const colleague = await createApiSession('staff');
+  let competingBookingId = '';
+  await page.route(
+    '**/bookings',
+    async (route) => {
+      const { spaceId, start, end } = route.request().postDataJSON();
+      competingBookingId = (await colleague.post('/bookings', { spaceId, start, end })).id;
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await page.getByRole('button', { name: 'Confirm booking' }).click();
   await captureScreen(page, 'timeline-slot-taken', 'Nearest free time');
+  await colleague.post(`/bookings/${competingBookingId}/cancel`);
 });
 
-test('timeline today', async ({ page }) => {
+function setClockTime(page: Page, clockTime: string) {
+  const today = getDateKey(Date.now(), TIME_ZONE);
+  return page.clock.setSystemTime(parseZonedTime(`${today}T${clockTime}`, TIME_ZONE).toDate());
+}
+
+test('timeline at midday', async ({ page }) => {
+  await setClockTime(page, '12:40');
+  await signInAs(page, 'agent', '/bookings');
+  await openSpace(page, 'Room A');
+  await expect(page.getByText('Now', { exact: true })).toBeInViewport();
+  await captureScreen(page, 'timeline-now');
+  await page.getByRole('checkbox', { name: '1:00 PM to 1:30 PM' }).click();
+  await page.getByRole('checkbox', { name: '5:30 PM to 6:00 PM' }).click();
+  await captureScreen(page, 'timeline-limit', /up to 4 hours/);
+});
+
+test('after closing time', async ({ page }) => {
+  await setClockTime(page, '19:10');
+  await signInAs(page, 'agent', '/bookings');
+  await captureScreen(page, 'grid-evening', 'Room A');
+  await openSpace(page, 'Room A');
+  await captureScreen(page, 'timeline-closed', 'Closed for the day');
+});
+
+test('timeline for an admin', async ({ page }) => {
   await signInAs(page, 'admin', '/bookings');
-  await openSpace(page, 'Boardroom');
-  await captureScreen(page, 'timeline-admin-today', /Choose a/);
+  await chooseTomorrow(page);
+  await openSpace(page, 'Closing Room');
+  await captureScreen(page, 'timeline-admin', /^Booked by/);
 });
 
 test('my bookings', async ({ page }) => {

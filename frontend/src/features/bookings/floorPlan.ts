@@ -1,6 +1,6 @@
-import type { Space } from './spaceQueries';
+import type { Schemas } from '@/api/types';
 
-export type GridPlacement = Pick<Space, 'gridX' | 'gridY' | 'gridWidth'>;
+export type GridPlacement = Pick<Schemas['Space'], 'gridX' | 'gridY' | 'gridWidth'>;
 
 export function placementsOverlap(first: GridPlacement, second: GridPlacement): boolean {
   return (
@@ -14,7 +14,7 @@ export function compareFloors(first: string, second: string): number {
   return first.localeCompare(second, undefined, { numeric: true });
 }
 
-export function listFloors(spaces: Pick<Space, 'floor'>[]): string[] {
+export function listFloors(spaces: { floor: string }[]): string[] {
   return [...new Set(spaces.map((space) => space.floor))].sort(compareFloors);
 }
 

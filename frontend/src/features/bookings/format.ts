@@ -82,8 +82,13 @@ function formatWeekdays(weekdays: number[]): string {
   return isConsecutive && labels.length > 2 ? `${labels[0]}–${labels.at(-1)}` : labels.join(', ');
 }
 
+/** "8 AM – 6 PM" */
+export function formatDailyHours({ openFrom, openTo }: Space): string {
+  const isAlwaysOpen = openFrom === '00:00' && openTo === '24:00';
+  return isAlwaysOpen ? '24 hours' : `${formatTimeOfDay(openFrom)} – ${formatTimeOfDay(openTo)}`;
+}
+
 /** "Mon–Fri, 8 AM – 6 PM" */
-export function formatOpeningHours({ openFrom, openTo, openWeekdays }: Space): string {
-  const hours = `${formatTimeOfDay(openFrom)} – ${formatTimeOfDay(openTo)}`;
-  return `${formatWeekdays(openWeekdays)}, ${hours}`;
+export function formatOpeningHours(space: Space): string {
+  return `${formatWeekdays(space.openWeekdays)}, ${formatDailyHours(space)}`;
 }

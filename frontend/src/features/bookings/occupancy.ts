@@ -1,7 +1,9 @@
-import { formatClockTime, formatTimeRange } from '@/lib/dates';
+import { formatClockTime } from '@/lib/dates';
 import type { Accent } from '@/theme/tokens';
 
+import { formatDailyHours } from './format';
 import type { Slot } from './slots';
+import type { Space } from './spaceQueries';
 
 export const OCCUPANCY_LEVELS = {
   free: { label: 'Free', tone: 'success' },
@@ -26,10 +28,9 @@ export function getOccupancyLevel(slots: Slot[]): OccupancyLevel {
 }
 
 /** "Free until 2:00 PM", "Free at 11:00 AM", "Closed at 6:00 PM" or the opening hours. */
-export function describeAvailability(slots: Slot[], timeZone: string): string {
-  const [firstSlot] = slots;
+export function describeAvailability(space: Space, slots: Slot[], timeZone: string): string {
   const lastSlot = slots.at(-1);
-  if (!firstSlot || !lastSlot) {
+  if (!lastSlot) {
     return 'Not open this day';
   }
   if (lastSlot.isPast) {
@@ -39,7 +40,7 @@ export function describeAvailability(slots: Slot[], timeZone: string): string {
   const bookedSlot = remainingSlots.find((slot) => slot.booking);
   const freeSlot = remainingSlots.find((slot) => !slot.booking);
   if (!bookedSlot || !freeSlot) {
-    return formatTimeRange(firstSlot.start, lastSlot.end, timeZone).replaceAll(':00', '');
+    return formatDailyHours(space);
   }
   return freeSlot === remainingSlots[0]
     ? `Free until ${formatClockTime(bookedSlot.start, timeZone)}`

@@ -1,9 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { api, unwrapResponse } from '@/api/client';
 import { removePagedItem, usePagedList } from '@/api/paging';
 import type { Schemas } from '@/api/types';
+
+import { listFloors } from './floorPlan';
 
 export type Booking = Schemas['Booking'];
 export type DaySchedule = Schemas['DaySchedule'];
@@ -15,13 +17,23 @@ export const BOOKINGS_QUERY_KEY = ['bookings'] as const;
 const MY_BOOKINGS_QUERY_KEY = [...BOOKINGS_QUERY_KEY, 'mine'];
 const SCHEDULE_REFETCH_INTERVAL_MS = 60_000;
 
+/** `floors` stays that of the previous day while another loads, so that its picker does not blink. */
 export function useDaySchedule(officeId: string, day: string) {
-  return useQuery({
+  const { data, isPlaceholderData, error, dataUpdatedAt, refetch } = useQuery({
     queryKey: [...BOOKINGS_QUERY_KEY, 'schedule', officeId, day],
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET('/spaces/schedule', { params: { query: { officeId, day } }, signal })),
     refetchInterval: useIsFocused() && SCHEDULE_REFETCH_INTERVAL_MS,
+    placeholderData: keepPreviousData,
   });
+  const spaces = data?.office.id === officeId ? data.spaces.map(({ space }) => space) : [];
+  return {
+    data: isPlaceholderData ? undefined : data,
+    floors: listFloors(spaces),
+    error,
+    dataUpdatedAt,
+    refetch,
+  };
 }
 
 export function useAlternatives(spaceId: string, { start, end }: SlotRange) {

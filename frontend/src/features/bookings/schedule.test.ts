@@ -69,7 +69,7 @@ describe('occupancy', () => {
     const slots = createSlots(clockTime, bookings);
 
     expect(getOccupancyLevel(slots)).toBe(expectedLevel);
-    expect(describeAvailability(slots, OFFICE.timeZone)).toBe(expectedText);
+    expect(describeAvailability(createSpace(), slots, OFFICE.timeZone)).toBe(expectedText);
   });
 
   test('is full when every remaining slot is booked', () => {
@@ -130,6 +130,12 @@ describe('format', () => {
     });
 
     expect(formatOpeningHours(space)).toBe('Mon–Fri, 7:30 AM – midnight');
+  });
+
+  test('names round-the-clock hours', () => {
+    const space = createSpace({ openFrom: '00:00', openTo: '24:00' });
+
+    expect(formatOpeningHours(space)).toBe('Every day, 24 hours');
   });
 
   test('names the time zone only if it differs from the phone’s', () => {

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
@@ -5,9 +7,13 @@ import { ListItem } from '@/components/ListItem';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { TextLink } from '@/components/TextLink';
 
 import { formatDatedSlotRange } from '../format';
 import type { AffectedBookings, SpaceDetail } from '../spaceQueries';
+
+// Keeps the confirm button in view.
+const COLLAPSED_ROW_COUNT = 3;
 
 type AffectedBookingsSheetProps = {
   space: SpaceDetail;
@@ -24,6 +30,8 @@ export function AffectedBookingsSheet({
   onConfirm,
   onClose,
 }: AffectedBookingsSheetProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   const action = isArchiving ? 'Archive' : 'Save';
   const countText = totalCount === 1 ? '1 booking' : `${totalCount} bookings`;
   return (
@@ -34,12 +42,12 @@ export function AffectedBookingsSheet({
       onClose={onClose}
     >
       {totalCount > 0 ? (
-        <Notice tone="warning" message={`This cancels ${countText}. Each owner will be told.`} />
+        <Notice tone="warning" message={`This cancels ${countText}. Owners are notified.`} />
       ) : (
         <Notice tone="success" message="It has no upcoming bookings." />
       )}
       <ListGroup>
-        {items.map((booking) => (
+        {visibleItems.map((booking) => (
           <ListItem
             key={booking.id}
             leading={<Avatar name={booking.ownerName} />}
@@ -48,7 +56,14 @@ export function AffectedBookingsSheet({
           />
         ))}
       </ListGroup>
-      {totalCount > items.length && (
+      {visibleItems.length < items.length && (
+        <TextLink
+          icon="chevron-down"
+          label={`Show ${items.length - visibleItems.length} more`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {isExpanded && totalCount > items.length && (
         <Text variant="caption" tone="muted" align="center">
           and {totalCount - items.length} more
         </Text>

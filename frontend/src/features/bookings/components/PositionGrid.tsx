@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
@@ -33,28 +33,39 @@ export function PositionGrid({ spaces, value, onChange }: PositionGridProps) {
     const occupant = spaces.find((space) => placementsOverlap(space, cell));
     const isSelected = value !== undefined && placementsOverlap(value, cell);
     const position = `Row ${gridY + 1}, column ${gridX + 1}`;
+    if (occupant) {
+      return (
+        <View
+          key={gridX}
+          style={[styles.cell, styles.occupiedCell, isSelected && styles.conflictingCell]}
+        >
+          <Text
+            variant="micro"
+            tone="neutral"
+            align="center"
+            numberOfLines={2}
+            accessibilityLabel={`${position}, ${occupant.name}`}
+          >
+            {occupant.name}
+          </Text>
+        </View>
+      );
+    }
     return (
       <Touchable
         key={gridX}
         role="radio"
         aria-checked={isSelected}
-        accessibilityLabel={occupant ? `${position}, ${occupant.name}` : position}
-        disabled={occupant !== undefined}
+        accessibilityLabel={position}
         haptic="selection"
         onPress={() => onChange({ gridX, gridY })}
-        style={[styles.cell, occupant && styles.occupiedCell, isSelected && styles.selectedCell]}
+        style={[styles.cell, isSelected && styles.selectedCell]}
       >
-        {occupant ? (
-          <Text variant="micro" align="center" numberOfLines={2}>
-            {occupant.name}
-          </Text>
-        ) : (
-          <Icon
-            name={isSelected ? 'check' : 'plus'}
-            size="sm"
-            tone={isSelected ? 'primary' : 'muted'}
-          />
-        )}
+        <Icon
+          name={isSelected ? 'check' : 'plus'}
+          size="sm"
+          tone={isSelected ? 'primary' : 'muted'}
+        />
       </Touchable>
     );
   }
@@ -90,7 +101,8 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  occupiedCell: { borderStyle: 'solid', backgroundColor: colors.track },
+  occupiedCell: { borderStyle: 'solid', backgroundColor: colors.surfaceVariant },
+  conflictingCell: { borderColor: colors.error },
   selectedCell: {
     borderStyle: 'solid',
     borderColor: colors.primary,

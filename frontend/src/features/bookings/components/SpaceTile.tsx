@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
 import { Text } from '@/components/Text';
-import { spacing } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 
 import { formatCapacity, SPACE_ICONS } from '../format';
 import { describeAvailability, getOccupancyLevel, OCCUPANCY_LEVELS } from '../occupancy';
@@ -18,7 +18,7 @@ export function SpaceTile({ space, slots, timeZone, onPress }: SpaceTileProps) {
   const level = OCCUPANCY_LEVELS[getOccupancyLevel(slots)];
   const tone = slots.every((slot) => slot.isPast) ? 'neutral' : level.tone;
   const capacity = formatCapacity(space);
-  const availability = describeAvailability(slots, timeZone);
+  const availability = describeAvailability(space, slots, timeZone);
 
   return (
     <Card
@@ -51,5 +51,11 @@ export function SpaceTile({ space, slots, timeZone, onPress }: SpaceTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minHeight: 148, justifyContent: 'space-between', padding: spacing.lg },
+  tile: {
+    flexGrow: 1,
+    minHeight: 148,
+    justifyContent: 'space-between',
+    padding: spacing.lg,
+    backgroundColor: colors.background,
+  },
 });

@@ -118,7 +118,7 @@ export function SpaceTimeline({
         <Sheet
           isOpen={isTaken}
           title={SLOT_TAKEN_MESSAGE}
-          subtitle={`Someone else got ${space.name} first.`}
+          subtitle={`${space.name} was booked a moment ago.`}
           onClose={() => selectRange(undefined)}
         >
           <AlternativeList

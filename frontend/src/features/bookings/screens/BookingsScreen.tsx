@@ -15,7 +15,6 @@ import { FloorPicker } from '../components/FloorPicker';
 import { OccupancyLegend } from '../components/OccupancyLegend';
 import { OfficeScope, type Office } from '../components/OfficeScope';
 import { SpaceTile } from '../components/SpaceTile';
-import { listFloors } from '../floorPlan';
 import { formatScheduleDay } from '../format';
 import { useDaySchedule, useMyBookings, type DaySchedule } from '../queries';
 import { buildSlots } from '../slots';
@@ -38,7 +37,7 @@ function OfficeSchedule({ office, officePicker }: { office: Office; officePicker
   const today = getDateKey(now, office.timeZone);
   const day = chosenDay > today ? chosenDay : today;
   const query = useDaySchedule(office.id, day);
-  const floors = listFloors(query.data?.spaces.map(({ space }) => space) ?? []);
+  const { floors } = query;
   const floor = floors.includes(chosenFloor) ? chosenFloor : (floors[0] ?? '');
   const hasFloorChoice = floors.length > 1;
 

@@ -24,7 +24,7 @@ export function MyBookingsScreen() {
       empty={{
         icon: 'calendar',
         title: 'No bookings',
-        message: 'Rooms and resources that you book appear here.',
+        message: 'What you book appears here.',
         action: { label: 'Book a room', onPress: () => router.dismissTo('/bookings') },
       }}
     />

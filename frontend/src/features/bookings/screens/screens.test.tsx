@@ -3,6 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { goOffline, renderScreen } from '@/testing/renderScreen';
 import { createPage, getRequests, replyWithError, stubApi } from '@/testing/stubApi';
 
+import { EditSpaceScreen } from './EditSpaceScreen';
+import { MyBookingsScreen } from './MyBookingsScreen';
+import { TimelineScreen } from './TimelineScreen';
 import {
   createBooking,
   createDaySchedule,
@@ -12,9 +15,6 @@ import {
   DAY,
   OFFICE,
 } from '../testing/fixtures';
-import { EditSpaceScreen } from './EditSpaceScreen';
-import { MyBookingsScreen } from './MyBookingsScreen';
-import { TimelineScreen } from './TimelineScreen';
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
