@@ -70,7 +70,7 @@ test('workflows', async ({ page }) => {
   await captureScreen(page, 'workflows-trial', 'Ask as an agent would');
   await tryQuestion(page, 'What is the split on a lease?');
   await captureScreen(page, 'workflows-trial-answered', 'Answered directly');
-  await tryQuestion(page, 'Who do I send a subpoena to?');
+  await tryQuestion(page, 'Is there a harassment hotline?');
   await captureScreen(page, 'workflows-trial-escalated', 'Would be escalated');
   await chooseOption(page, 'Routes');
   await pressButton(page, /^Compliance, /);

@@ -55,7 +55,7 @@ export function AdminArticleList(frameProps: ScreenFrameProps) {
       renderItem={(article) => (
         <ArticleRow
           article={article}
-          subtitle={`${formatTopic(article.topic)} · Updated ${formatShortDate(article.updatedAt)}`}
+          subtitle={`${formatTopic(article.topic)} · ${formatShortDate(article.updatedAt)}`}
         />
       )}
       empty={searchText ? { icon: 'search', title: 'No articles match' } : EMPTY_STATES[status]}
