@@ -41,6 +41,7 @@ test('acceptance 5: an unanswered question reaches the routed staff member', asy
 
   await sendText(page, question);
 
+  await expect(page.getByText('I couldn’t find an answer')).toBeVisible();
   await expect(page.getByText("Sent to the Compliance team; you'll be notified")).toBeVisible();
   await expect(secondPage.getByRole('button', { name: question })).toContainText('Open');
   await expect
