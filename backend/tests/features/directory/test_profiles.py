@@ -6,11 +6,11 @@ import pytest
 from keyhall.core.access import Role
 from keyhall.core.audit import AuditEvent
 from keyhall.features.accounts import signals
-from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.models import AuthSession, Profile
 from tests.features.accounts.factories import create_profile, create_team
 from tests.features.media.factories import PDF_CONTENT, upload_file, upload_image
 from tests.support.concurrency import run_concurrently
-from tests.support.database import list_records
+from tests.support.database import list_records, reload, save
 from tests.support.sockets import wait_until
 
 
@@ -108,6 +108,24 @@ def test_deactivation_closes_socket(admin_client, agent, agent_client, connect_s
     patch_profile(admin_client, agent, active=False)
 
     wait_until(lambda: not socket.is_connected())
+
+
+def test_deactivation_deletes_push_tokens(admin_client, agent, agent_client):
+    [auth_session] = list_records(AuthSession, AuthSession.profile_id == agent.id)
+    auth_session.push_token = "device-token"
+    save(auth_session)
+
+    patch_profile(admin_client, agent, active=False)
+
+    assert reload(auth_session).push_token is None
+
+
+def test_posts_remain_after_deactivation(admin_client, staff, staff_client):
+    staff_client.post("/posts", json={"type": "update", "body": "The lobby has reopened."})
+
+    patch_profile(admin_client, staff, active=False)
+
+    assert admin_client.get("/posts").json["items"][0]["author"]["name"] == staff.name
 
 
 def test_deactivated_profile_is_visible_to_staff_only(agent_client, staff_client):

@@ -41,8 +41,8 @@ export function SignInScreen() {
   );
 
   return (
-    <ScrollScreen isCentered gap="xxl">
-      <Column align="center" gap="xl">
+    <ScrollScreen isCentered gap="lg">
+      <Column align="center" gap="md">
         <BrandMark />
         <Column gap="sm">
           <Text variant="title" role="heading" align="center">
