@@ -3,9 +3,9 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from apiflask.fields import UploadFile
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
-from keyhall.core.schemas import RequestModel, ResponseModel
+from keyhall.core.schemas import RequestModel, ResponseModel, normalize_http_url
 from keyhall.features.media.models import MEDIA_URL_PREFIX, MediaKind
 
 MediaUrl = Annotated[
@@ -13,6 +13,17 @@ MediaUrl = Annotated[
     StringConstraints(
         pattern=rf"^{MEDIA_URL_PREFIX}[0-9a-f]{{8}}(-[0-9a-f]{{4}}){{3}}-[0-9a-f]{{12}}$"
     ),
+]
+
+
+def normalize_media_or_web_url(url: str) -> str:
+    if not url.startswith(MEDIA_URL_PREFIX):
+        return normalize_http_url(url)
+    return f"{MEDIA_URL_PREFIX}{UUID(url.removeprefix(MEDIA_URL_PREFIX))}"
+
+
+MediaOrWebUrl = Annotated[
+    str, StringConstraints(max_length=2000), AfterValidator(normalize_media_or_web_url)
 ]
 
 

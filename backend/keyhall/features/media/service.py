@@ -68,5 +68,11 @@ def set_media_audience(url: str, audience: MediaAudience) -> None:
     get_record(Media, parse_media_id(url)).audience = audience
 
 
+def withdraw_media(url: str | None) -> None:
+    """Stop sharing the upload that a record no longer uses. Any other `url` is ignored."""
+    if url and url.startswith(MEDIA_URL_PREFIX):
+        set_media_audience(url, MediaAudience.VIEWERS)
+
+
 def open_media(media: Media) -> IO[bytes]:
     return get_services().media_storage.open(media.storage_key)
