@@ -16,7 +16,8 @@ import { getItemId, loadNextPageOnScroll, type KeyProps, type ListSource } from 
 import { NextPageStatus } from './NextPageStatus';
 import { Screen, type ScreenFrameProps } from './Screen';
 
-const FOLLOW_NEWEST_ITEM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+const START_AT_END = { startRenderingFromBottom: true };
+const FOLLOW_NEWEST_ITEM = { ...START_AT_END, autoscrollToBottomThreshold: 0.25 };
 const END_TOLERANCE = 80;
 
 type ChatScreenProps<Item> = Omit<ScreenFrameProps, 'footer' | 'floatingAction'> &
@@ -32,6 +33,8 @@ type ChatScreenProps<Item> = Omit<ScreenFrameProps, 'footer' | 'floatingAction'>
     listRef?: RefObject<FlashListRef<Item> | null>;
     /** Opens the list at this item instead of the newest. */
     initialIndex?: number;
+    /** Turn off to scroll to new items through `listRef` instead. */
+    followsNewestItem?: boolean;
   };
 
 export function ChatScreen<Item>({
@@ -43,6 +46,7 @@ export function ChatScreen<Item>({
   listFooter,
   listRef,
   initialIndex,
+  followsNewestItem = true,
   ...frameProps
 }: ChatScreenProps<Item>) {
   const ownListRef = useRef<FlashListRef<Item>>(null);
@@ -90,7 +94,7 @@ export function ChatScreen<Item>({
           onStartReached={() => loadNextPageOnScroll(list)}
           onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
           onLayout={keepEndVisible}
-          maintainVisibleContentPosition={FOLLOW_NEWEST_ITEM}
+          maintainVisibleContentPosition={followsNewestItem ? FOLLOW_NEWEST_ITEM : START_AT_END}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />

@@ -73,6 +73,7 @@ function AssistantChat() {
       }
       list={list}
       listRef={listRef}
+      followsNewestItem={false}
       renderItem={renderItem}
       getItemType={(item) => item.role}
       empty={{
