@@ -20,13 +20,13 @@ def comment_path(agent_client, post):
     return f"/comments/{add_comment(agent_client, post).json['id']}"
 
 
-def test_comments_page_newest_first(agent_client, post):
+def test_comments_page_oldest_first(agent_client, post):
     for body in "ABC":
         add_comment(agent_client, post, body)
 
     comments = list_all_items(agent_client, f"{post.path}/comments", limit=2)
 
-    assert [comment["body"] for comment in comments] == ["C", "B", "A"]
+    assert [comment["body"] for comment in comments] == ["A", "B", "C"]
 
 
 def test_comment_list_query_count(agent_client, other_agent_client, staff_client, post):

@@ -1,9 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { api, unwrapResponse } from '@/api/client';
 import { createId } from '@/api/createId';
-import { prependPagedItem, removePagedItem, updatePagedItem, usePagedList } from '@/api/paging';
+import { removePagedItem, updatePagedItem, usePagedList, type PagedData } from '@/api/paging';
 import type { Schemas } from '@/api/types';
 
 import { showFeedError } from './errorMessages';
@@ -28,6 +28,19 @@ export function useComments(id: string) {
   });
 }
 
+/** Only the last page takes it. Until that page has loaded, paging brings the comment instead. */
+function appendComment(queryClient: QueryClient, comment: Comment): void {
+  queryClient.setQueryData<PagedData<Comment>>(getCommentsQueryKey(comment.postId), (data) => {
+    if (!data || data.pages.some((page) => page.items.some(({ id }) => id === comment.id))) {
+      return data;
+    }
+    const pages = data.pages.map((page) =>
+      page.nextCursor ? page : { ...page, items: [...page.items, comment] },
+    );
+    return { ...data, pages };
+  });
+}
+
 /** `sendComment` resolves to false after a failure, which it has shown. */
 export function useSendComment(postId: string) {
   const queryClient = useQueryClient();
@@ -38,9 +51,7 @@ export function useSendComment(postId: string) {
       unwrapResponse(api.POST('/posts/{id}/comments', { params: { path: { id: postId } }, body })),
     onSuccess: (comment) => {
       failedRequestRef.current = null;
-      applyOverRunningLoads(queryClient, () =>
-        prependPagedItem(queryClient, getCommentsQueryKey(postId), comment),
-      );
+      applyOverRunningLoads(queryClient, () => appendComment(queryClient, comment));
       refreshPost(queryClient, postId);
     },
     onError: (error, request) => {

@@ -23,7 +23,7 @@ def list_comments(post_id: UUID, query: PageQuery) -> Page[Comment]:
         .where(Comment.post_id == post_id, Comment.deleted_at.is_(None))
         .options(joinedload(Comment.author, innerjoin=True))
     )
-    return fetch_page(statement, [Comment.created_at, Comment.id], query, descending=True)
+    return fetch_page(statement, [Comment.created_at, Comment.id], query)
 
 
 def create_comment(comment_id: UUID, post_id: UUID, author: Profile, body: str) -> Comment:

@@ -71,8 +71,6 @@ export function EventPanel({ post, start, end }: { post: Post; start: string; en
         )}
         <Row justify="space-between" wrap>
           <TextLink
-            icon="users"
-            tone="neutral"
             label={`${post.goingCount} going${maybeText}`}
             onPress={() => router.push(`/posts/${post.id}/attendees`)}
           />
@@ -81,8 +79,7 @@ export function EventPanel({ post, start, end }: { post: Post; start: string; en
           ) : (
             <TextLink
               icon="calendar"
-              label="Add"
-              accessibilityLabel="Add to calendar"
+              label="Add to calendar"
               disabled={isOffline || shareFile.isPending}
               onPress={addToCalendar}
             />

@@ -15,7 +15,10 @@ function formatPollStatus({ isPollClosed, pollClosesAt }: Post): string {
   if (isPollClosed || !pollClosesAt) {
     return 'Voting closed';
   }
-  return `Closes ${formatDateTime(pollClosesAt).replace(/^To(day|morrow)/, (day) => day.toLowerCase())}`;
+  const closeTime = formatDateTime(pollClosesAt).replace(/^(Today|Tomorrow)/, (day) =>
+    day.toLowerCase(),
+  );
+  return `Closes ${closeTime}`;
 }
 
 export function PollPanel({ post }: { post: Post }) {

@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { navigateBack } from '@/components/PageHeader';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
+import { Text } from '@/components/Text';
 
 import { PostFields } from '../components/PostFields';
 import { FEED_ERROR_MESSAGES } from '../errorMessages';
@@ -61,6 +62,7 @@ function EditPostForm({ initialPost }: { initialPost: Post }) {
           message="The question and options can no longer change."
         />
       )}
+      {isPollLocked && <Text weight="medium">{post.body}</Text>}
       {post.type === 'event' && (
         <Notice message="If you change the time or location, people who are going or might go are notified." />
       )}

@@ -7,6 +7,7 @@ import { ChatInput } from '@/components/ChatInput';
 import { isUnavailableError } from '@/components/ErrorState';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryScreen } from '@/components/QueryScreen';
+import { showToast } from '@/components/ToastHost';
 
 import { MAX_COMMENT_LENGTH, useComments, useSendComment, type Comment } from '../comments';
 import { CommentRow } from '../components/CommentRow';
@@ -37,8 +38,11 @@ export function PostScreen() {
 
   async function sendAndShowComment(body: string) {
     const isSent = await sendComment(body);
-    if (isSent) {
-      void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
+    if (isSent && comments.hasNextPage) {
+      showToast({ type: 'success', message: 'Comment added at the end' });
+    } else if (isSent) {
+      // The new row renders first.
+      requestAnimationFrame(() => listRef.current?.scrollToEnd({ animated: true }));
     }
     return isSent;
   }
