@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useIsSignedIn } from '@/api/session';
-import { renderScreen } from '@/testing/renderScreen';
+import { renderScreen, TEST_TOKEN } from '@/testing/renderScreen';
 import { stubApi } from '@/testing/stubApi';
 
 import { MoreScreen } from './MoreScreen';
@@ -21,6 +21,7 @@ test('shows the name and role of the signed-in user', () => {
 test('signs out after confirmation', async () => {
   stubApi({ 'POST /auth/sign-out': null });
   const { services } = renderScreen(<GuardedMoreScreen />);
+  await services.tokenStorage.writeToken(TEST_TOKEN);
 
   fireEvent.press(screen.getByLabelText(/^Sign out,/));
   fireEvent.press(screen.getByLabelText('Sign out'));
@@ -30,6 +31,7 @@ test('signs out after confirmation', async () => {
 
 test('stays signed in when the confirmation is cancelled', async () => {
   const { services } = renderScreen(<GuardedMoreScreen />);
+  await services.tokenStorage.writeToken(TEST_TOKEN);
 
   fireEvent.press(screen.getByLabelText(/^Sign out,/));
   await act(async () => fireEvent.press(screen.getByLabelText('Cancel')));
