@@ -13,12 +13,14 @@ from keyhall.features.media.uploads import store_upload
 from keyhall.features.training.grading import calculate_score
 from keyhall.features.training.models import (
     Assignment,
+    AssignmentStatus,
     Course,
     Module,
     ModuleKind,
     ModuleProgress,
     QuizAttempt,
     RecordedAnswer,
+    ReminderStage,
 )
 from keyhall.features.training.schemas import CreateCourseRequest, SaveModuleRequest
 from keyhall.features.training.service import completion, courses, enrollment, modules
@@ -143,6 +145,8 @@ def seed_assignments(
             for index, module in enumerate(course_modules)
         ]
         completion.refresh_assignment(assignment, states)
+        if assignment.status == AssignmentStatus.OVERDUE:
+            assignment.reminder_stage = ReminderStage.OVERDUE
 
 
 def seed_training(brokerage: Brokerage) -> None:

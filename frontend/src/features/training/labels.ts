@@ -5,7 +5,7 @@ import type { Accent } from '@/theme/tokens';
 
 export type Category = Schemas['AssignedCourse']['category'];
 export type ModuleKind = Schemas['ModuleSummary']['kind'];
-type Standing = Pick<Schemas['AssignmentSummary'], 'status' | 'dueDate' | 'isLate'>;
+type Standing = Pick<Schemas['AssignmentSummary'], 'status' | 'dueAt' | 'dueDate' | 'isLate'>;
 
 export const CATEGORIES: Record<Category, { label: string; icon: IconName }> = {
   compliance: { label: 'Compliance', icon: 'shield' },
@@ -25,9 +25,14 @@ export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`
   return `${count.toLocaleString('en-US')} ${count === 1 ? noun : pluralNoun}`;
 }
 
-/** Rounds down, so that 100 means all and 90 means that a video is done. */
+/** Reaches 100 only when `part` is all of `total`. */
 export function getPercent(part: number, total: number): number {
-  return total > 0 ? Math.floor((100 * part) / total) : 0;
+  return total > 0 ? Math.min(Math.round((100 * part) / total), part < total ? 99 : 100) : 0;
+}
+
+/** Rounds down, so that a video shown at 90 is done. */
+export function getWatchedPercent({ watchedSec, durationSec }: Schemas['LearnerModule']): number {
+  return durationSec ? Math.floor((100 * watchedSec) / durationSec) : 0;
 }
 
 /** "4:05" */
@@ -49,29 +54,25 @@ export function describeModule(module: Schemas['ModuleSummary']): string {
   return questionCount ? `${questionCount}-question quiz` : `Empty ${kind}`;
 }
 
-/** `dueDate` is a calendar day, which reads the same in every zone. */
-export function formatDueDate(dueDate: string): string {
-  return formatShortDate(dueDate);
-}
-
 /** `timeZone` is that of the office, which decides what day it is. */
 export function getStandingBadge(
-  { status, dueDate, isLate }: Standing,
+  { status, dueAt, dueDate, isLate }: Standing,
   timeZone: string,
 ): { label: string; tone: Accent } {
   if (status === 'completed') {
     return isLate ? { label: 'Done late', tone: 'warning' } : { label: 'Done', tone: 'success' };
   }
-  const dayOffset = getDayOffset(dueDate) - getDayOffset(getDateKey(Date.now(), timeZone));
   // A cached list can be older than the due date.
-  if (status === 'overdue' || dayOffset < 0) {
+  if (status === 'overdue' || Date.parse(dueAt) < Date.now()) {
     return { label: 'Overdue', tone: 'error' };
   }
+  const today = getDateKey(Date.now(), timeZone);
+  const dayOffset = Math.max(0, getDayOffset(dueDate) - getDayOffset(today));
   if (dayOffset < 7) {
     const dayName = ['today', 'tomorrow'][dayOffset] ?? toZonedTime(dueDate).format('dddd');
     return { label: `Due ${dayName}`, tone: 'warning' };
   }
-  return { label: `Due ${formatDueDate(dueDate)}`, tone: 'neutral' };
+  return { label: `Due ${formatShortDate(dueDate)}`, tone: 'neutral' };
 }
 
 /** "2 of 4 modules" or "Completed Jan 5 · scored 90%" */

@@ -9,7 +9,7 @@
     <link rel="stylesheet" href="viewer.css" />
   </head>
   <body>
-    <main id="container" tabindex="0"><div class="pdfViewer"></div></main>
+    <div id="container" role="main" tabindex="0"><div class="pdfViewer"></div></div>
     <script type="module" src="viewer.mjs"></script>
   </body>
 </html>

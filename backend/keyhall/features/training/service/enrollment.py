@@ -1,11 +1,10 @@
 """Creates assignments: by an admin, on joining a team, and a year after completion."""
 
-from collections import defaultdict
 from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, exists, false, select, true, update
+from sqlalchemy import ColumnElement, Select, false, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
 from keyhall.core.clock import get_current_time, get_day_end
@@ -35,44 +34,41 @@ def build_deadline(due_date: date, time_zone: ZoneInfo) -> dict[str, date | date
     }
 
 
+def create_assignments(course: Course, profile_ids: Select[UUID], time_zone: ZoneInfo) -> int:
+    """Assign `course` to the profiles in `time_zone` that lack it, and return their count."""
+    due_date = get_current_time().astimezone(time_zone).date() + timedelta(course.due_days)
+    values = {
+        "course_id": course.id,
+        "course_title": course.title,
+        "pass_mark": course.pass_mark,
+        "module_count": course.module_count,
+        **build_deadline(due_date, time_zone),
+    }
+    rows = profile_ids.add_columns(func.gen_random_uuid(), *map(literal, values.values()))
+    statement = (
+        insert(Assignment)
+        .from_select(["user_id", "id", *values], rows)
+        .on_conflict_do_nothing()
+        .returning(Assignment.user_id)
+    )
+    user_ids = get_session().scalars(statement).all()
+    if user_ids:
+        body = f"Finish it by {notices.format_day(due_date)}."
+        notices.notify_learners(course.id, user_ids, f"New course: {course.title}", body)
+    return len(user_ids)
+
+
 def enroll_profiles(course: Course, is_selected: ColumnElement[bool]) -> int:
-    """Assign `course` to the selected active profiles that lack it, and return their count.
-
-    The caller holds `lock_catalog`.
-    """
-    session = get_session()
-    is_assigned = exists().where(
-        Assignment.course_id == course.id, Assignment.user_id == Profile.id, Assignment.is_current
+    """Assign `course` to the selected active profiles. The caller holds `lock_catalog`."""
+    time_zone_name = func.coalesce(Office.time_zone, get_settings().default_time_zone)
+    profile_ids = (
+        select(Profile.id).select_from(Profile).outerjoin(Office).where(Profile.active, is_selected)
     )
-    rows = session.execute(
-        select(Profile.id, Office.time_zone)
-        .outerjoin(Office)
-        .where(Profile.active, is_selected, ~is_assigned)
+    names = get_session().scalars(profile_ids.with_only_columns(time_zone_name).distinct())
+    return sum(
+        create_assignments(course, profile_ids.where(time_zone_name == name), ZoneInfo(name))
+        for name in names.all()
     )
-    user_ids_by_time_zone: defaultdict[ZoneInfo, list[UUID]] = defaultdict(list)
-    for user_id, time_zone_name in rows:
-        time_zone = ZoneInfo(time_zone_name or get_settings().default_time_zone)
-        user_ids_by_time_zone[time_zone].append(user_id)
-
-    for time_zone, user_ids in user_ids_by_time_zone.items():
-        due_date = get_current_time().astimezone(time_zone).date() + timedelta(course.due_days)
-        values = {
-            "course_id": course.id,
-            "course_title": course.title,
-            "pass_mark": course.pass_mark,
-            "module_count": course.module_count,
-            **build_deadline(due_date, time_zone),
-        }
-        session.execute(
-            insert(Assignment), [{"user_id": user_id, **values} for user_id in user_ids]
-        )
-        notices.notify_learners(
-            course.id,
-            user_ids,
-            f"New course: {course.title}",
-            f"Finish it by {notices.format_day(due_date)}.",
-        )
-    return sum(map(len, user_ids_by_time_zone.values()))
 
 
 def is_in_audience(course: Course) -> ColumnElement[bool]:

@@ -38,9 +38,12 @@ export function AssignCourseScreen() {
     defaultValues: { audience: 'people', people: [], teamIds: [] },
   });
   const { control } = form;
-  const audience = useWatch({ control, name: 'audience' });
+  const [audience, people, teamIds] = useWatch({
+    control,
+    name: ['audience', 'people', 'teamIds'],
+  });
 
-  function submitAudience({ people, teamIds }: z.infer<typeof audienceSchema>) {
+  function submitAudience() {
     const requests = {
       people: { userIds: people.map((person) => person.id) },
       teams: { teamIds },
@@ -64,6 +67,7 @@ export function AssignCourseScreen() {
       mutation={assignCourse}
       errorMessages={TRAINING_ERROR_MESSAGES}
       submitLabel="Assign course"
+      hasDiscardGuard={people.length + teamIds.length > 0}
       onSubmit={submitAudience}
     >
       <FormSegmentedField

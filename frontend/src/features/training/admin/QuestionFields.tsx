@@ -124,7 +124,7 @@ export function QuestionFields({ control }: FieldsProps) {
             name={`questions.${index}.prompt`}
             label={`Question ${index + 1}`}
             multiline
-            lineCount={2}
+            lineCount={3}
           />
           <OptionFields key={index} control={control} questionIndex={index} />
         </Card>

@@ -1,6 +1,6 @@
 import { ListItem } from '@/components/ListItem';
 
-import { describeModule, getPercent, MODULE_KINDS } from '../labels';
+import { describeModule, getWatchedPercent, MODULE_KINDS } from '../labels';
 import type { LearnerModule } from '../queries';
 
 function describeModuleProgress(module: LearnerModule): string | undefined {
@@ -10,8 +10,8 @@ function describeModuleProgress(module: LearnerModule): string | undefined {
   if (module.done) {
     return 'Done';
   }
-  if (module.durationSec && module.watchedSec > 0) {
-    return `${getPercent(module.watchedSec, module.durationSec)}% watched`;
+  if (module.watchedSec > 0) {
+    return `${getWatchedPercent(module)}% watched`;
   }
   return module.pageCount && module.resumePosition ? `On page ${module.resumePosition}` : undefined;
 }

@@ -4,11 +4,11 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 
-import { getPercent } from '../labels';
+import { getWatchedPercent } from '../labels';
 import type { LearnerModule } from '../queries';
 
 export function WatchProgressCard({ module }: { module: LearnerModule }) {
-  const percent = getPercent(module.watchedSec, module.durationSec ?? 0);
+  const percent = getWatchedPercent(module);
   return (
     <Card>
       <Row gap="md">
