@@ -3,7 +3,7 @@ from argparse import ArgumentParser, Namespace
 from flask import Flask
 from flask_cors import CORS
 
-from dev import identity_provider
+from dev import hls_server, identity_provider
 from dev.database import prepare_database
 from dev.fakes import create_fake_services
 from dev.routes import create_dev_blueprint
@@ -47,6 +47,7 @@ def run_server() -> None:
     services.assistant_engine = BuiltInAssistantEngine(create_language_model(settings))
     app = create_app(settings, services)
     app.register_blueprint(create_dev_blueprint(services))
+    app.register_blueprint(hls_server.blueprint)
     company_verifier = create_identity_verifier(settings)
     services.identity_verifier = company_verifier or start_identity_provider(app, settings)
     # The browser preview runs on another origin.

@@ -13,6 +13,8 @@ from dev.sample_data.knowledge import seed_knowledge
 from dev.sample_data.messages import seed_messages
 from dev.sample_data.notifications import seed_notifications
 from dev.sample_data.people import seed_people
+from dev.sample_data.streams import seed_streams
+from dev.sample_data.toolbox import seed_toolbox
 from dev.sample_data.training import seed_training
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
@@ -23,6 +25,8 @@ FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
     seed_escalations,
     seed_bookings,
     seed_training,
+    seed_streams,
+    seed_toolbox,
     seed_assistant,
     seed_feed,
     seed_messages,
