@@ -10,11 +10,21 @@ from keyhall.adapters.openid_connect import create_identity_verifier
 from keyhall.adapters.push_relay import RelayPushGateway
 from keyhall.adapters.smtp_mailer import SmtpMailer
 from keyhall.app import create_app
+from keyhall.core.interfaces.media import MediaStorage
 from keyhall.core.request_logging import configure_logging
 from keyhall.core.services import Services
 from keyhall.core.settings import ProductionSettings, load_settings
 from keyhall.features import load_tasks
 from keyhall.features.assistant.engine.built_in import BuiltInAssistantEngine
+
+
+def create_media_storage(settings: ProductionSettings) -> MediaStorage:
+    if settings.media_directory:
+        return DirectoryMediaStorage(settings.media_directory)
+    # Imported here because boto3 adds to the memory of every worker.
+    from keyhall.adapters.s3_storage import S3MediaStorage
+
+    return S3MediaStorage(str(settings.s3_bucket), settings.s3_endpoint_url)
 
 
 def create_production_apps() -> tuple[APIFlask, Celery]:
@@ -26,7 +36,7 @@ def create_production_apps() -> tuple[APIFlask, Celery]:
         assistant_engine=BuiltInAssistantEngine(create_language_model(settings)),
         identity_verifier=create_identity_verifier(settings),
         mailer=mailer,
-        media_storage=DirectoryMediaStorage(settings.media_directory),
+        media_storage=create_media_storage(settings),
         push_gateway=RelayPushGateway(settings.push_relay_url, settings.push_ios_topic),
         task_queue=CeleryTaskQueue(celery),
     )

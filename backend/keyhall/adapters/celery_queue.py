@@ -1,29 +1,46 @@
-from collections.abc import Iterable
-from datetime import time, timedelta
-from typing import get_args
+"""Runs the background tasks on Celery.
 
-from celery import Celery
+Each task has a queue of its own name, which holds at most about one message: a task finds all of
+its work in the database, so a second waiting message would add nothing.
+"""
+
+from collections.abc import Collection
+from datetime import time, timedelta
+from typing import Any
+
+from celery import Celery, Task
 from celery.schedules import crontab
 from flask import Flask
 
+from keyhall.core.background_sender import (
+    REDIS_TIMEOUT_SECONDS,
+    BackgroundSender,
+    create_redis_client,
+)
 from keyhall.core.settings import ProductionSettings
-from keyhall.core.tasks import BackgroundTask, QueueName, run_task
+from keyhall.core.tasks import BackgroundTask, run_task
 
-BROKER_CONNECT_TIMEOUT_SECONDS = 0.5
+ENQUEUE_INTERVAL_SECONDS = 0.1
 
 
 def create_celery(settings: ProductionSettings) -> Celery:
-    celery = Celery("keyhall", broker=str(settings.redis_url))
+    redis = create_redis_client(str(settings.redis_url))
+
+    class CoalescedTask(Task):  # type: ignore[type-arg]
+        def apply_async(self, *args: Any, **kwargs: Any) -> Any:
+            """Both `delay` and Celery beat publish through this method."""
+            if redis.llen(self.name):
+                return None
+            return super().apply_async(*args, **kwargs)
+
+    celery: Celery = Celery("keyhall", broker=str(settings.redis_url), task_cls=CoalescedTask)
     celery.conf.update(
         timezone=settings.default_time_zone,
         task_ignore_result=True,
-        task_default_queue="default",
-        task_queues={name: {"routing_key": name} for name in get_args(QueueName)},
-        # A request must not wait for Redis to come back: the schedule runs the task later.
-        task_publish_retry=False,
         broker_transport_options={
-            "socket_connect_timeout": BROKER_CONNECT_TIMEOUT_SECONDS,
-            "max_retries": 0,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_keepalive": True,
         },
         broker_connection_max_retries=None,
         worker_hijack_root_logger=False,
@@ -39,14 +56,15 @@ def convert_schedule(schedule: timedelta | time) -> float | crontab:
 
 
 def register_task(celery: Celery, app: Flask, task: BackgroundTask) -> None:
-    @celery.task(name=task.name, queue=task.queue, shared=False)
+    @celery.task(name=task.name, queue=task.name, shared=False)
     def run_celery_task() -> None:
         run_task(app, task)
 
     celery.add_periodic_task(convert_schedule(task.schedule), run_celery_task.s(), name=task.name)
 
 
-def register_tasks(celery: Celery, app: Flask, tasks: Iterable[BackgroundTask]) -> None:
+def register_tasks(celery: Celery, app: Flask, tasks: Collection[BackgroundTask]) -> None:
+    celery.conf.task_queues = {task.name: {"routing_key": task.name} for task in tasks}
     for task in tasks:
         register_task(celery, app, task)
 
@@ -54,6 +72,13 @@ def register_tasks(celery: Celery, app: Flask, tasks: Iterable[BackgroundTask]) 
 class CeleryTaskQueue:
     def __init__(self, celery: Celery) -> None:
         self.celery = celery
+        self.sender = BackgroundSender(
+            self.publish_tasks, interval_seconds=ENQUEUE_INTERVAL_SECONDS
+        )
 
     def enqueue(self, task_name: str) -> None:
-        self.celery.tasks[task_name].delay()
+        self.sender.submit(task_name)
+
+    def publish_tasks(self, task_names: list[str]) -> None:
+        for task_name in set(task_names):
+            self.celery.tasks[task_name].delay()

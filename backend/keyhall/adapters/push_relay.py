@@ -1,6 +1,5 @@
 """Pushes through the HTTP API of a gorush relay that the brokerage runs."""
 
-import logging
 import re
 from collections.abc import Mapping, Sequence
 from fnmatch import fnmatchcase
@@ -9,7 +8,12 @@ from uuid import UUID
 import requests
 from pydantic import BaseModel, HttpUrl, ValidationError
 
-from keyhall.core.interfaces.push import DevicePlatform, DeviceToken, PushDeliveryError
+from keyhall.core.interfaces.push import (
+    DevicePlatform,
+    DeviceToken,
+    PushDeliveryError,
+    PushGatewayUnavailableError,
+)
 from keyhall.features.notifications.devices import (
     Device,
     delete_device_tokens,
@@ -20,15 +24,13 @@ from keyhall.features.notifications.devices import (
 # Firebase Cloud Messaging accepts 500 messages in one call.
 BATCH_SIZE = 500
 CONNECT_TIMEOUT_SECONDS = 5
-READ_TIMEOUT_SECONDS = 60
+READ_TIMEOUT_SECONDS = 30
 PLATFORM_CODES = {DevicePlatform.IOS: 1, DevicePlatform.ANDROID: 2}
 INVALID_TOKEN_ERROR = re.compile(
     r"BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|InvalidRegistration"
     r"|not a valid FCM registration token|Requested entity was not found",
     re.IGNORECASE,
 )
-
-logger = logging.getLogger(__name__)
 
 
 class RelayFailure(BaseModel):
@@ -61,15 +63,16 @@ class RelayPushGateway:
         # expo-notifications reads a push's data from its "body" key on both platforms.
         content = {"title": title, "message": body, "sound": "default", "data": {"body": data}}
         devices = list_devices(user_ids)
-        unreached_devices = []
+        unreached_devices: list[Device] = []
         for start in range(0, len(devices), BATCH_SIZE):
             batch = devices[start : start + BATCH_SIZE]
             try:
                 unreached_devices += self.send_batch(self.push_url, batch, content)
-            except (requests.RequestException, ValidationError):
-                logger.exception("Push relay request failed")
-                unreached_devices += devices[start:]
-                break
+            except (requests.RequestException, ValidationError) as error:
+                raise PushGatewayUnavailableError(
+                    f"The relay request failed with {type(error).__name__}",
+                    [device.profile_id for device in [*unreached_devices, *devices[start:]]],
+                ) from error
         if unreached_devices:
             raise PushDeliveryError(
                 f"The relay did not reach device_count={len(unreached_devices)}",

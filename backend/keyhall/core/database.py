@@ -6,6 +6,7 @@ from contextlib import contextmanager
 
 from flask import Flask, Response, current_app, g
 from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from keyhall.core.settings import DatabaseSettings
@@ -38,7 +39,11 @@ def init_database(app: Flask, settings: DatabaseSettings) -> None:
     @app.after_request
     def commit_request(response: Response) -> Response:
         # The error handlers have already rolled back the transaction of a failed request.
-        commit_transaction()
+        try:
+            commit_transaction()
+        except DBAPIError as error:
+            # Flask would answer an exception in this hook with 500, whatever its handler.
+            return app.make_response(app.handle_user_exception(error))
         return response
 
     @app.teardown_appcontext

@@ -1,6 +1,7 @@
 """Socket events, sent after the commit. Clients refetch over REST whatever they miss."""
 
 from collections.abc import Iterable
+from functools import partial
 from uuid import UUID
 
 from flask import Flask, current_app
@@ -9,16 +10,20 @@ from flask_socketio import SocketIO
 from keyhall.core.database import run_after_commit
 from keyhall.core.schemas import ResponseModel
 from keyhall.core.settings import Settings
+from keyhall.core.socket_managers import LocalSocketManager, RedisSocketManager
 
 # Clients send nothing but the session token.
 MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 def create_socket_server(app: Flask, settings: Settings) -> SocketIO:
+    manager = (
+        RedisSocketManager(str(settings.redis_url)) if settings.redis_url else LocalSocketManager()
+    )
     return SocketIO(
         app,
         async_mode=settings.socket_async_mode,
-        message_queue=str(settings.redis_url) if settings.redis_url else None,
+        client_manager=manager,
         transports=["websocket"],
         # A socket authenticates with a bearer token, never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
@@ -34,6 +39,17 @@ def get_socket_server() -> SocketIO:
 
 def get_profile_room(profile_id: UUID) -> str:
     return f"profile:{profile_id}"
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def close_session_sockets(session_ids: Iterable[UUID]) -> None:
+    """Disconnect the sockets of `session_ids` in every process."""
+    server = get_socket_server().server
+    for session_id in session_ids:
+        run_after_commit(partial(server.close_room, get_session_room(session_id)))
 
 
 def emit_to_profiles(event: str, payload: ResponseModel, profile_ids: Iterable[UUID]) -> None:

@@ -8,6 +8,8 @@ from uuid import uuid4
 from flask import Flask, Response, g, has_app_context, request
 from pythonjsonlogger.json import JsonFormatter
 
+from keyhall.core.metrics import record_request
+
 REQUEST_ID_HEADER = "X-Request-ID"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9-]{8,64}")
 
@@ -38,6 +40,8 @@ def init_request_logging(app: Flask) -> None:
     @app.after_request
     def log_request(response: Response) -> Response:
         response.headers[REQUEST_ID_HEADER] = g.request_id
+        duration_seconds = time.perf_counter() - g.request_start_time
+        record_request(request.endpoint, response.status_code, duration_seconds)
         # The query string is left out because it holds search text and link signatures.
         logger.info(
             "Request finished",
@@ -45,7 +49,7 @@ def init_request_logging(app: Flask) -> None:
                 "method": request.method,
                 "path": request.path,
                 "status_code": response.status_code,
-                "duration_ms": round((time.perf_counter() - g.request_start_time) * 1000, 1),
+                "duration_ms": round(duration_seconds * 1000, 1),
             },
         )
         return response

@@ -40,6 +40,7 @@ class Settings(DatabaseSettings):
     language_model_name: str = Field(default="", validate_default=True)
     language_model_api_key: SecretStr | None = None
     redis_url: RedisDsn | None = None
+    metrics_token: SecretStr | None = Field(default=None, min_length=32)
     ratelimit_enabled: bool = True
     trusted_proxy_count: int = Field(default=0, ge=0)
     socket_async_mode: Literal["gevent", "threading"] = "gevent"
@@ -78,7 +79,9 @@ class ProductionSettings(Settings):
     """Adds the addresses of the services that the production adapters call."""
 
     redis_url: RedisDsn
-    media_directory: Path
+    s3_bucket: str | None = None
+    s3_endpoint_url: str | None = Field(default=None, pattern=r"^https?://")
+    media_directory: Path | None = Field(default=None, validate_default=True)
     mail_server: str
     mail_port: int = 587
     mail_use_tls: bool = True
@@ -87,6 +90,13 @@ class ProductionSettings(Settings):
     mail_default_sender: EmailStr
     push_relay_url: HttpUrl | None = None
     push_ios_topic: str | None = None
+
+    @field_validator("media_directory")
+    @classmethod
+    def require_one_media_store(cls, directory: Path | None, info: ValidationInfo) -> Path | None:
+        if bool(directory) == bool(info.data.get("s3_bucket")):
+            raise ValueError("set exactly one of MEDIA_DIRECTORY and S3_BUCKET")
+        return directory
 
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)

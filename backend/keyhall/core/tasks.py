@@ -7,14 +7,11 @@ Every task runs on a schedule, so a lost `enqueue_task` call only delays the wor
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import time, timedelta
-from typing import Literal
 
 from flask import Flask
 
 from keyhall.core.database import open_transaction, run_after_commit
 from keyhall.core.services import get_services
-
-QueueName = Literal["default", "push", "mail"]
 
 
 @dataclass(frozen=True)
@@ -23,8 +20,6 @@ class BackgroundTask:
     run: Callable[[], None]
     # An interval, or a time of day in DEFAULT_TIME_ZONE.
     schedule: timedelta | time
-    # Tasks that call an outside server have their own queue, so that it delays only them.
-    queue: QueueName = "default"
 
 
 def enqueue_task(task_name: str) -> None:

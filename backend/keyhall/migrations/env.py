@@ -1,4 +1,5 @@
 from alembic import context
+from sqlalchemy import func, select
 
 from keyhall.core import audit  # noqa: F401
 from keyhall.core.database import create_database_engine
@@ -15,4 +16,6 @@ engine = context.config.attributes.get("engine") or create_database_engine(
 with engine.connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
+        # A second host waits here, and then finds nothing left to apply.
+        connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("keyhall:migrations"))))
         context.run_migrations()

@@ -25,6 +25,10 @@ class PushDeliveryError(Exception):
         self.user_ids = user_ids
 
 
+class PushGatewayUnavailableError(PushDeliveryError):
+    """The gateway itself failed, so other pushes would fail too."""
+
+
 class PushGateway(Protocol):
     def register(self, token: DeviceToken) -> None: ...
 

@@ -100,17 +100,6 @@ class AuthSession(Entity):
     revoked_at: Mapped[datetime | None]
 
 
-class SocketConnection(Base):
-    """An open socket, recorded so that any process can close it when its session ends."""
-
-    __tablename__ = "socket_connections"
-
-    socket_id: Mapped[str] = mapped_column(primary_key=True)
-    session_id: Mapped[UUID] = mapped_column(
-        ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
-    )
-
-
 class Invitation(Entity):
     """An address that may create a profile with these values. The first sign-in deletes it."""
 

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache, partial
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -10,13 +10,13 @@ from pydantic import SecretStr
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from keyhall.core.clock import get_current_time
-from keyhall.core.database import get_session, run_after_commit
+from keyhall.core.database import get_session
 from keyhall.core.errors import UnauthorizedError
-from keyhall.core.realtime import get_socket_server
+from keyhall.core.realtime import close_session_sockets
 from keyhall.core.records import add_record
 from keyhall.core.services import get_settings
 from keyhall.features.accounts.errors import AccountDisabledError
-from keyhall.features.accounts.models import AuthSession, Profile, SocketConnection
+from keyhall.features.accounts.models import AuthSession, Profile
 from keyhall.features.accounts.signals import profile_seen
 
 TOKEN_ALGORITHM = "HS256"
@@ -92,13 +92,7 @@ def is_session_live() -> ColumnElement[bool]:
 
 def close_sockets(condition: ColumnElement[bool]) -> None:
     """Disconnect, in every process, the sockets of the sessions that match `condition`."""
-    socket_ids = get_session().scalars(
-        delete(SocketConnection)
-        .where(SocketConnection.session_id.in_(select(AuthSession.id).where(condition)))
-        .returning(SocketConnection.socket_id)
-    )
-    for socket_id in socket_ids:
-        run_after_commit(partial(get_socket_server().server.disconnect, socket_id, namespace="/"))
+    close_session_sockets(get_session().scalars(select(AuthSession.id).where(condition)))
 
 
 def revoke_sessions(condition: ColumnElement[bool]) -> None:

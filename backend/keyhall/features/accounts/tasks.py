@@ -17,7 +17,7 @@ def delete_expired_proofs() -> None:
 
 
 TASKS = [
-    BackgroundTask(DELIVER_MAIL_TASK, deliver_mail, timedelta(seconds=15), queue="mail"),
+    BackgroundTask(DELIVER_MAIL_TASK, deliver_mail, timedelta(seconds=15)),
     BackgroundTask("accounts.delete_expired_proofs", delete_expired_proofs, timedelta(hours=1)),
     BackgroundTask("accounts.delete_expired_sessions", delete_expired_sessions, time(3, 0)),
 ]

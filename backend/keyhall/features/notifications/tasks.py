@@ -1,5 +1,4 @@
 import logging
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import time, timedelta
 from uuid import UUID
@@ -7,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import delete, select
 
 from keyhall.core.clock import get_current_time
-from keyhall.core.database import get_session
-from keyhall.core.interfaces.push import PushDeliveryError
+from keyhall.core.database import commit_transaction, get_session
+from keyhall.core.interfaces.push import PushDeliveryError, PushGatewayUnavailableError
 from keyhall.core.services import get_services
-from keyhall.core.tasks import BackgroundTask, enqueue_task
+from keyhall.core.tasks import BackgroundTask
 from keyhall.features.accounts.models import Profile
 from keyhall.features.notifications import service
 from keyhall.features.notifications.models import Broadcast, Notification, PendingPush
@@ -43,49 +42,56 @@ def expand_broadcasts() -> None:
         session.delete(broadcast)
 
 
-def schedule_retry(push: PendingPush) -> None:
-    multiplier = min(2**push.failure_count, MAX_RETRY_DELAY / FIRST_RETRY_DELAY)
-    push.due_at = get_current_time() + FIRST_RETRY_DELAY * multiplier
-    push.failure_count += 1
+def lock_next_pushes() -> Sequence[PendingPush]:
+    """Return the longest-due push and those that were queued with it, or nothing."""
+    session = get_session()
+    statement = select(PendingPush).with_for_update(skip_locked=True)
+    first_push = session.scalar(
+        statement.where(PendingPush.due_at <= get_current_time())
+        .order_by(PendingPush.due_at)
+        .limit(1)
+    )
+    if first_push is None:
+        return []
+    return session.scalars(
+        statement.filter_by(
+            due_at=first_push.due_at,
+            title=first_push.title,
+            body=first_push.body,
+            path=first_push.path,
+        ).limit(DELIVERY_BATCH_SIZE)
+    ).all()
 
 
-def deliver_identical_pushes(pushes: Sequence[PendingPush]) -> None:
-    content = pushes[0]
-    unreached_profile_ids: set[UUID] = set()
-    try:
-        get_services().push_gateway.send(
-            [push.profile_id for push in pushes],
-            content.title,
-            content.body,
-            {"path": content.path},
-        )
-    except PushDeliveryError as error:
-        logger.warning("Push delivery failed: %s", error)
-        unreached_profile_ids = set(error.user_ids)
+def settle_pushes(pushes: Sequence[PendingPush], unreached_profile_ids: set[UUID]) -> None:
+    """Schedule a retry for `unreached_profile_ids` and delete the other pushes."""
+    now = get_current_time()
     for push in pushes:
         if push.profile_id in unreached_profile_ids and push.failure_count < MAX_PUSH_FAILURE_COUNT:
-            schedule_retry(push)
+            multiplier = min(2**push.failure_count, MAX_RETRY_DELAY / FIRST_RETRY_DELAY)
+            push.due_at = now + FIRST_RETRY_DELAY * multiplier
+            push.failure_count += 1
         else:
             get_session().delete(push)
 
 
 def deliver_pushes() -> None:
-    """The rows stay locked until the commit, so a killed worker leaves them due."""
-    statement = (
-        select(PendingPush)
-        .where(PendingPush.due_at <= get_current_time())
-        .order_by(PendingPush.due_at)
-        .limit(DELIVERY_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    )
-    pushes = get_session().scalars(statement).all()
-    groups: defaultdict[tuple[str, str, str], list[PendingPush]] = defaultdict(list)
-    for push in pushes:
-        groups[push.title, push.body, push.path].append(push)
-    for group in groups.values():
-        deliver_identical_pushes(group)
-    if len(pushes) == DELIVERY_BATCH_SIZE:
-        enqueue_task(service.DELIVER_PUSHES_TASK)
+    """Each batch stays locked until its own commit, so a killed worker repeats only that one."""
+    gateway = get_services().push_gateway
+    while pushes := lock_next_pushes():
+        content = pushes[0]
+        profile_ids = [push.profile_id for push in pushes]
+        try:
+            gateway.send(profile_ids, content.title, content.body, {"path": content.path})
+        except PushDeliveryError as error:
+            logger.warning("Push delivery failed: %s", error)
+            settle_pushes(pushes, set(error.user_ids))
+            # Trying the rest would cost one timeout each. They stay due for the next run.
+            if isinstance(error, PushGatewayUnavailableError):
+                return
+        else:
+            settle_pushes(pushes, set())
+        commit_transaction()
 
 
 def delete_old_notifications() -> None:
@@ -95,6 +101,6 @@ def delete_old_notifications() -> None:
 
 TASKS = [
     BackgroundTask(service.EXPAND_BROADCASTS_TASK, expand_broadcasts, SWEEP_INTERVAL),
-    BackgroundTask(service.DELIVER_PUSHES_TASK, deliver_pushes, SWEEP_INTERVAL, queue="push"),
+    BackgroundTask(service.DELIVER_PUSHES_TASK, deliver_pushes, SWEEP_INTERVAL),
     BackgroundTask("notifications.delete_old", delete_old_notifications, time(3, 10)),
 ]

@@ -220,21 +220,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_pushes")),
     )
     op.create_index(op.f("ix_pending_pushes_due_at"), "pending_pushes", ["due_at"], unique=False)
-    op.create_table(
-        "socket_connections",
-        sa.Column("socket_id", sa.Text(), nullable=False),
-        sa.Column("session_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["session_id"],
-            ["auth_sessions.id"],
-            name=op.f("fk_socket_connections_session_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
-    )
-    op.create_index(
-        op.f("ix_socket_connections_session_id"), "socket_connections", ["session_id"], unique=False
-    )
     op.execute("""
         CREATE FUNCTION reject_modification() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN

@@ -1,14 +1,15 @@
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 
 from keyhall.core.database import open_transaction
-from keyhall.core.interfaces.push import PushDeliveryError
+from keyhall.core.interfaces.push import PushDeliveryError, PushGatewayUnavailableError
 from keyhall.features.notifications import service
-from keyhall.features.notifications.models import NotificationKind
+from keyhall.features.notifications.models import NotificationKind, PendingPush
 from tests.features.accounts.factories import create_profile
-from tests.support.database import assert_max_queries
+from tests.support.database import assert_max_queries, list_records
 
 CONTENT = service.NotificationContent(
     NotificationKind.BOOKING, "Room A", "Starts soon", "/bookings"
@@ -133,3 +134,30 @@ def test_withdrawn_notification_is_neither_listed_nor_pushed(
     run_tasks()
 
     assert (get_unread_count(agent_client), services.push_gateway.pushes) == (0, [])
+
+
+def test_unavailable_gateway_is_called_once_for_many_distinct_pushes(
+    notify_profile, agent, run_tasks, services, monkeypatch
+):
+    send = Mock(side_effect=PushGatewayUnavailableError("relay timed out", [agent.id]))
+    monkeypatch.setattr(services.push_gateway, "send", send)
+    for index in range(5):
+        notify_profile(agent, replace(CONTENT, title=f"Room {index}"))
+    services.task_queue.task_names.queue.clear()
+
+    run_tasks(service.DELIVER_PUSHES_TASK)
+
+    assert (send.call_count, len(list_records(PendingPush))) == (1, 5)
+
+
+def test_crash_during_delivery_keeps_only_unsent_pushes(
+    notify_profile, agent, run_tasks, services, monkeypatch
+):
+    monkeypatch.setattr(services.push_gateway, "send", Mock(side_effect=[None, MemoryError]))
+    for title in ("Sent", "Unsent"):
+        notify_profile(agent, replace(CONTENT, title=title))
+
+    with pytest.raises(MemoryError):
+        run_tasks()
+
+    assert [push.title for push in list_records(PendingPush)] == ["Unsent"]
