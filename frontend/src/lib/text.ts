@@ -20,3 +20,8 @@ export function normalizeText(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[^ -~]/g, (character) => ASCII_SPELLINGS[character] ?? character);
 }
+
+/** "1 module" or "1,200 modules" */
+export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : pluralNoun}`;
+}

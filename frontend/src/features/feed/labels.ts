@@ -17,11 +17,6 @@ export const RSVP_OPTIONS: Option<RsvpStatus>[] = [
   { value: 'no', label: 'Can’t go' },
 ];
 
-/** "1 vote" or "12 votes" */
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** "Tomorrow, 9:00 – 10:30 AM", or both dates for an event that spans days. */
 export function formatEventTime(start: string, end: string): string {
   return getDateKey(start) === getDateKey(end)

@@ -1,12 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import type { StoreApi } from 'zustand';
 
-import { getAccountStorageKey } from '@/api/accountStorage';
-import { reportError } from '@/api/config';
-import { useCurrentProfile } from '@/api/session';
-import { useSessionStore } from '@/api/sessionStore';
+import { createAccountStoreHook } from '@/api/accountStore';
 
 export type UnsentMessage = {
   id: string;
@@ -25,52 +19,17 @@ type OutboxState = {
   isRestored: boolean;
 };
 
-export type Outbox = ReturnType<typeof createOutbox>;
-
-function createOutbox(profileId: string, isSessionActive: () => boolean) {
-  const initialState: OutboxState = {
-    messages: [],
-    sendingIds: [],
-    draftsByConversationId: {},
-    isRestored: false,
-  };
-  const outbox = createStore<OutboxState>()(
-    persist(() => initialState, {
-      name: getAccountStorageKey(profileId, 'outbox'),
-      partialize: ({ messages, draftsByConversationId }) => ({ messages, draftsByConversationId }),
-      storage: createJSONStorage(() => ({
-        getItem: (key) => AsyncStorage.getItem(key),
-        removeItem: (key) => AsyncStorage.removeItem(key),
-        // A request can settle after sign-out has wiped the account's storage.
-        setItem: (key, value) =>
-          isSessionActive() && AsyncStorage.setItem(key, value).catch(reportError),
-      })),
-      onRehydrateStorage: () => (_state, error) => {
-        if (error) {
-          reportError(error);
-        }
-        outbox.setState({ isRestored: true });
-      },
-    }),
-  );
-  return outbox;
-}
-
-// Each session has its own query client, so no account sees the outbox of another.
-const outboxesBySession = new WeakMap<QueryClient, Outbox>();
-
-function getOutbox(queryClient: QueryClient, profileId: string): Outbox {
-  const outbox =
-    outboxesBySession.get(queryClient) ??
-    createOutbox(profileId, () => useSessionStore.getState().queryClient === queryClient);
-  outboxesBySession.set(queryClient, outbox);
-  return outbox;
-}
+export type Outbox = StoreApi<OutboxState>;
 
 /** The store of what the user has written but not yet sent. It survives a restart. */
-export function useOutbox(): Outbox {
-  return getOutbox(useQueryClient(), useCurrentProfile().id);
-}
+export const useOutbox = createAccountStoreHook<OutboxState>(
+  'outbox',
+  { messages: [], sendingIds: [], draftsByConversationId: {}, isRestored: false },
+  {
+    partialize: ({ messages, draftsByConversationId }) => ({ messages, draftsByConversationId }),
+    restoredState: { isRestored: true },
+  },
+);
 
 export function markSending(outbox: Outbox, message: UnsentMessage): void {
   outbox.setState(({ messages, sendingIds }) => ({

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/Icon';
 import { formatShortDate, getDateKey, getDayOffset, toZonedTime } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
 import type { Accent } from '@/theme/tokens';
 
 export type Category = Schemas['AssignedCourse']['category'];
@@ -20,10 +21,6 @@ export const MODULE_KINDS: Record<ModuleKind, { label: string; icon: IconName }>
   document: { label: 'Document', icon: 'file-text' },
   quiz: { label: 'Quiz', icon: 'help-circle' },
 };
-
-export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : pluralNoun}`;
-}
 
 /** Reaches 100 only when `part` is all of `total`. */
 export function getPercent(part: number, total: number): number {
@@ -79,13 +76,14 @@ export function getStandingBadge(
 export function describeProgress(
   assignment: Omit<Schemas['AssignmentSummary'], 'course'>,
   timeZone: string,
+  completionPrefix = 'Completed ',
 ): string {
   const { completedAt, score, doneModuleCount, moduleCount } = assignment;
   if (!completedAt) {
     return `${doneModuleCount} of ${formatCount(moduleCount, 'module')}`;
   }
-  const completion = `Completed ${formatShortDate(completedAt, timeZone)}`;
-  return score === null ? completion : `${completion} · scored ${score}%`;
+  const completion = `${completionPrefix}${formatShortDate(completedAt, timeZone)}`;
+  return score === null ? completion : `${completion} · scored\u00a0${score}%`;
 }
 
 export function getModulePath(assignmentId: string, moduleId: string): string {

@@ -3,8 +3,8 @@ import { Column } from '@/components/Column';
 import { OfflineHint } from '@/components/OfflineHint';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
 
-import { formatCount } from '../labels';
 import { usePollCloseCheck } from '../liveUpdates';
 import { calculatePercentages, countVotes } from '../poll';
 import type { Post } from '../postCache';

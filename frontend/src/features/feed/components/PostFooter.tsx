@@ -5,9 +5,9 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { formatCount } from '@/lib/text';
 import { accents, radii, sizes, spacing } from '@/theme/tokens';
 
-import { formatCount } from '../labels';
 import type { Post } from '../postCache';
 import { useReaction } from '../responses';
 

@@ -8,12 +8,13 @@ import { isUnavailableError } from '@/components/ErrorState';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryScreen } from '@/components/QueryScreen';
 import { showToast } from '@/components/ToastHost';
+import { formatCount } from '@/lib/text';
 
 import { MAX_COMMENT_LENGTH, useComments, useSendComment, type Comment } from '../comments';
 import { CommentRow } from '../components/CommentRow';
 import { PostCard } from '../components/PostCard';
 import { PostMenu } from '../components/PostMenu';
-import { formatCount, POST_TYPE_LABELS } from '../labels';
+import { POST_TYPE_LABELS } from '../labels';
 import { usePostEvents } from '../liveUpdates';
 import { canManage } from '../permissions';
 import { usePost } from '../queries';

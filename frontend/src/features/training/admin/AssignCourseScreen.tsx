@@ -10,9 +10,9 @@ import { Notice } from '@/components/Notice';
 import { FormPeopleField } from '@/features/directory/components/FormPeopleField';
 import { finishForm } from '@/features/directory/finishForm';
 import { useTeamOptions } from '@/features/directory/groups';
+import { formatCount } from '@/lib/text';
 
 import { TRAINING_ERROR_MESSAGES } from '../errorMessages';
-import { formatCount } from '../labels';
 import { audienceSchema } from './forms';
 import { useAssignCourse, useCourse } from './queries';
 

@@ -9,8 +9,9 @@ import { IconCircle } from '@/components/IconCircle';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { formatCount } from '@/lib/text';
 
-import { CATEGORIES, formatCount, getPercent } from '../labels';
+import { CATEGORIES, getPercent } from '../labels';
 import { countLearners, getCourseBadge } from './courseLabels';
 
 type CourseCardProps = {

@@ -13,8 +13,8 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/ToastHost';
+import { formatCount } from '@/lib/text';
 
-import { formatCount } from '../labels';
 import { getCourseBadge } from './courseLabels';
 import { CourseLearners } from './CourseLearners';
 import { CourseModules } from './CourseModules';

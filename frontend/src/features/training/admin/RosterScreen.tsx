@@ -10,8 +10,8 @@ import { FilterChips } from '@/components/FilterChips';
 import { IconButton } from '@/components/IconButton';
 import { ListScreen } from '@/components/ListScreen';
 import { showToast } from '@/components/ToastHost';
+import { formatCount } from '@/lib/text';
 
-import { formatCount } from '../labels';
 import {
   showTrainingError,
   useCourse,

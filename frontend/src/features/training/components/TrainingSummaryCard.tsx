@@ -6,8 +6,9 @@ import { Column } from '@/components/Column';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { formatCount } from '@/lib/text';
 
-import { describeModule, formatCount, getModulePath, getPercent } from '../labels';
+import { describeModule, getModulePath, getPercent } from '../labels';
 
 export function TrainingSummaryCard({ summary }: { summary: Schemas['TrainingSummary'] }) {
   const { doneModuleCount, moduleCount, next } = summary;

@@ -2,10 +2,10 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { ListScreen } from '@/components/ListScreen';
+import { formatCount } from '@/lib/text';
 
 import { AssignmentCard } from '../components/AssignmentCard';
 import { TrainingSummaryCard } from '../components/TrainingSummaryCard';
-import { formatCount } from '../labels';
 import { useAssignments, useTrainingSummary } from '../queries';
 
 export function TrainingScreen() {
