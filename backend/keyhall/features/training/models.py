@@ -153,6 +153,8 @@ class Assignment(Entity):
     done_module_count: Mapped[int] = mapped_column(default=0)
     # The rest is written at completion.
     completed_at: Mapped[datetime | None]
+    # The day of `completed_at` in the learner's office at that time.
+    completion_date: Mapped[date | None]
     is_late: Mapped[bool] = mapped_column(default=False)
     # The mean of the best score of each quiz; NULL without a quiz.
     score: Mapped[int | None]

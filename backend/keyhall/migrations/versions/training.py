@@ -74,6 +74,7 @@ def upgrade() -> None:
         sa.Column("module_count", sa.Integer(), nullable=False),
         sa.Column("done_module_count", sa.Integer(), nullable=False),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completion_date", sa.Date(), nullable=True),
         sa.Column("is_late", sa.Boolean(), nullable=False),
         sa.Column("score", sa.Integer(), nullable=True),
         sa.Column("learner_name", sa.Text(), nullable=True),

@@ -1,10 +1,11 @@
 import io
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from pypdf import PdfReader
 
 from keyhall.core.clock import get_current_time
+from tests.features.accounts.factories import create_office
 from tests.features.training.factories import (
     answer_quiz,
     build_video,
@@ -101,3 +102,18 @@ def test_open_assignment_has_no_certificate(agent_client, assignment):
     response = agent_client.get(f"/assignments/{assignment.id}/certificate")
 
     assert response.json["code"] == "assignment_incomplete"
+
+
+def test_certificate_date_survives_office_change(
+    clock, create_client, agent, assignment, video, quiz
+):
+    clock.move_to(datetime(2099, 3, 2, 3, tzinfo=UTC))
+    client = create_client(agent)
+    watch_video(client, assignment, video, (0, 100))
+    answer_quiz(client, assignment, quiz, 5)
+    agent.office_id = create_office(time_zone="Asia/Tokyo").id
+    save(agent)
+
+    response = client.get(f"/assignments/{assignment.id}/certificate")
+
+    assert "on March 1, 2099" in PdfReader(io.BytesIO(response.data)).pages[0].extract_text()

@@ -1,6 +1,7 @@
 from typing import TYPE_CHECKING
 
 from keyhall.core.pdf import render_pdf
+from keyhall.core.services import get_settings
 from keyhall.features.training.errors import AssignmentIncompleteError
 from keyhall.features.training.models import Assignment
 from keyhall.features.training.service.notices import format_day
@@ -35,23 +36,22 @@ def draw_frame(document: "FPDF") -> None:
 
 
 def render_certificate(assignment: Assignment) -> bytes:
-    if assignment.completed_at is None or assignment.learner_name is None:
+    if assignment.completion_date is None or assignment.learner_name is None:
         raise AssignmentIncompleteError(f"Assignment id={assignment.id} is not completed")
     name, title = assignment.learner_name, assignment.course_title
-    completion_day = assignment.completed_at.astimezone(assignment.user.time_zone).date()
     details = [f"Due {format_day(assignment.due_date)}"]
     if assignment.is_late:
         details.append("Completed late")
     if assignment.score is not None:
         details.append(f"Score {assignment.score}%")
     lines = [
-        ("K E Y H A L L", 88, 12, GOLD),
+        (get_settings().brokerage_name.upper(), 84, 14, GOLD),
         ("Certificate of completion", 120, 34, NAVY),
         ("This certifies that", 214, 13, GRAY),
         (name, 244, 38, NAVY),
         ("completed every module of", 318, 13, GRAY),
         (title, 346, 24, NAVY),
-        (f"on {format_day(completion_day)}", 424, 15, NAVY),
+        (f"on {format_day(assignment.completion_date)}", 424, 15, NAVY),
         ("  ·  ".join(details), 454, 11, GRAY),
         (f"Record {assignment.id}", 536, 8, GRAY),
     ]
@@ -63,6 +63,7 @@ def render_certificate(assignment: Assignment) -> bytes:
         for text, top, size, color in lines:
             draw_line(document, text, top=top, size=size, color=color)
 
+    text = "".join(line[0] for line in lines)
     return render_pdf(
-        draw_certificate, title=f"Certificate: {title}", text=name + title, orientation="landscape"
+        draw_certificate, title=f"Certificate: {title}", text=text, orientation="landscape"
     )

@@ -57,7 +57,9 @@ def complete_assignment(
     assignment: Assignment, modules: Sequence[schemas.LearnerModule], completed_at: datetime
 ) -> None:
     scores = [module.score for module in modules if module.score is not None]
+    # Loading these flushes the session, so it precedes the columns that a constraint pairs.
     assignment.learner_name = assignment.user.name
+    assignment.completion_date = completed_at.astimezone(assignment.user.time_zone).date()
     assignment.status = AssignmentStatus.COMPLETED
     assignment.completed_at = completed_at
     assignment.is_late = completed_at > assignment.due_at

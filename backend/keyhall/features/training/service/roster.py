@@ -1,9 +1,8 @@
 """What an admin does with the learners of a course."""
 
 from collections.abc import Iterator
-from datetime import date, datetime
+from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.orm import contains_eager
@@ -172,10 +171,6 @@ def withdraw_assignment(assignment_id: UUID, actor: Profile) -> None:
     audit_due_date(actor, "withdrawn", assignment, None)
 
 
-def format_local_date(instant: datetime | None, time_zone: ZoneInfo) -> str | None:
-    return instant.astimezone(time_zone).date().isoformat() if instant else None
-
-
 def generate_csv_rows(is_selected: ColumnElement[bool]) -> Iterator[list[CsvCell]]:
     """Unlike the roster, include earlier years and deactivated people."""
     attempt_count = (
@@ -202,9 +197,9 @@ def generate_csv_rows(is_selected: ColumnElement[bool]) -> Iterator[list[CsvCell
             "Active" if user.active else "Deactivated",
             assignment.course_title,
             STATUS_LABELS[assignment.status],
-            format_local_date(assignment.assigned_at, user.time_zone),
+            assignment.assigned_at.astimezone(user.time_zone).date().isoformat(),
             assignment.due_date.isoformat(),
-            format_local_date(assignment.completed_at, user.time_zone),
+            assignment.completion_date.isoformat() if assignment.completion_date else None,
             "Yes" if assignment.is_late else "No",
             assignment.done_module_count,
             assignment.module_count,
