@@ -7,6 +7,7 @@ import { isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/ListScreen';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
+import { LiveBanner } from '@/features/streams/components/LiveBanner';
 
 import { PostCard } from '../components/PostCard';
 import { getGreeting } from '../greeting';
@@ -49,6 +50,7 @@ export function FeedScreen() {
         )
       }
       floatingAction={canPublish ? NEW_POST_ACTION : undefined}
+      header={<LiveBanner />}
       list={posts}
       listRef={listRef}
       renderItem={(post) => <PostCard post={post} />}

@@ -1,0 +1,1 @@
+export { EditResourceScreen as default } from '@/features/toolbox/admin/EditResourceScreen';

@@ -1,0 +1,1 @@
+export { AdminResourcesScreen as default } from '@/features/toolbox/admin/AdminResourcesScreen';

@@ -1,0 +1,1 @@
+export { NewResourceScreen as default } from '@/features/toolbox/admin/NewResourceScreen';

@@ -1,0 +1,1 @@
+export { EditStreamScreen as default } from '@/features/streams/admin/EditStreamScreen';

@@ -1,0 +1,1 @@
+export { ManageStreamScreen as default } from '@/features/streams/admin/ManageStreamScreen';

@@ -1,0 +1,1 @@
+export { RecordingFormScreen as default } from '@/features/streams/admin/RecordingFormScreen';

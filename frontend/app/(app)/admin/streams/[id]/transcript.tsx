@@ -1,0 +1,1 @@
+export { TranscriptFormScreen as default } from '@/features/streams/admin/TranscriptFormScreen';

@@ -1,0 +1,1 @@
+export { AdminStreamsScreen as default } from '@/features/streams/admin/AdminStreamsScreen';

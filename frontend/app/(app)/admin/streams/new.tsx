@@ -1,0 +1,1 @@
+export { NewStreamScreen as default } from '@/features/streams/admin/NewStreamScreen';

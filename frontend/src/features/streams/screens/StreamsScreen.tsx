@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import type { EmptyStateProps } from '@/components/EmptyState';
+import { ListScreen } from '@/components/ListScreen';
+import { RefreshErrorNotice } from '@/components/RefreshErrorNotice';
+import { SectionHeader } from '@/components/SectionHeader';
+import { DebouncedSearchField } from '@/features/directory/components/DebouncedSearchField';
+
+import { LiveSection } from '../components/LiveSection';
+import { StreamRow } from '../components/StreamRow';
+import { UpcomingStreams } from '../components/UpcomingStreams';
+import { useCurrentStream, useStreams } from '../queries';
+
+const NO_RECORDINGS: EmptyStateProps = {
+  icon: 'video',
+  title: 'No recordings yet',
+  message: 'Past streams will appear here, and you can search what was said in them.',
+};
+
+const NO_MATCHES: EmptyStateProps = {
+  icon: 'search',
+  title: 'No recordings match',
+  message: 'Try fewer or different words.',
+};
+
+export function StreamsScreen() {
+  const [searchText, setSearchText] = useState('');
+  const current = useCurrentStream();
+  const upcoming = useStreams('upcoming');
+  const archive = useStreams('archive', searchText);
+  // The list shows its own failure, which needs no second notice.
+  const hasHeaderError = Boolean(current.error ?? upcoming.error) && !archive.error;
+
+  function refetchAll() {
+    return Promise.all([current.refetch(), upcoming.refetch(), archive.refetch()]);
+  }
+
+  return (
+    <ListScreen
+      title="Live & archive"
+      toolbar={
+        <DebouncedSearchField
+          placeholder="Search titles, tags, transcripts"
+          onSearch={setSearchText}
+        />
+      }
+      header={
+        searchText === '' && (
+          <>
+            {hasHeaderError && <RefreshErrorNotice onRetry={refetchAll} />}
+            <LiveSection liveStream={current.data ?? null} onReload={current.refetch} />
+            <UpcomingStreams list={upcoming} />
+            {archive.items.length > 0 && <SectionHeader title="Archive" />}
+          </>
+        )
+      }
+      list={{ ...archive, refetch: refetchAll }}
+      renderItem={(stream) => <StreamRow stream={stream} searchText={searchText} />}
+      empty={searchText ? NO_MATCHES : NO_RECORDINGS}
+    />
+  );
+}
