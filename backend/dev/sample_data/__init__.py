@@ -4,6 +4,7 @@ from collections.abc import Callable
 
 from sqlalchemy import select
 
+from dev.sample_data.analytics import seed_analytics
 from dev.sample_data.assistant import seed_assistant
 from dev.sample_data.bookings import seed_bookings
 from dev.sample_data.brokerage import Brokerage
@@ -31,6 +32,7 @@ FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
     seed_feed,
     seed_messages,
     seed_notifications,
+    seed_analytics,
 ]
 
 

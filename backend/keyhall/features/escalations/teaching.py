@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import Row, Uuid, exists, func, select
+from sqlalchemy import Row, Select, Uuid, exists, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 from keyhall.core.access import Role
@@ -57,8 +57,8 @@ def create_draft_article(
     )
 
 
-def list_unanswered_questions(query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
-    """List recent escalated questions that no published article has learned, most asked first."""
+def select_unanswered_questions() -> Select[*tuple[Any, ...]]:
+    """Select the recent escalated questions that no published article has learned."""
     is_taught = exists().where(Article.id == Escalation.article_id, Article.published)
     newest_first = aggregate_order_by(Escalation.id, Escalation.created_at.desc())
     groups = (
@@ -76,7 +76,7 @@ def list_unanswered_questions(query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
         Article.id == Phrasing.article_id,
         Article.published,
     )
-    statement = (
+    return (
         select(
             Escalation.id,
             Escalation.question,
@@ -86,5 +86,11 @@ def list_unanswered_questions(query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
         .join(groups, groups.c.latest_id == Escalation.id)
         .where(~has_phrasing)
     )
-    sort_columns: list[SortColumn] = [groups.c.ask_count, Escalation.created_at, Escalation.id]
+
+
+def list_unanswered_questions(query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
+    """List the most asked first."""
+    statement = select_unanswered_questions()
+    ask_count = statement.selected_columns.ask_count
+    sort_columns: list[SortColumn] = [ask_count, Escalation.created_at, Escalation.id]
     return fetch_row_page(statement, sort_columns, query, descending=True)

@@ -1,0 +1,72 @@
+"""Records the days on which people use the app, and counts weekly active users."""
+
+from datetime import date
+from typing import Any
+
+from sqlalchemy import Row, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from keyhall.core.clock import get_current_time
+from keyhall.core.database import get_session
+from keyhall.core.pagination import Page, PageQuery, fetch_row_page
+from keyhall.core.services import get_settings
+from keyhall.features.accounts.models import Office, Profile
+from keyhall.features.analytics.models import ActiveDay
+from keyhall.features.analytics.service.periods import Period, convert_to_local_day, select_days
+
+WEEK_DAY_COUNT = 7
+
+
+def record_active_day(profile: Profile) -> None:
+    office_time_zone = select(Office.time_zone).where(Office.id == profile.office_id)
+    time_zone = func.coalesce(office_time_zone.scalar_subquery(), get_settings().default_time_zone)
+    today = convert_to_local_day(get_current_time(), time_zone)
+    get_session().execute(
+        insert(ActiveDay).values(day=today, profile_id=profile.id).on_conflict_do_nothing()
+    )
+
+
+def count_weekly_active_users(period: Period) -> dict[date, int]:
+    """Count, for each day of `period`, the people active in the week that ends with it.
+
+    A person counts once, by their last active day of that week. Grouping those rows first
+    avoids a COUNT(DISTINCT) over seven copies of the table.
+    """
+    next_day = func.lead(ActiveDay.day, 1, date.max).over(
+        partition_by=ActiveDay.profile_id, order_by=ActiveDay.day
+    )
+    visits = (
+        select(ActiveDay.day, next_day.label("next_day"))
+        .where(ActiveDay.day > period.prepend_days(WEEK_DAY_COUNT).first_day)
+        .subquery()
+    )
+    groups = select(visits, func.count().label("user_count")).group_by(*visits.c).subquery()
+    days = select_days(period)
+    is_last_visit_of_week = (
+        (groups.c.day <= days.c.day)
+        & (days.c.day - groups.c.day < WEEK_DAY_COUNT)
+        & (groups.c.next_day > days.c.day)
+    )
+    rows = get_session().execute(
+        select(days.c.day, func.coalesce(func.sum(groups.c.user_count), 0))
+        .outerjoin(groups, is_last_visit_of_week)
+        .group_by(days.c.day)
+    )
+    return {day: int(user_count) for day, user_count in rows}
+
+
+def list_active_users(period: Period, query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
+    activity = (
+        select(
+            ActiveDay.profile_id,
+            func.max(ActiveDay.day).label("last_active_day"),
+            func.count().label("active_day_count"),
+        )
+        .where(ActiveDay.day.between(period.first_day, period.last_day))
+        .group_by(ActiveDay.profile_id)
+        .subquery()
+    )
+    statement = select(Profile.id, Profile.name, Profile.photo_url, activity).join(
+        activity, activity.c.profile_id == Profile.id
+    )
+    return fetch_row_page(statement, [Profile.sort_name, Profile.id], query)

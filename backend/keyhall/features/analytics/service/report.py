@@ -1,0 +1,127 @@
+"""The figures and daily trends of the Analytics screen."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, Subquery, func, select
+
+from keyhall.core.database import get_session
+from keyhall.core.pagination import PageQuery
+from keyhall.features.analytics.schemas import AnalyticsDay, AnalyticsReport
+from keyhall.features.analytics.service import activity, completion, utilisation
+from keyhall.features.analytics.service.activity import WEEK_DAY_COUNT
+from keyhall.features.analytics.service.periods import (
+    Period,
+    compute_percent,
+    convert_to_instant,
+    select_days,
+)
+from keyhall.features.assistant.models import (
+    HAS_QUESTION,
+    IS_USER_TURN,
+    AssistantSession,
+    AssistantTurn,
+)
+from keyhall.features.escalations.assignment import IS_OPEN
+from keyhall.features.escalations.models import Escalation
+from keyhall.features.training.models import Assignment
+
+PREVIEW_PAGE = PageQuery(limit=5)
+
+COUNT_QUESTIONS = select(func.count()).select_from(AssistantTurn).where(IS_USER_TURN)
+COUNT_CHATS = select(func.count()).select_from(AssistantSession).where(HAS_QUESTION)
+COUNT_RESOLVED_CHATS = COUNT_CHATS.where(~AssistantSession.is_escalated)
+COUNT_ESCALATIONS = select(func.count()).select_from(Escalation)
+
+
+def count_in_period(
+    count: Select[int], instant: SQLColumnExpression[Any], period: Period
+) -> ColumnElement[int]:
+    return count.where(period.contains(instant)).scalar_subquery()
+
+
+def load_totals(period: Period) -> Row[*tuple[Any, ...]]:
+    previous_period = Period(
+        period.prepend_days(period.day_count).first_day,
+        period.first_day - timedelta(days=1),
+        period.time_zone,
+    )
+    asked_at, started_at = AssistantTurn.created_at, AssistantSession.first_question_at
+    counts = {
+        "question_count": count_in_period(COUNT_QUESTIONS, asked_at, period),
+        "previous_question_count": count_in_period(COUNT_QUESTIONS, asked_at, previous_period),
+        "chat_count": count_in_period(COUNT_CHATS, started_at, period),
+        "resolved_chat_count": count_in_period(COUNT_RESOLVED_CHATS, started_at, period),
+        "new_escalation_count": count_in_period(COUNT_ESCALATIONS, Escalation.created_at, period),
+        "open_escalation_count": COUNT_ESCALATIONS.where(IS_OPEN).scalar_subquery(),
+    }
+    totals = select(*(count.label(name) for name, count in counts.items())).subquery()
+    resolved_percent = compute_percent(totals.c.resolved_chat_count, totals.c.chat_count)
+    return get_session().execute(select(totals, resolved_percent.label("resolved_percent"))).one()
+
+
+def group_by_day(count: Select[int], instant: SQLColumnExpression[Any], period: Period) -> Subquery:
+    """Return `count` as the column `row_count`, for each local `day` that has a row."""
+    day = func.date(func.timezone(period.time_zone.key, instant)).label("day")
+    return (
+        count.with_only_columns(day, func.count().label("row_count"))
+        .where(period.contains(instant))
+        .group_by(day)
+        .subquery()
+    )
+
+
+def load_daily_counts(period: Period) -> Sequence[Row[*tuple[Any, ...]]]:
+    # The weekly percentage of the first day needs the six days before it.
+    padded_period = period.prepend_days(WEEK_DAY_COUNT - 1)
+    days = select_days(padded_period)
+    started_at = AssistantSession.first_question_at
+    questions = group_by_day(COUNT_QUESTIONS, AssistantTurn.created_at, period)
+    chats = group_by_day(COUNT_CHATS, started_at, padded_period)
+    resolved_chats = group_by_day(COUNT_RESOLVED_CHATS, started_at, padded_period)
+    completions = group_by_day(select(func.count()), Assignment.completed_at, period)
+
+    def sum_week(counts: Subquery) -> ColumnElement[int]:
+        row_count = func.coalesce(counts.c.row_count, 0)
+        return func.sum(row_count).over(order_by=days.c.day, rows=(1 - WEEK_DAY_COUNT, 0))
+
+    day_end = convert_to_instant(days.c.day + 1, period.time_zone.key)
+    closed_at = func.least(Escalation.answered_at, Escalation.resolved_at)
+    open_escalation_count = COUNT_ESCALATIONS.where(
+        Escalation.created_at < day_end, IS_OPEN | (closed_at >= day_end)
+    ).scalar_subquery()
+    statement = select(
+        days.c.day,
+        func.coalesce(questions.c.row_count, 0).label("question_count"),
+        compute_percent(sum_week(resolved_chats), sum_week(chats)).label("weekly_resolved_percent"),
+        open_escalation_count.label("open_escalation_count"),
+        func.coalesce(completions.c.row_count, 0).label("completion_count"),
+    ).select_from(days)
+    for counts in (questions, chats, resolved_chats, completions):
+        statement = statement.outerjoin(counts, counts.c.day == days.c.day)
+    return get_session().execute(statement.order_by(days.c.day)).all()[-period.day_count :]
+
+
+def build_report(period: Period) -> AnalyticsReport:
+    user_counts = activity.count_weekly_active_users(period.prepend_days(WEEK_DAY_COUNT))
+    utilisation_percents = utilisation.compute_daily_percents(period)
+    week_ago = period.last_day - timedelta(days=WEEK_DAY_COUNT)
+    return AnalyticsReport(
+        start_date=period.first_day,
+        end_date=period.last_day,
+        weekly_active_user_count=user_counts[period.last_day],
+        previous_weekly_active_user_count=user_counts[week_ago],
+        utilisation_percent=utilisation_percents[None],
+        trend=[
+            AnalyticsDay(
+                weekly_active_user_count=user_counts[row.day],
+                utilisation_percent=utilisation_percents.get(row.day),
+                **row._asdict(),
+            )
+            for row in load_daily_counts(period)
+        ],
+        courses=completion.list_courses(period, PREVIEW_PAGE).items,
+        rooms=utilisation.list_rooms(period, PREVIEW_PAGE).items,
+        **load_totals(period)._asdict(),
+    )
