@@ -1,0 +1,4 @@
+from keyhall.core.feature import Feature
+from keyhall.features.search.routes import blueprint
+
+FEATURE = Feature(blueprints=[blueprint])
