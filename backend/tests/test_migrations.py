@@ -1,7 +1,28 @@
+import subprocess
+import sys
+
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from sqlalchemy import NullPool, create_engine
 
+from dev.database import prepare_database
+from keyhall.core.database import parse_database_url
+from keyhall.core.migrations import has_pending_migrations
 from keyhall.core.models import Base
+from tests.support.database import get_test_database_url
+
+# Alembic keeps its context in module globals, so concurrent upgrades need separate processes.
+UPGRADE_SCRIPT = """
+import sys
+from sqlalchemy import create_engine
+from keyhall.core.database import parse_database_url
+from keyhall.core.migrations import upgrade_database
+from keyhall.features import load_features
+
+load_features()
+print("ready", flush=True)
+upgrade_database(create_engine(parse_database_url(sys.stdin.read())))
+"""
 
 
 def test_migrations_from_empty_match_models(app):
@@ -9,3 +30,23 @@ def test_migrations_from_empty_match_models(app):
         differences = compare_metadata(MigrationContext.configure(connection), Base.metadata)
 
     assert differences == []
+
+
+def test_two_hosts_migrate_empty_database_at_once():
+    database_url = get_test_database_url("migrations")
+    prepare_database(database_url, reset=True)
+    command = [sys.executable, "-c", UPGRADE_SCRIPT]
+    pipes = {"stdin": subprocess.PIPE, "stdout": subprocess.PIPE, "text": True}
+
+    with subprocess.Popen(command, **pipes) as first, subprocess.Popen(command, **pipes) as second:
+        for process in (first, second):
+            process.stdout.readline()
+        for process in (first, second):
+            process.stdin.write(database_url)
+            process.stdin.close()
+
+        assert (first.wait(), second.wait()) == (0, 0)
+    with create_engine(
+        parse_database_url(database_url), poolclass=NullPool
+    ).connect() as connection:
+        assert not has_pending_migrations(connection)

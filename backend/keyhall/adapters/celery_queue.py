@@ -6,21 +6,25 @@ its work in the database, so a second waiting message would add nothing.
 
 from collections.abc import Collection
 from datetime import time, timedelta
+from functools import partial
 from typing import Any
 
 from celery import Celery, Task
 from celery.schedules import crontab
 from flask import Flask
+from sqlalchemy.exc import OperationalError
 
 from keyhall.core.background_sender import (
     REDIS_TIMEOUT_SECONDS,
     BackgroundSender,
     create_redis_client,
+    retry_until_success,
 )
 from keyhall.core.settings import ProductionSettings
 from keyhall.core.tasks import BackgroundTask, run_task
 
 ENQUEUE_INTERVAL_SECONDS = 0.1
+DAILY_TASK_RETRY_DELAY_SECONDS = 60
 
 
 def create_celery(settings: ProductionSettings) -> Celery:
@@ -28,10 +32,9 @@ def create_celery(settings: ProductionSettings) -> Celery:
 
     class CoalescedTask(Task):  # type: ignore[type-arg]
         def apply_async(self, *args: Any, **kwargs: Any) -> Any:
-            """Both `delay` and Celery beat publish through this method."""
-            if redis.llen(self.name):
-                return None
-            return super().apply_async(*args, **kwargs)
+            """Both `delay` and beat call this. After an error, beat would skip a daily run."""
+            publish = partial(super().apply_async, *args, **kwargs)
+            return retry_until_success(lambda: None if redis.llen(self.name) else publish())
 
     celery: Celery = Celery("keyhall", broker=str(settings.redis_url), task_cls=CoalescedTask)
     celery.conf.update(
@@ -56,7 +59,18 @@ def convert_schedule(schedule: timedelta | time) -> float | crontab:
 
 
 def register_task(celery: Celery, app: Flask, task: BackgroundTask) -> None:
-    @celery.task(name=task.name, queue=task.name, shared=False)
+    # A daily task that a fault interrupts runs again; the others wait for their next interval.
+    is_daily = isinstance(task.schedule, time)
+
+    @celery.task(
+        name=task.name,
+        queue=task.name,
+        shared=False,
+        acks_late=is_daily,
+        autoretry_for=(OperationalError,) if is_daily else (),
+        default_retry_delay=DAILY_TASK_RETRY_DELAY_SECONDS,
+        max_retries=None,
+    )
     def run_celery_task() -> None:
         run_task(app, task)
 

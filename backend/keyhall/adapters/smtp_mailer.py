@@ -2,7 +2,7 @@ import smtplib
 import ssl
 
 from flask import Flask
-from flask_mail import Connection, Mail, Message
+from flask_mail import BadHeaderError, Connection, Mail, Message
 
 from keyhall.core.interfaces.mail import MailDeliveryError
 from keyhall.core.settings import ProductionSettings
@@ -40,7 +40,8 @@ class SmtpMailer:
         try:
             with VerifiedConnection(self.mail, self.settings) as connection:
                 connection.send(Message(subject=subject, recipients=[recipient], body=body))
-        except OSError as error:
+        # A malformed message must fail alone, or it would block those behind it.
+        except (OSError, BadHeaderError, UnicodeError) as error:
             raise MailDeliveryError(
                 f"mail_server={self.settings.mail_server} failed: {type(error).__name__}"
             ) from error

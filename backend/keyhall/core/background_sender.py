@@ -4,6 +4,7 @@ import logging
 import time
 from collections import deque
 from collections.abc import Callable
+from functools import partial
 from threading import Event, Thread
 from typing import Generic, TypeVar
 
@@ -16,6 +17,7 @@ REDIS_TIMEOUT_SECONDS = 5
 RETRY_DELAY_SECONDS = 1
 
 ItemType = TypeVar("ItemType")
+ResultType = TypeVar("ResultType")
 
 logger = logging.getLogger(__name__)
 
@@ -29,6 +31,15 @@ def create_redis_client(redis_url: str) -> Redis:
         socket_keepalive=True,
         retry=Retry(NoBackoff(), 0),
     )
+
+
+def retry_until_success(send: Callable[[], ResultType]) -> ResultType:
+    while True:
+        try:
+            return send()
+        except Exception as error:  # noqa: BLE001
+            logger.warning("Sending to Redis failed: %r", error)
+            time.sleep(RETRY_DELAY_SECONDS)
 
 
 class BackgroundSender(Generic[ItemType]):
@@ -60,13 +71,5 @@ class BackgroundSender(Generic[ItemType]):
             self.has_backlog.wait()
             self.has_backlog.clear()
             if batch := [self.backlog.popleft() for _ in range(len(self.backlog))]:
-                self.send_until_accepted(batch)
+                retry_until_success(partial(self.send_batch, batch))
                 time.sleep(self.interval_seconds)
-
-    def send_until_accepted(self, batch: list[ItemType]) -> None:
-        while True:
-            try:
-                return self.send_batch(batch)
-            except Exception as error:  # noqa: BLE001
-                logger.warning("Sending item_count=%d to Redis failed: %r", len(batch), error)
-                time.sleep(RETRY_DELAY_SECONDS)

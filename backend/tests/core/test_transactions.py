@@ -1,4 +1,8 @@
+from unittest.mock import Mock
+
 import pytest
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
 
 from keyhall.core.database import open_transaction, rollback_transaction, run_after_commit
 from keyhall.features.accounts.models import Team
@@ -50,3 +54,10 @@ def test_exception_discards_writes(app):
         write_and_fail()
 
     assert list_records(Team) == []
+
+
+def test_connection_lost_at_commit_answers_503(agent_client, monkeypatch):
+    error = OperationalError("COMMIT", None, ConnectionError())
+    monkeypatch.setattr(Session, "commit", Mock(side_effect=[error, None]))
+
+    assert agent_client.post("/auth/sign-out").status_code == 503
