@@ -52,7 +52,7 @@ def add_models(schemas: JsonObject, models: Sequence[type[BaseModel]]) -> None:
         add_schema(schemas, model.__name__, schema)
 
 
-def describe_access(app: APIFlask, spec: JsonObject) -> None:
+def describe_routes(app: APIFlask, spec: JsonObject) -> None:
     for rule in app.url_map.iter_rules():
         view = app.view_functions[rule.endpoint]
         path = re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", rule.rule)
@@ -60,6 +60,9 @@ def describe_access(app: APIFlask, spec: JsonObject) -> None:
             if method.upper() not in (rule.methods or ()):
                 continue
             operation["responses"]["default"] = ERROR_RESPONSE
+            for parameter in operation["parameters"]:
+                if f"<uuid:{parameter['name']}>" in rule.rule and parameter["in"] == "path":
+                    parameter["schema"]["format"] = "uuid"
             if not is_public(view):
                 operation["security"] = [{"session": []}]
                 operation["x-roles"] = sorted(get_allowed_roles(view))
@@ -77,5 +80,5 @@ def init_openapi(app: APIFlask, event_schemas: Sequence[type[BaseModel]]) -> Non
     def complete_spec(generated_spec: JsonObject | str) -> JsonObject:
         spec = merge_nested_schemas(generated_spec)
         add_models(spec["components"]["schemas"], [ErrorBody, *event_schemas])
-        describe_access(app, spec)
+        describe_routes(app, spec)
         return spec
