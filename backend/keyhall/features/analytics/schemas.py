@@ -71,6 +71,7 @@ class OverdueAssignment(ResponseModel):
     id: UUID
     name: str
     photo_url: str | None
+    course_id: UUID
     course_title: str
     due_date: date
 

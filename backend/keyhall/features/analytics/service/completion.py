@@ -39,7 +39,7 @@ def list_courses(period: Period, query: PageQuery) -> CourseCompletionPage:
 def select_overdue_assignments() -> Select[*tuple[Any, ...]]:
     """Compare `due_at`, because `status` stays behind until a load or the nightly check."""
     return (
-        select(Assignment.id, Assignment.course_title, Assignment.due_date)
+        select(Assignment.id, Assignment.course_id, Assignment.course_title, Assignment.due_date)
         .add_columns(Profile.name, Profile.photo_url)
         .join(Assignment.user)
         .join(Assignment.course)

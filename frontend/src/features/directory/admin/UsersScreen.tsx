@@ -11,6 +11,7 @@ import type { ListSource } from '@/components/listSource';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { ROLE_LABELS } from '@/features/accounts/roles';
 import { formatShortDate } from '@/lib/dates';
+import { useRouteChoice } from '@/lib/useRouteChoice';
 
 import { InvitationSheet } from './InvitationSheet';
 import { useInvitations, usePeopleCounts, type Invitation } from './queries';
@@ -51,7 +52,7 @@ function RoleBadge({ role }: Pick<Profile, 'role'>) {
 }
 
 export function UsersScreen() {
-  const [status, setStatus] = useState<UserStatus>('active');
+  const [status, setStatus] = useRouteChoice('status', ['active', 'invited', 'deactivated']);
   const [query, setQuery] = useState('');
   const [selectedInvitation, setSelectedInvitation] = useState<Invitation | null>(null);
   const counts = usePeopleCounts();

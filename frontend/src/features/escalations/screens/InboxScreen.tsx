@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { isAdmin, useCurrentProfile } from '@/api/session';
-import type { Schemas } from '@/api/types';
 import { Card } from '@/components/Card';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
@@ -11,6 +10,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { formatRelativeTime } from '@/lib/dates';
+import { useRouteChoice } from '@/lib/useRouteChoice';
 
 import { AvailabilitySwitch } from '../components/AvailabilitySwitch';
 import { RequesterLine } from '../components/RequesterLine';
@@ -81,7 +81,7 @@ function OwnAvailability({ profileId }: { profileId: string }) {
 
 export function InboxScreen() {
   const profile = useCurrentProfile();
-  const [scope, setScope] = useState<Schemas['InboxScope']>('mine');
+  const [scope, setScope] = useRouteChoice('scope', ['mine', 'team']);
   const [status, setStatus] = useState<EscalationStatus>('open');
   const inbox = useInbox(scope, status);
   useEscalationEvents();

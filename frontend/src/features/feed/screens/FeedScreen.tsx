@@ -7,6 +7,7 @@ import { isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/ListScreen';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
+import { SearchButton } from '@/features/search/components/SearchButton';
 import { LiveBanner } from '@/features/streams/components/LiveBanner';
 
 import { PostCard } from '../components/PostCard';
@@ -37,7 +38,12 @@ export function FeedScreen() {
     <ListScreen
       overline={now.format('dddd, MMMM D')}
       title={getGreeting(now.hour())}
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <SearchButton />
+          <NotificationBell />
+        </>
+      }
       toolbar={
         hasNewPosts && (
           <Button

@@ -7,6 +7,7 @@ import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { formatShortDate } from '@/lib/dates';
+import { useRouteChoice } from '@/lib/useRouteChoice';
 
 import { useArticles, type ArticleStatus } from '../queries';
 import { formatTopic } from '../topics';
@@ -34,7 +35,7 @@ const EMPTY_STATES: Record<ArticleStatus, EmptyStateProps> = {
 
 export function AdminArticleList(frameProps: ScreenFrameProps) {
   const [searchText, setSearchText] = useState('');
-  const [status, setStatus] = useState<ArticleStatus>('published');
+  const [status, setStatus] = useRouteChoice('status', ['published', 'draft', 'archived']);
   const articles = useArticles({ searchText, status });
 
   return (

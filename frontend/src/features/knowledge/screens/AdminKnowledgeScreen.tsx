@@ -1,6 +1,5 @@
-import { useState } from 'react';
-
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useRouteChoice } from '@/lib/useRouteChoice';
 
 import { AdminArticleList } from '../components/AdminArticleList';
 import { GlossaryList } from '../components/GlossaryList';
@@ -15,7 +14,11 @@ const SECTION_OPTIONS = [
 ] as const;
 
 export function AdminKnowledgeScreen() {
-  const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('articles');
+  const [sectionName, setSectionName] = useRouteChoice('section', [
+    'articles',
+    'glossary',
+    'unanswered',
+  ]);
   const Section = SECTIONS[sectionName];
   return (
     <Section

@@ -1,0 +1,1 @@
+export { ActiveUsersScreen as default } from '@/features/analytics/screens/ActiveUsersScreen';

@@ -1,0 +1,1 @@
+export { CourseCompletionScreen as default } from '@/features/analytics/screens/CourseCompletionScreen';

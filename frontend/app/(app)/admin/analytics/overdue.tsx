@@ -1,0 +1,1 @@
+export { OverdueTrainingScreen as default } from '@/features/analytics/screens/OverdueTrainingScreen';

@@ -1,0 +1,1 @@
+export { RoomBookingsScreen as default } from '@/features/analytics/screens/RoomBookingsScreen';

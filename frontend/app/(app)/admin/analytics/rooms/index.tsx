@@ -1,0 +1,1 @@
+export { RoomUtilisationScreen as default } from '@/features/analytics/screens/RoomUtilisationScreen';

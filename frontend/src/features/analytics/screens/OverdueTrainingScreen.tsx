@@ -1,0 +1,40 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { ListItem } from '@/components/ListItem';
+import { ListScreen } from '@/components/ListScreen';
+import { formatShortDate } from '@/lib/dates';
+
+import { useOverdueAssignments } from '../queries';
+
+export function OverdueTrainingScreen() {
+  const assignments = useOverdueAssignments();
+  const { refetch } = assignments;
+  // The roster that a row opens can extend or withdraw the assignment.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  return (
+    <ListScreen
+      title="Overdue training"
+      subtitle="Longest overdue first"
+      list={assignments}
+      isGrouped
+      renderItem={({ name, photoUrl, courseId, courseTitle, dueDate }) => {
+        const dueLabel = `Due ${formatShortDate(dueDate)}`;
+        return (
+          <ListItem
+            leading={<Avatar name={name} photoUrl={photoUrl} />}
+            title={name}
+            subtitle={courseTitle}
+            trailing={<Badge label={dueLabel} tone="error" />}
+            accessibilityLabel={`${name}, ${courseTitle}, ${dueLabel}`}
+            onPress={() => router.push(`/admin/courses/${courseId}/roster?status=overdue`)}
+          />
+        );
+      }}
+      empty={{ icon: 'check-circle', tone: 'success', title: 'No one is overdue' }}
+    />
+  );
+}
