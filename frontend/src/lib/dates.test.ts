@@ -3,6 +3,7 @@ import {
   formatDayLabel,
   formatRelativeTime,
   formatTimeRange,
+  formatTimeZoneName,
   parseZonedTime,
 } from './dates';
 
@@ -45,4 +46,26 @@ test.each([
   ['2027-03-12T00:00:00Z', '2d ago'],
 ])('gives the age of %s as %s', (instant, expectedText) => {
   expect(formatRelativeTime(instant)).toBe(expectedText);
+});
+
+test.each([
+  ['skipped', '2027-03-14T02:30', '2027-03-14T08:30:00.000Z'],
+  ['repeated', '2027-11-07T01:30', '2027-11-07T06:30:00.000Z'],
+])('parses the %s wall-clock time %s as %s', (_kind, localTime, expectedInstant) => {
+  expect(parseZonedTime(localTime, CHICAGO).toISOString()).toBe(expectedInstant);
+});
+
+test.each([
+  ['Europe/Berlin', '2:15 PM GMT+2'],
+  ['Asia/Kathmandu', '6:00 PM GMT+5:45'],
+  ['America/Chicago', '7:15 AM CDT'],
+  ['UTC', '12:15 PM UTC'],
+])('formats a time in %s as %s without formatToParts', (timeZone, expectedText) => {
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+  const instant = '2027-07-01T12:15:30Z';
+
+  const text = `${formatClockTime(instant, timeZone)} ${formatTimeZoneName(instant, timeZone)}`;
+
+  expect(text).toBe(expectedText);
+  expect(formatToParts).not.toHaveBeenCalled();
 });

@@ -1,9 +1,9 @@
 import dayjs, { extend, type Dayjs } from 'dayjs';
-import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
 
+import { getInstantOfWallClock, getUtcOffset } from './timeZones';
+
 extend(utcPlugin);
-extend(timezonePlugin);
 
 /** An ISO 8601 string with an offset, epoch milliseconds or a date object. */
 export type Instant = string | number | Date | Dayjs;
@@ -16,17 +16,23 @@ const DAY_LABELS_BY_OFFSET: Record<number, string> = {
 };
 
 export function getDeviceTimeZone(): string {
-  return dayjs.tz.guess();
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-/** Here and below, `timeZone` is an IANA name and defaults to the device's zone. */
+/**
+ * Here and below, `timeZone` is an IANA name and defaults to the device's zone. With a `timeZone`,
+ * the result keeps the UTC offset of `instant` when days are added to it.
+ */
 export function toZonedTime(instant: Instant, timeZone?: string): Dayjs {
-  return timeZone ? dayjs(instant).tz(timeZone) : dayjs(instant);
+  const time = dayjs(instant);
+  return timeZone && time.isValid() ? time.utcOffset(getUtcOffset(time.valueOf(), timeZone)) : time;
 }
 
 /** Reads a wall-clock time without an offset, such as "2027-03-14T09:30", in `timeZone`. */
 export function parseZonedTime(localTime: string, timeZone?: string): Dayjs {
-  return timeZone ? dayjs.tz(localTime, timeZone) : dayjs(localTime);
+  return timeZone
+    ? toZonedTime(getInstantOfWallClock(dayjs.utc(localTime).valueOf(), timeZone), timeZone)
+    : dayjs(localTime);
 }
 
 /** "2027-03-14" */
@@ -94,7 +100,9 @@ export function formatRelativeTime(instant: Instant): string {
   return dayCount < 7 ? `${dayCount}d ago` : formatShortDate(instant);
 }
 
-/** "CST" */
+/** "CST" or "GMT+2" */
 export function formatTimeZoneName(instant: Instant, timeZone: string): string {
-  return toZonedTime(instant, timeZone).offsetName('short') ?? timeZone;
+  const options = { timeZone, hour: 'numeric', timeZoneName: 'short' } as const;
+  const text = new Intl.DateTimeFormat('en-US', options).format(dayjs(instant).toDate());
+  return text.split(/\s/).at(-1) ?? timeZone;
 }
