@@ -1,5 +1,6 @@
 """Pushes through the HTTP API of a gorush relay that the brokerage runs."""
 
+import json
 import re
 from collections.abc import Mapping, Sequence
 from fnmatch import fnmatchcase
@@ -25,6 +26,8 @@ from keyhall.features.notifications.devices import (
 BATCH_SIZE = 500
 CONNECT_TIMEOUT_SECONDS = 5
 READ_TIMEOUT_SECONDS = 30
+# The app creates this channel.
+ANDROID_CHANNEL_ID = "default"
 PLATFORM_CODES = {DevicePlatform.IOS: 1, DevicePlatform.ANDROID: 2}
 INVALID_TOKEN_ERROR = re.compile(
     r"BadDeviceToken|ExpiredToken|Unregistered|NotRegistered|InvalidRegistration"
@@ -60,14 +63,17 @@ class RelayPushGateway:
     ) -> None:
         if self.push_url is None:
             return
-        # expo-notifications reads a push's data from its "body" key on both platforms.
-        content = {"title": title, "message": body, "sound": "default", "data": {"body": data}}
+        content = {"title": title, "message": body, "sound": "default", "priority": "high"}
+        contents_by_platform = {
+            platform: {**content, **self.build_platform_fields(platform, data)}
+            for platform in DevicePlatform
+        }
         devices = list_devices(user_ids)
         unreached_devices: list[Device] = []
         for start in range(0, len(devices), BATCH_SIZE):
             batch = devices[start : start + BATCH_SIZE]
             try:
-                unreached_devices += self.send_batch(self.push_url, batch, content)
+                unreached_devices += self.send_batch(self.push_url, batch, contents_by_platform)
             except (requests.RequestException, ValidationError) as error:
                 raise PushGatewayUnavailableError(
                     f"The relay request failed with {type(error).__name__}",
@@ -80,12 +86,15 @@ class RelayPushGateway:
             )
 
     def send_batch(
-        self, push_url: str, devices: Sequence[Device], content: Mapping[str, object]
+        self,
+        push_url: str,
+        devices: Sequence[Device],
+        contents_by_platform: Mapping[DevicePlatform, Mapping[str, object]],
     ) -> list[Device]:
         """Delete the tokens reported invalid and return the devices that need a retry."""
         notifications = [
-            {**content, **self.build_platform_fields(platform), "tokens": tokens}
-            for platform in DevicePlatform
+            {**content, "platform": PLATFORM_CODES[platform], "tokens": tokens}
+            for platform, content in contents_by_platform.items()
             if (tokens := [device.token for device in devices if device.platform == platform])
         ]
         response = requests.post(
@@ -104,9 +113,15 @@ class RelayPushGateway:
                 unreached_devices += failed_devices
         return unreached_devices
 
-    def build_platform_fields(self, platform: DevicePlatform) -> dict[str, object]:
-        fields: dict[str, object] = {"platform": PLATFORM_CODES[platform], "priority": "high"}
-        # On Android, the relay would read "topic" as a broadcast topic.
-        if platform == DevicePlatform.IOS and self.ios_topic:
+    def build_platform_fields(
+        self, platform: DevicePlatform, data: Mapping[str, str]
+    ) -> dict[str, object]:
+        """expo-notifications reads a push's data from its "body" key on both platforms."""
+        if platform == DevicePlatform.ANDROID:
+            # Firebase's data values are strings. Without "channelId", a push that arrives in the
+            # foreground goes to a fallback channel and ignores the user's settings.
+            return {"data": {"body": json.dumps(dict(data)), "channelId": ANDROID_CHANNEL_ID}}
+        fields: dict[str, object] = {"data": {"body": data}}
+        if self.ios_topic:
             fields["topic"] = self.ios_topic
         return fields

@@ -36,6 +36,18 @@ def test_tokens_are_grouped_by_platform(send_push):
     ]
 
 
+def test_ios_data_is_an_object_under_body(send_push):
+    [[ios_notification, _]] = send_push()
+
+    assert ios_notification["data"] == {"body": {"path": "/bookings"}}
+
+
+def test_android_data_holds_only_strings_and_names_the_channel(send_push):
+    [[_, android_notification]] = send_push()
+
+    assert android_notification["data"] == {"body": '{"path": "/bookings"}', "channelId": "default"}
+
+
 def test_tokens_are_sent_in_batches(send_push, monkeypatch):
     monkeypatch.setattr(push_relay, "BATCH_SIZE", 1)
 
