@@ -5,7 +5,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,9 +21,12 @@ import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 import { useSafeBottomInset } from './bottomInset';
 import { Column } from './Column';
+import { useConfirm } from './DialogProvider';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { DISCARD_QUESTION } from './useDiscardGuard';
+import { SheetGuardContext } from './useSheetDiscardGuard';
 
 const TALL_SNAP_POINTS = ['90%'];
 
@@ -47,6 +57,15 @@ function PresentedSheet({
   const topInset = useSafeAreaInsets().top + spacing.lg;
   const safeBottomInset = useSafeBottomInset();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const confirm = useConfirm();
+
+  async function requestClose() {
+    if (!hasUnsavedChanges || (await confirm(DISCARD_QUESTION))) {
+      onClose();
+    }
+  }
+  const handleBackPress = useEffectEvent(() => void requestClose());
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -55,7 +74,7 @@ function PresentedSheet({
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
@@ -78,7 +97,8 @@ function PresentedSheet({
       topInset={topInset}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-      backdropComponent={SheetBackdrop}
+      enablePanDownToClose={!hasUnsavedChanges}
+      backdropComponent={hasUnsavedChanges ? GuardedSheetBackdrop : SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
@@ -104,9 +124,9 @@ function PresentedSheet({
                 </Text>
               ) : null}
             </Column>
-            <IconButton icon="x" accessibilityLabel="Close" onPress={onClose} />
+            <IconButton icon="x" accessibilityLabel="Close" onPress={() => void requestClose()} />
           </Row>
-          {children}
+          <SheetGuardContext value={setHasUnsavedChanges}>{children}</SheetGuardContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -126,7 +146,7 @@ function SheetHandle() {
   );
 }
 
-function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
+function SheetBackdrop({ style, ...backdropProps }: ComponentProps<typeof BottomSheetBackdrop>) {
   return (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -136,6 +156,11 @@ function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
       style={[style, styles.backdrop]}
     />
   );
+}
+
+/** A tap beside unsaved input only hides the keyboard. */
+function GuardedSheetBackdrop(backdropProps: BottomSheetBackdropProps) {
+  return <SheetBackdrop {...backdropProps} pressBehavior={0} onPress={() => Keyboard.dismiss()} />;
 }
 
 const styles = StyleSheet.create({

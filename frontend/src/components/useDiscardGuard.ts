@@ -1,7 +1,16 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 
+import type { ConfirmOptions } from './ConfirmDialog';
 import { useConfirm } from './DialogProvider';
+
+export const DISCARD_QUESTION: ConfirmOptions = {
+  title: 'Discard your changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /**
  * Asks before the back button, the back gesture or a link removes a screen with unsaved input.
@@ -11,18 +20,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, canSkipQuestion?: ()
   const navigation = useNavigation();
   const confirm = useConfirm();
 
-  function confirmDiscard() {
-    return confirm({
-      title: 'Discard your changes?',
-      message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-  }
-
   async function leaveIfConfirmed(action: NavigationAction) {
-    if (canSkipQuestion?.() || (await confirmDiscard())) {
+    if (canSkipQuestion?.() || (await confirm(DISCARD_QUESTION))) {
       navigation.dispatch(action);
     }
   }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
+import { useSheetDiscardGuard } from '@/components/useSheetDiscardGuard';
 
 import { MAX_COMMENT_LENGTH, useUpdateComment, type Comment } from '../comments';
 
@@ -9,6 +10,7 @@ export function CommentEditor({ comment, onSaved }: { comment: Comment; onSaved:
   const [text, setText] = useState(comment.body);
   const updateComment = useUpdateComment(comment);
   const body = text.trim();
+  useSheetDiscardGuard(body !== comment.body);
 
   return (
     <>

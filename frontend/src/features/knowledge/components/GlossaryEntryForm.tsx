@@ -5,6 +5,7 @@ import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
 import { FormTextField } from '@/components/FormTextField';
+import { useSheetDiscardGuard } from '@/components/useSheetDiscardGuard';
 
 import { glossaryEntrySchema } from '../forms';
 import { useDeleteGlossaryEntry, useSaveGlossaryEntry, type GlossaryEntry } from '../queries';
@@ -24,6 +25,7 @@ export function GlossaryEntryForm({ entry, onDone }: GlossaryEntryFormProps) {
   const saveEntry = useSaveGlossaryEntry(entry.id, isNew);
   const deleteEntry = useDeleteGlossaryEntry();
   const confirm = useConfirm();
+  useSheetDiscardGuard(form.formState.isDirty);
   const callbacks = {
     onSuccess: onDone,
     onError: (error: Error) => form.setError('terms', { message: getErrorMessage(error) }),
