@@ -30,9 +30,15 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
     },
     // The offline cache holds the brokerage's data and must stay out of cloud backups.
     allowBackup: false,
+    // The system's pickers need no access to storage. WRITE_EXTERNAL_STORAGE stays, because the
+    // camera of Android 9 and older fails without it.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-video',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
