@@ -1,11 +1,14 @@
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme/tokens';
+import { applyOpacity, colors, radii, sizes, spacing } from '@/theme/tokens';
 import { inputTypography } from '@/theme/typography';
 
 export const INPUT_COLOR_PROPS = {
   placeholderTextColor: colors.onSurfaceMuted,
-  selectionColor: colors.primary,
+  // Android paints this color behind the selected text as it is; iOS adds the transparency itself.
+  selectionColor: Platform.OS === 'android' ? applyOpacity(colors.primary, 0.4) : colors.primary,
+  selectionHandleColor: colors.primary,
+  cursorColor: colors.primary,
   keyboardAppearance: 'dark',
 } as const satisfies TextInputProps;
 
