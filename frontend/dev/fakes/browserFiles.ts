@@ -20,6 +20,8 @@ export const browserFileSharer: FileSharer = {
   async shareTextFile({ content, fileName, mimeType }) {
     downloadBlob(new Blob([content], { type: mimeType }), fileName);
   },
+
+  deleteSharedFiles: async () => undefined,
 };
 
 /** Uses XMLHttpRequest because fetch reports no upload progress. */

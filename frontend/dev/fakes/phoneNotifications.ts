@@ -13,6 +13,7 @@ export const phoneNotifications: NotificationService = {
   }),
   subscribeToDeviceToken: () => () => undefined,
   subscribeToTaps: () => () => undefined,
+  mutePath: () => () => undefined,
   unregisterDevice: async () => undefined,
   openSystemSettings: openSettings,
 };

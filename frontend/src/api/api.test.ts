@@ -157,6 +157,14 @@ describe('the session', () => {
     expect(await services.tokenStorage.readToken()).toBeNull();
   });
 
+  test('leaves no shared file after sign-out', async () => {
+    stubApi({ 'POST /auth/sign-out': null });
+
+    await signOut();
+
+    expect(services.fileSharer.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   test('does not resume after an offline sign-out', async () => {
     stubApi({ 'POST /auth/sign-out': failWithNetworkError });
     await signOut();

@@ -1,6 +1,6 @@
 import type { Services } from '@/services/types';
 
-type ApiConfig = Pick<Services, 'apiUrl' | 'tokenStorage' | 'crashReporter'>;
+type ApiConfig = Pick<Services, 'apiUrl' | 'tokenStorage' | 'crashReporter' | 'fileSharer'>;
 
 let config: ApiConfig | undefined;
 

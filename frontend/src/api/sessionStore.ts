@@ -107,5 +107,7 @@ export async function endSession(endError: ApiError | null = null): Promise<void
     AsyncStorage.removeItem(PROFILE_STORAGE_KEY),
     wipeAccountStorage(),
     Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+    getApiConfig().fileSharer.deleteSharedFiles(),
   ]).catch(reportError);
 }

@@ -31,6 +31,8 @@ export interface NotificationService {
   subscribeToDeviceToken: (listener: (token: DeviceToken) => void) => Unsubscribe;
   /** Also delivers, once, the tap that launched the app. */
   subscribeToTaps: (listener: (data: NotificationData) => void) => Unsubscribe;
+  /** Shows no push whose `path` is this one while the app is in the foreground. */
+  mutePath: (path: string) => Unsubscribe;
   /** Invalidates the device token and removes the delivered notifications. */
   unregisterDevice: () => Promise<void>;
   openSystemSettings: () => Promise<void>;
@@ -53,6 +55,8 @@ export interface TextFile extends FileDescription {
 export interface FileSharer {
   shareRemoteFile: (file: RemoteFile) => Promise<void>;
   shareTextFile: (file: TextFile) => Promise<void>;
+  /** Deletes the copies that sharing left on the device. */
+  deleteSharedFiles: () => Promise<void>;
 }
 
 export interface LocalFile extends FileDescription {

@@ -35,12 +35,14 @@ export function createFakeServices() {
       getDeviceToken: jest.fn().mockResolvedValue({ value: 'device-token', platform: 'ios' }),
       subscribeToDeviceToken: jest.fn().mockReturnValue(jest.fn()),
       subscribeToTaps: jest.fn().mockReturnValue(jest.fn()),
+      mutePath: jest.fn().mockReturnValue(jest.fn()),
       unregisterDevice: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
     fileSharer: {
       shareRemoteFile: jest.fn().mockResolvedValue(undefined),
       shareTextFile: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
     },
     fileUploader: {
       uploadFile: jest.fn().mockResolvedValue({ status: 201, body: '{"url":"/media/uploaded"}' }),

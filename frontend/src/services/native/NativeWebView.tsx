@@ -15,6 +15,11 @@ export function NativeWebView({ url, title, onMessage, onError, style }: WebView
       onMessage={(event) => onMessage?.(event.nativeEvent.data)}
       onError={onError}
       onHttpError={onError}
+      // The system ends the page's process when memory is short, which leaves the view blank.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
+      // Android would apply the system's text size to the text layer of a PDF but not to its page.
+      textZoom={100}
       containerStyle={style}
       style={styles.page}
     />

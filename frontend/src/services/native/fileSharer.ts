@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileSharer } from '../types';
-import { createCacheFile } from './cacheFile';
+import { createCacheFile, deleteCacheFiles } from './cacheFile';
 
 // The files stay in the cache because the receiving app reads them after shareAsync resolves.
 export const nativeFileSharer: FileSharer = {
@@ -16,4 +16,6 @@ export const nativeFileSharer: FileSharer = {
     file.write(content);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
+
+  deleteSharedFiles: async () => deleteCacheFiles(),
 };

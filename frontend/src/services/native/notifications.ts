@@ -1,11 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { DeviceToken, NotificationPermission, NotificationService } from '../types';
 
-// app.config.ts names the same channel as the default for pushes.
+// app.config.ts and the server's push relay adapter name the same channel.
 const ANDROID_CHANNEL_ID = 'default';
+const HAS_PROMPTED_STORAGE_KEY = 'notifications:has-prompted';
 
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS === 'android') {
@@ -16,17 +18,18 @@ async function createAndroidChannel(): Promise<void> {
   }
 }
 
-function toPermission({
-  granted,
+async function toPermission({
   canAskAgain,
   status,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) {
+}: Notifications.NotificationPermissionsStatus): Promise<NotificationPermission> {
+  if (status === Notifications.PermissionStatus.GRANTED) {
     return 'granted';
   }
-  return status === Notifications.PermissionStatus.UNDETERMINED && canAskAgain
-    ? 'undetermined'
-    : 'denied';
+  // Android 13 reports "denied" before the first prompt too, so the app records its own prompt.
+  const hasPrompted = (await AsyncStorage.getItem(HAS_PROMPTED_STORAGE_KEY)) !== null;
+  const isUndetermined =
+    status === Notifications.PermissionStatus.UNDETERMINED || (canAskAgain && !hasPrompted);
+  return isUndetermined ? 'undetermined' : 'denied';
 }
 
 function toDeviceToken({ data }: Notifications.DevicePushToken): DeviceToken {
@@ -34,13 +37,17 @@ function toDeviceToken({ data }: Notifications.DevicePushToken): DeviceToken {
 }
 
 export function createNotificationService(): NotificationService {
+  const mutedPaths: unknown[] = [];
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const isShown = !mutedPaths.includes(request.content.data?.path);
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
+        shouldSetBadge: false,
+      };
+    },
   });
 
   return {
@@ -49,7 +56,9 @@ export function createNotificationService(): NotificationService {
     async requestPermission() {
       // Android 13 shows its prompt only after a channel exists.
       await createAndroidChannel();
-      return toPermission(await Notifications.requestPermissionsAsync());
+      const status = await Notifications.requestPermissionsAsync();
+      await AsyncStorage.setItem(HAS_PROMPTED_STORAGE_KEY, 'true');
+      return toPermission(status);
     },
 
     async getDeviceToken() {
@@ -75,6 +84,11 @@ export function createNotificationService(): NotificationService {
       }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       return () => subscription.remove();
+    },
+
+    mutePath(path) {
+      mutedPaths.push(path);
+      return () => void mutedPaths.splice(mutedPaths.indexOf(path), 1);
     },
 
     async unregisterDevice() {

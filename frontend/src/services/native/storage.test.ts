@@ -24,7 +24,13 @@ jest.mock('expo-file-system', () => {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
+    exists = true;
     create() {}
+    delete() {
+      [...mockContentsByUri.keys()]
+        .filter((uri) => uri.startsWith(this.uri))
+        .forEach((uri) => mockContentsByUri.delete(uri));
+    }
   }
   class MockFile extends Entry {
     static downloadFileAsync = jest.fn(async (_url, destination) => destination);
@@ -82,6 +88,14 @@ describe('nativeFileSharer', () => {
     expect(mockContentsByUri.get(uri)).toBe('a,b');
   });
 
+  test('deletes the shared copies and no other file', async () => {
+    await nativeFileSharer.shareTextFile({ content: 'a', fileName: 'a.csv', mimeType: 'text/csv' });
+
+    await nativeFileSharer.deleteSharedFiles();
+
+    expect([...mockContentsByUri.keys()]).toEqual([PICKED_FILE.uri]);
+  });
+
   test('downloads with the headers, then shares the file', async () => {
     await nativeFileSharer.shareRemoteFile({ ...PICKED_FILE, url: URL, headers: HEADERS });
 
@@ -111,6 +125,14 @@ describe('nativeFileUploader', () => {
         parameters: { id: '1' },
       }),
     );
+  });
+
+  test('replaces the brackets that Android rejects in a file URI', async () => {
+    const file = { ...PICKED_FILE, fileName: 'Lease [final].pdf' };
+
+    await nativeFileUploader.uploadFile({ ...request, file });
+
+    expect(mockUpload.mock.calls[0][0]).toMatch(/\/Lease -final-\.pdf$/);
   });
 
   test('reports progress as a fraction', async () => {

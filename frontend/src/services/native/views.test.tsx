@@ -89,3 +89,15 @@ test('the web view stays on the origin of its URL', () => {
 
   expect(screen.getByLabelText('Handbook')).toHaveProp('originWhitelist', ['https://api.test']);
 });
+
+test.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+  'the web view reports %s as an error',
+  (eventName) => {
+    const onError = jest.fn();
+    render(<NativeWebView url="https://api.test/viewer" title="Handbook" onError={onError} />);
+
+    fireEvent(screen.getByLabelText('Handbook'), eventName);
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  },
+);

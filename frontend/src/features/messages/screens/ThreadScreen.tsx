@@ -7,6 +7,7 @@ import { ChatScreen } from '@/components/ChatScreen';
 import { isUnavailableError } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { RefreshErrorNotice } from '@/components/RefreshErrorNotice';
+import { useMutedPath } from '@/features/notifications/useMutedPath';
 import { formatDayLabel } from '@/lib/dates';
 
 import { DaySeparator } from '../components/DaySeparator';
@@ -26,6 +27,7 @@ type ThreadProps = { conversationId: string; targetSequence: number | undefined 
 function Thread({ conversationId, targetSequence }: ThreadProps) {
   const { conversation, list } = useThread(conversationId, targetSequence);
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  useMutedPath(`/conversations/${conversationId}`);
   const peer = conversation?.peer;
   const hasRefreshError =
     Boolean(list.error) && list.items.length > 0 && !list.isFetchNextPageError;
