@@ -1,0 +1,137 @@
+"""Whose licenses and insurance are expired, expiring, missing or unverified."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Date, Select, cast, exists, func, or_, select
+
+from keyhall.core.access import Role
+from keyhall.core.clock import get_current_time
+from keyhall.core.database import get_session
+from keyhall.core.downloads import CsvCell
+from keyhall.core.pagination import fetch_page
+from keyhall.core.services import get_settings
+from keyhall.features.accounts.models import Office, Profile
+from keyhall.features.accounts.schemas import Profile as ProfileSchema
+from keyhall.features.compliance import schemas
+from keyhall.features.compliance.schemas import LicenseProblem
+from keyhall.features.compliance.service import people
+from keyhall.features.licenses.models import (
+    EXPIRING_PERIOD,
+    INSURANCE_TITLE,
+    IS_CURRENT,
+    License,
+    LicenseKind,
+)
+from keyhall.features.licenses.schemas import LicenseSummary
+from keyhall.features.licenses.service import SORT_COLUMNS, load_current_licenses
+
+CSV_HEADER = [*people.PERSON_CSV_HEADER, "Entry", "Status", "Number", "Expires", "Verified at"]
+KIND_TITLES = {
+    LicenseKind.REAL_ESTATE: "Real estate license",
+    LicenseKind.INSURANCE: INSURANCE_TITLE,
+}
+IS_AGENT = Profile.role == Role.AGENT
+
+
+def match_holder(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    return exists().where(License.profile_id == Profile.id, IS_CURRENT, *conditions)
+
+
+def build_problem_conditions() -> dict[LicenseProblem, ColumnElement[bool]]:
+    """The conditions need an outer join to Office, whose zone decides the date."""
+    time_zone = func.coalesce(Office.time_zone, get_settings().default_time_zone)
+    today = cast(func.timezone(time_zone, get_current_time()), Date)
+    lacks_kind = or_(*(~match_holder(License.kind == kind) for kind in LicenseKind))
+    return {
+        LicenseProblem.EXPIRED: match_holder(License.expires_on < today),
+        LicenseProblem.EXPIRING: match_holder(
+            License.expires_on.between(today, today + EXPIRING_PERIOD)
+        ),
+        LicenseProblem.MISSING: IS_AGENT & lacks_kind,
+        LicenseProblem.UNVERIFIED: match_holder(License.verified_at.is_(None)),
+    }
+
+
+def count_problems(groups: schemas.GroupFilter) -> schemas.LicenseRosterCounts:
+    counts = [
+        func.count().filter(condition).label(problem)
+        for problem, condition in build_problem_conditions().items()
+    ]
+    statement = (
+        select(*counts)
+        .outerjoin_from(Profile, Office)
+        .where(Profile.active, *people.match_groups(groups))
+    )
+    return schemas.LicenseRosterCounts.model_validate(get_session().execute(statement).one())
+
+
+def select_holders(roster_filter: schemas.LicenseRosterFilter) -> Select[Profile]:
+    """Staff and admins need no license, so they appear only with an entry."""
+    problem = roster_filter.problem
+    condition = build_problem_conditions()[problem] if problem else IS_AGENT | match_holder()
+    return (
+        select(Profile)
+        .outerjoin(Office)
+        .where(Profile.active, condition, *people.match_groups(roster_filter))
+        .options(*people.LOAD_GROUPS)
+    )
+
+
+def build_holder(profile: Profile, entries: Sequence[License]) -> schemas.LicenseHolder:
+    required_kinds = list(LicenseKind) if profile.role == Role.AGENT else []
+    held_kinds = {entry.kind for entry in entries}
+    return schemas.LicenseHolder(
+        profile=ProfileSchema.from_model(profile),
+        licenses=list(map(LicenseSummary.model_validate, entries)),
+        missing_kinds=[kind for kind in required_kinds if kind not in held_kinds],
+    )
+
+
+def load_holder(profile: Profile) -> schemas.LicenseHolder:
+    return build_holder(profile, load_current_licenses(profile))
+
+
+def load_holders(profiles: Sequence[Profile]) -> list[schemas.LicenseHolder]:
+    entries_by_profile_id: defaultdict[UUID, list[License]] = defaultdict(list)
+    for entry in get_session().scalars(
+        select(License)
+        .where(License.profile_id.in_(profile.id for profile in profiles), IS_CURRENT)
+        .order_by(*SORT_COLUMNS)
+    ):
+        entries_by_profile_id[entry.profile_id].append(entry)
+    return [build_holder(profile, entries_by_profile_id[profile.id]) for profile in profiles]
+
+
+def list_holders(query: schemas.LicenseRosterQuery) -> schemas.LicenseHolderPage:
+    page = fetch_page(select_holders(query), people.NAME_SORT_COLUMNS, query)
+    return schemas.LicenseHolderPage(items=load_holders(page.items), next_cursor=page.next_cursor)
+
+
+def format_number(number: str) -> str:
+    """The prefix keeps a spreadsheet from reading a number and dropping its leading zeros."""
+    return f"No. {number}"
+
+
+def generate_csv_rows(roster_filter: schemas.LicenseRosterFilter) -> Iterator[list[CsvCell]]:
+    result = get_session().scalars(
+        select_holders(roster_filter)
+        .order_by(*people.NAME_SORT_COLUMNS)
+        .execution_options(yield_per=people.CSV_BATCH_SIZE)
+    )
+    for profiles in result.partitions():
+        for profile, holder in zip(profiles, load_holders(profiles), strict=True):
+            cells = people.list_person_cells(profile)
+            for entry in holder.licenses:
+                verified_at = entry.verified_at
+                yield [
+                    *cells,
+                    entry.title,
+                    entry.status.capitalize(),
+                    format_number(entry.number),
+                    entry.expires_on.isoformat(),
+                    people.format_instant(verified_at, profile.time_zone) if verified_at else None,
+                ]
+            for kind in holder.missing_kinds:
+                yield [*cells, KIND_TITLES[kind], "Missing", None, None, None]
