@@ -20,6 +20,10 @@ def get_day_end(day: date, time_zone: ZoneInfo) -> datetime:
     return get_day_start(day + timedelta(days=1), time_zone)
 
 
+def format_day(day: date) -> str:
+    return f"{day:%B} {day.day}, {day.year}"
+
+
 @cache
 def list_time_zone_names() -> frozenset[str]:
     return frozenset(available_timezones() - {"localtime", "Factory"})

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keyhall.core.access import STAFF_ROLES, Role
+from keyhall.core.clock import get_current_time
 from keyhall.core.interfaces.push import DevicePlatform
 from keyhall.core.models import Base, CreationTime, Entity
 from keyhall.core.services import get_settings
@@ -84,6 +85,10 @@ class Profile(Entity):
     @property
     def time_zone(self) -> ZoneInfo:
         return ZoneInfo(self.office.time_zone if self.office else get_settings().default_time_zone)
+
+    @property
+    def current_date(self) -> date:
+        return get_current_time().astimezone(self.time_zone).date()
 
 
 class AuthSession(Entity):

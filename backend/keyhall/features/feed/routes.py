@@ -39,8 +39,17 @@ def list_posts(query: PageQuery) -> Response:
 @blueprint.output(schemas.Post, status_code=201)
 def create_post(body: schemas.CreatePostRequest) -> schemas.Post:
     author = get_current_profile()
-    values = body.model_dump(exclude={"id", "type", "pinned"}, exclude_none=True)
-    posts.create_post(body.id, author, body.type, content.PostContent(**values), pinned=body.pinned)
+    values = body.model_dump(
+        exclude={"id", "type", "pinned", "requires_confirmation"}, exclude_none=True
+    )
+    posts.create_post(
+        body.id,
+        author,
+        body.type,
+        content.PostContent(**values),
+        pinned=body.pinned,
+        requires_confirmation=body.requires_confirmation,
+    )
     return listing.read_post(body.id, author)
 
 
@@ -58,8 +67,10 @@ def update_post(id: UUID, body: schemas.UpdatePostRequest) -> schemas.Post:
     post = posts.lock_managed_post(id, editor)
     values = body.get_changes()
     base_revision = values.pop("base_revision", None)
+    requires_confirmation = values.pop("requires_confirmation", None)
     posts.set_pinned(post, editor, pinned=values.pop("pinned", post.pinned))
     posts.edit_post(post, editor, values, base_revision)
+    posts.update_must_read(post, editor, is_required=requires_confirmation)
     return listing.read_post(id, editor)
 
 

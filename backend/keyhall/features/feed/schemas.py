@@ -15,6 +15,7 @@ from keyhall.core.schemas import (
     Title,
 )
 from keyhall.features.accounts.schemas import PersonSummary
+from keyhall.features.confirmations.schemas import MustReadState
 from keyhall.features.feed.models import PostType, RsvpStatus
 from keyhall.features.media.schemas import MediaUrl
 
@@ -43,6 +44,7 @@ class CreatePostRequest(CreateRequest, OptionalPostFields):
     type: PostType
     body: PostBody
     pinned: bool = False
+    requires_confirmation: bool = False
 
 
 class UpdatePostRequest(PatchRequest, OptionalPostFields):
@@ -50,6 +52,7 @@ class UpdatePostRequest(PatchRequest, OptionalPostFields):
 
     body: PostBody | None = None
     pinned: bool | None = None
+    requires_confirmation: bool | None = None
     # The revision that the editor started from. When given, a later one refuses the edit.
     base_revision: int | None = None
 
@@ -100,6 +103,7 @@ class Post(VoteState, RsvpState, ReactionState):
     location: str | None
     is_poll_closed: bool
     comment_count: int
+    must_read: MustReadState | None
     revision: int
     created_at: datetime
     edited_at: datetime | None

@@ -6,10 +6,17 @@ from keyhall.core.access import require_admin
 from keyhall.core.pagination import PageQuery
 from keyhall.core.records import get_record
 from keyhall.features.accounts.authentication import get_current_profile
+from keyhall.features.confirmations.service import find_state
 from keyhall.features.knowledge import glossary, phrasings, schemas, service
 from keyhall.features.knowledge.models import Article, ArticleRevision, GlossaryEntry
 
 blueprint = APIBlueprint("knowledge", __name__)
+
+
+def serialize_article(article: Article) -> schemas.Article:
+    response = schemas.Article.model_validate(article)
+    response.must_read = find_state(article.id, get_current_profile())
+    return response
 
 
 @blueprint.get("/articles")
@@ -38,14 +45,15 @@ def create_article(body: schemas.CreateArticleRequest) -> schemas.Article:
         body=body.body,
         topic=body.topic,
         published=body.published,
+        requires_confirmation=body.requires_confirmation,
     )
-    return schemas.Article.model_validate(article)
+    return serialize_article(article)
 
 
 @blueprint.get("/articles/<uuid:id>")
 @blueprint.output(schemas.Article)
 def get_article(id: UUID) -> schemas.Article:
-    return schemas.Article.model_validate(service.get_readable_article(id, get_current_profile()))
+    return serialize_article(service.get_readable_article(id, get_current_profile()))
 
 
 @blueprint.patch("/articles/<uuid:id>")
@@ -56,7 +64,7 @@ def update_article(id: UUID, body: schemas.UpdateArticleRequest) -> schemas.Arti
     values = body.get_changes()
     base_revision = values.pop("base_revision", None)
     article = service.update_article(id, get_current_profile(), values, base_revision)
-    return schemas.Article.model_validate(article)
+    return serialize_article(article)
 
 
 @blueprint.get("/articles/<uuid:id>/revisions")
@@ -80,7 +88,7 @@ def get_revision(id: UUID) -> schemas.ArticleRevision:
 @blueprint.output(schemas.Article)
 def restore_revision(id: UUID) -> schemas.Article:
     article = service.restore_revision(get_record(ArticleRevision, id), get_current_profile())
-    return schemas.Article.model_validate(article)
+    return serialize_article(article)
 
 
 @blueprint.get("/articles/<uuid:id>/phrasings")

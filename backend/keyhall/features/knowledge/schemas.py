@@ -16,6 +16,7 @@ from keyhall.core.schemas import (
     Title,
 )
 from keyhall.features.accounts.schemas import PersonSummary
+from keyhall.features.confirmations.schemas import MustReadState
 
 MAX_BODY_LENGTH = 100_000
 MAX_PHRASING_LENGTH = 2000
@@ -62,6 +63,7 @@ class CreateArticleRequest(CreateRequest):
     body: ArticleBody
     topic: Name
     published: bool = False
+    requires_confirmation: bool = False
 
 
 class UpdateArticleRequest(PatchRequest):
@@ -70,6 +72,7 @@ class UpdateArticleRequest(PatchRequest):
     topic: Name | None = None
     published: bool | None = None
     archived: bool | None = None
+    requires_confirmation: bool | None = None
     base_revision: int | None = Field(
         default=None, description="The revision that was edited. A newer one gives a 409."
     )
@@ -97,6 +100,7 @@ class ArticleSummary(ArticleReference):
 
 class Article(ArticleSummary):
     body: str
+    must_read: MustReadState | None = None
 
 
 class ArticlePage(PageResponse[ArticleSummary]):

@@ -14,6 +14,8 @@ from keyhall.core.pagination import Page, PageQuery, SortColumn, fetch_page, fet
 from keyhall.core.records import add_record, find_repeated_create, get_record
 from keyhall.core.text_search import contains_words, matches_prefixes, normalize_text
 from keyhall.features.accounts.models import Profile
+from keyhall.features.confirmations.models import MustReadKind
+from keyhall.features.confirmations.service import Subject, synchronize_must_read
 from keyhall.features.knowledge.excerpts import build_excerpt
 from keyhall.features.knowledge.models import Article, ArticleRevision
 from keyhall.features.knowledge.schemas import ArticleQuery, ArticleStatus
@@ -91,8 +93,27 @@ def add_revision(article: Article, author: Profile) -> None:
     )
 
 
+def update_must_read(article: Article, actor: Profile, *, is_required: bool | None) -> None:
+    subject = Subject(
+        id=article.id,
+        kind=MustReadKind.ARTICLE,
+        author_id=article.author_id,
+        title=article.title,
+        revision=article.revision,
+        is_published=article.published,
+    )
+    synchronize_must_read(subject, actor, is_required=is_required)
+
+
 def create_article(
-    article_id: UUID, author: Profile, *, title: str, body: str, topic: str, published: bool
+    article_id: UUID,
+    author: Profile,
+    *,
+    title: str,
+    body: str,
+    topic: str,
+    published: bool,
+    requires_confirmation: bool = False,
 ) -> Article:
     if article := find_repeated_create(Article, article_id, Article.author_id, author.id):
         return article
@@ -100,11 +121,12 @@ def create_article(
     changes = apply_changes(article, {"title": title, "topic": topic, "published": published})
     add_revision(add_record(article), author)
     record_article_event(author, "created", article, changes)
+    update_must_read(article, author, is_required=requires_confirmation)
     return article
 
 
 def update_article(
-    article_id: UUID, editor: Profile, values: Mapping[str, object], base_revision: int | None
+    article_id: UUID, editor: Profile, values: Mapping[str, Any], base_revision: int | None
 ) -> Article:
     """Apply `values` under the article's row lock.
 
@@ -112,12 +134,14 @@ def update_article(
     """
     article = get_record(Article, article_id, lock=True)
     values = dict(values)
+    is_required = values.pop("requires_confirmation", None)
     if values.get("archived"):
         values["published"] = False
     if values.get("published"):
         values["archived"] = False
     changes = apply_changes(article, values)
     if not changes:
+        update_must_read(article, editor, is_required=is_required)
         return article
     if base_revision not in (None, article.revision):
         raise ArticleChangedError(
@@ -132,6 +156,7 @@ def update_article(
     # The revision numbers identify both bodies, which are too long for the audit log.
     changes.pop("body", None)
     record_article_event(editor, "updated", article, changes)
+    update_must_read(article, editor, is_required=is_required)
     return article
 
 

@@ -17,7 +17,9 @@ StateCode = Literal[
     "NM", "NY", "NC", "ND", "OH", "OK", "OR", "PA", "PR", "RI", "SC", "SD", "TN", "TX", "UT", "VT",
     "VI", "VA", "WA", "WV", "WI", "WY",
 ]  # fmt: skip
-LicenseNumber = Annotated[str, StringConstraints(min_length=1, max_length=40, pattern=r"^[^\n\r]*$")]
+LicenseNumber = Annotated[
+    str, StringConstraints(min_length=1, max_length=40, pattern=r"^[^\n\r]*$")
+]
 
 
 class CreateLicenseRequest(CreateRequest):

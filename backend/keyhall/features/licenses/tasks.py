@@ -18,7 +18,9 @@ TIME_ZONE_MARGIN = timedelta(days=1)
 
 def find_due_reminder(entry: License) -> int | None:
     """Return the nearest threshold that was reached and not yet sent; missed ones are skipped."""
-    reached_counts = [count for count in REMINDER_DAY_COUNTS if 0 <= entry.days_until_expiry <= count]
+    reached_counts = [
+        count for count in REMINDER_DAY_COUNTS if 0 <= entry.days_until_expiry <= count
+    ]
     if not reached_counts or reached_counts[0] == entry.reminded_day_count:
         return None
     return reached_counts[0]
@@ -44,7 +46,7 @@ def send_expiry_reminders() -> None:
             content = NotificationContent(
                 NotificationKind.COMPLIANCE,
                 f"Your {entry.title} expires soon",
-                f"It’s valid through {format_day(entry.expires_on)}. Renew it, then update it here.",
+                f"It’s valid through {format_day(entry.expires_on)}. Update it once renewed.",
                 f"/licenses/{entry.id}",
                 deduplication_key=f"license-expiry:{entry.id}:{entry.expires_on}:{day_count}",
             )

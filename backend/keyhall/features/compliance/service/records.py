@@ -46,9 +46,9 @@ def add_latest_attempts(courses: list[schemas.RecordedCourse]) -> None:
     ranked = (
         select(
             QuizAttempt,
-            func.count().over(QuizAttempt.assignment_id).label("attempt_count"),
+            func.count().over(partition_by=QuizAttempt.assignment_id).label("attempt_count"),
             func.row_number()
-            .over(QuizAttempt.assignment_id, QuizAttempt.created_at.desc())
+            .over(partition_by=QuizAttempt.assignment_id, order_by=QuizAttempt.created_at.desc())
             .label("rank"),
         )
         .where(QuizAttempt.assignment_id.in_(courses_by_id))

@@ -1,10 +1,9 @@
-from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from keyhall.core.audit import FieldChange, apply_changes, record_audit_event
+from keyhall.core.audit import record_audit_event
 from keyhall.core.clock import get_current_time
 from keyhall.core.errors import ForbiddenError, NotFoundError
 from keyhall.core.pagination import Page, PageQuery, fetch_page
@@ -47,9 +46,7 @@ def lock_comment(comment_id: UUID) -> tuple[Comment, Post]:
     return comment, get_post(comment.post_id, lock=True)
 
 
-def audit_moderation(
-    comment: Comment, post: Post, actor: Profile, action: str, changes: Mapping[str, FieldChange]
-) -> None:
+def audit_moderation(comment: Comment, post: Post, actor: Profile, action: str) -> None:
     if actor.id != comment.author_id:
         record_audit_event(
             actor.id,
@@ -57,7 +54,6 @@ def audit_moderation(
             subject_type="comment",
             subject_id=comment.id,
             subject_label=f"{comment.author.name}, on “{get_headline(post)}”",
-            changes=changes,
         )
 
 
@@ -65,9 +61,10 @@ def edit_comment(comment_id: UUID, editor: Profile, body: str) -> Comment:
     comment, post = lock_comment(comment_id)
     if editor.id != comment.author_id and not editor.is_admin:
         raise ForbiddenError(f"profile_id={editor.id} cannot edit comment_id={comment_id}")
-    if changes := apply_changes(comment, {"body": body}):
+    if body != comment.body:
+        comment.body = body
         comment.edited_at = get_current_time()
-        audit_moderation(comment, post, editor, "updated", changes)
+        audit_moderation(comment, post, editor, "updated")
     return comment
 
 
@@ -77,5 +74,4 @@ def delete_comment(comment_id: UUID, actor: Profile) -> None:
         raise ForbiddenError(f"profile_id={actor.id} cannot delete comment_id={comment_id}")
     comment.deleted_at = get_current_time()
     post.comment_count -= 1
-    changes = {"body": FieldChange(before=comment.body, after=None)}
-    audit_moderation(comment, post, actor, "deleted", changes)
+    audit_moderation(comment, post, actor, "deleted")

@@ -14,12 +14,14 @@ from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
 from keyhall.core.pagination import PageQuery, decode_cursor, encode_cursor
 from keyhall.features.accounts.models import Profile
+from keyhall.features.confirmations.service import select_state
 from keyhall.features.feed import schemas
-from keyhall.features.feed.models import PollOption, PollVote, Post, Reaction, Rsvp
+from keyhall.features.feed.models import PollOption, PollVote, Post, PostType, Reaction, Rsvp
 
 READER_ID = bindparam("reader_id", type_=Profile.id.type)
 IS_POLL = Post.poll_closes_at.is_not(None)
 IS_EVENT = Post.event_start.is_not(None)
+IS_ANNOUNCEMENT = Post.type == PostType.ANNOUNCEMENT
 SORT_COLUMNS = [Post.pinned, Post.created_at, Post.id]
 CURSOR_PARAMETERS = {
     f"cursor_{column.key}": bindparam(f"cursor_{column.key}", type_=column.type)
@@ -38,6 +40,8 @@ OPTIONS = (
     .correlate(Post)
     .subquery("option")
 )
+MUST_READ = select_state(Post.id, READER_ID).correlate(Post).subquery("must_read")
+SELECT_MUST_READ = select(MUST_READ.table_valued())
 SELECT_OPTIONS = select(OPTIONS.table_valued()).order_by(OPTIONS.c.position)
 SELECT_OWN_VOTE = select(PollVote.option_id).where(
     PollVote.post_id == Post.id, PollVote.user_id == READER_ID
@@ -72,6 +76,7 @@ SELECT_POSTS = select(
     (IS_POLL & (Post.poll_closes_at <= bindparam("now"))).label("is_poll_closed"),
     case((IS_POLL, SELECT_OWN_VOTE.scalar_subquery())).label("my_option_id"),
     case((IS_EVENT, SELECT_OWN_RSVP.scalar_subquery())).label("my_rsvp"),
+    case((IS_ANNOUNCEMENT, SELECT_MUST_READ.scalar_subquery())).label("must_read"),
     SELECT_OWN_REACTION.scalar_subquery().is_not(None).label("has_reacted"),
 ).where(Post.deleted_at.is_(None))
 

@@ -7,10 +7,12 @@ from uuid import UUID
 
 from keyhall.core.audit import FieldChange, apply_changes, record_audit_event
 from keyhall.core.clock import get_current_time
-from keyhall.core.errors import ForbiddenError
+from keyhall.core.errors import ForbiddenError, InvalidInputError
 from keyhall.core.realtime import emit_to_everyone
 from keyhall.core.records import add_record, find_repeated_create
 from keyhall.features.accounts.models import Profile
+from keyhall.features.confirmations.models import MustReadKind
+from keyhall.features.confirmations.service import Subject, synchronize_must_read
 from keyhall.features.feed.errors import StaleRevisionError
 from keyhall.features.feed.models import Post, PostType
 from keyhall.features.feed.schemas import PostEvent
@@ -63,8 +65,32 @@ def set_pinned(post: Post, actor: Profile, *, pinned: bool) -> None:
     audit_post(post, actor, "pinned" if pinned else "unpinned", changes)
 
 
+def update_must_read(post: Post, actor: Profile, *, is_required: bool | None = None) -> None:
+    if post.type == PostType.ANNOUNCEMENT:
+        subject = Subject(
+            id=post.id,
+            kind=MustReadKind.POST,
+            author_id=post.author_id,
+            title=get_headline(post),
+            revision=post.revision,
+            is_published=post.deleted_at is None,
+        )
+        synchronize_must_read(subject, actor, is_required=is_required)
+    elif is_required:
+        raise InvalidInputError(
+            f"type={post.type} cannot require confirmation",
+            fields={"requiresConfirmation": "This is for announcements only."},
+        )
+
+
 def create_post(
-    post_id: UUID, author: Profile, post_type: PostType, content: PostContent, *, pinned: bool
+    post_id: UUID,
+    author: Profile,
+    post_type: PostType,
+    content: PostContent,
+    *,
+    pinned: bool,
+    requires_confirmation: bool,
 ) -> Post:
     if post := find_repeated_create(Post, post_id, Post.author_id, author.id):
         return post
@@ -75,7 +101,10 @@ def create_post(
     add_record(post)
     add_record(build_revision(post, author.id))
     set_pinned(post, author, pinned=pinned)
-    if post_type == PostType.ANNOUNCEMENT:
+    if requires_confirmation:
+        # The request to confirm takes the place of the announcement's notification.
+        update_must_read(post, author, is_required=True)
+    elif post_type == PostType.ANNOUNCEMENT:
         announcement = NotificationContent(
             NotificationKind.ANNOUNCEMENT, f"Announcement from {author.name}", post.body, post.path
         )
@@ -119,7 +148,9 @@ def edit_post(
     add_record(build_revision(post, editor.id))
 
     if editor.id != post.author_id:
-        audit_post(post, editor, "updated", changes)
+        # The revisions hold the text, which stays out of the audit log.
+        revision_change = FieldChange(before=post.revision - 1, after=post.revision)
+        audit_post(post, editor, "updated", {"revision": revision_change})
     if post.type == PostType.POLL:
         polls.publish_poll_update(post)
     if changes.keys() & events.SCHEDULE_FIELD_NAMES:
@@ -129,6 +160,7 @@ def edit_post(
 def delete_post(post: Post, actor: Profile) -> None:
     post.deleted_at = get_current_time()
     replace_image(post.image_url, None, actor)
+    update_must_read(post, actor)
     withdraw_notifications(post.path)
     if post.type == PostType.EVENT:
         events.notify_event_cancelled(post, actor)

@@ -1,10 +1,10 @@
 from typing import TYPE_CHECKING
 
+from keyhall.core.clock import format_day
 from keyhall.core.pdf import render_pdf
 from keyhall.core.services import get_settings
 from keyhall.features.training.errors import AssignmentIncompleteError
 from keyhall.features.training.models import Assignment
-from keyhall.features.training.service.notices import format_day
 
 if TYPE_CHECKING:
     from fpdf import FPDF

@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, Select, false, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
-from keyhall.core.clock import get_current_time, get_day_end
+from keyhall.core.clock import format_day, get_current_time, get_day_end
 from keyhall.core.database import get_session
 from keyhall.core.records import acquire_transaction_lock
 from keyhall.core.services import get_settings
@@ -53,7 +53,7 @@ def create_assignments(course: Course, profile_ids: Select[UUID], time_zone: Zon
     )
     user_ids = get_session().scalars(statement).all()
     if user_ids:
-        body = f"Finish it by {notices.format_day(due_date)}."
+        body = f"Finish it by {format_day(due_date)}."
         notices.notify_learners(course.id, user_ids, f"New course: {course.title}", body)
     return len(user_ids)
 

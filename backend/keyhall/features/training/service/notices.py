@@ -2,12 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from datetime import date, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
-from keyhall.core.clock import get_current_time
+from keyhall.core.clock import format_day, get_current_time
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
 from keyhall.features.notifications.models import NotificationKind
@@ -15,10 +15,6 @@ from keyhall.features.notifications.service import NotificationContent, notify_p
 from keyhall.features.training.models import IS_OUTSTANDING, Assignment, Course, ReminderStage
 
 DUE_SOON_DAY_COUNT = 3
-
-
-def format_day(day: date) -> str:
-    return f"{day:%B} {day.day}, {day.year}"
 
 
 def notify_learners(

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.orm import contains_eager
 
 from keyhall.core.audit import FieldChange, record_audit_event
-from keyhall.core.clock import get_current_time
+from keyhall.core.clock import format_day, get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.downloads import CsvCell
 from keyhall.core.errors import InvalidInputError
@@ -160,7 +160,7 @@ def extend_assignment(assignment_id: UUID, actor: Profile, due_date: date) -> As
         assignment.course_id,
         [assignment.user_id],
         f"More time: {assignment.course_title}",
-        f"It’s now due {notices.format_day(due_date)}.",
+        f"It’s now due {format_day(due_date)}.",
     )
     return assignment
 
