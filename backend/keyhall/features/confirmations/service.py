@@ -140,7 +140,7 @@ def synchronize_must_read(
     if must_read.is_active and not was_active:
         request_confirmations(must_read, actor)
     elif was_active and not must_read.is_active:
-        audit_must_read(must_read, actor, "ended")
+        audit_must_read(must_read, actor, "requirement_ended")
 
 
 def lock_active_must_read(must_read_id: UUID) -> MustRead:

@@ -28,7 +28,8 @@ def record_path(agent, agent_client, admin, staff_client):
 
 def read_pdf_text(client, record_path):
     reader = PdfReader(io.BytesIO(client.get(f"{record_path}/pdf").data))
-    return " ".join(page.extract_text() for page in reader.pages)
+    # pypdf reads the high byte of a CFF font's codes as a NUL character.
+    return " ".join(page.extract_text() for page in reader.pages).replace("\0", "")
 
 
 @pytest.mark.parametrize("suffix", ["", "/courses", "/confirmations", "/csv", "/pdf"])

@@ -18,7 +18,7 @@ SUBJECT_NOUNS = {
 # The summaries that are not the subject's noun followed by the action.
 ACTION_SUMMARIES = {
     "due_date_extended": "Due date extended",
-    "ended": "Confirmation no longer required",
+    "requirement_ended": "Confirmation no longer required",
     "joined": "Account created",
     "reminded": "Reminder sent",
     "requested": "Confirmation requested",
@@ -36,6 +36,7 @@ FIELD_LABELS = {
     "grid_y": "Row on the floor plan",
     "image_url": "Photo",
     "learner_count": "People reminded",
+    "live_url": "Live link",
     "media_url": "File",
     "open_from": "Opens",
     "open_to": "Closes",
@@ -44,9 +45,12 @@ FIELD_LABELS = {
     "poll_closes_at": "Voting closes",
     "proof_url": "Proof",
     "reader_count": "People reminded",
+    "recording_url": "Recording",
+    "source": "Link or file",
     "team_name": "Team",
-    "url": "Link or file",
+    "transcript_line_count": "Lines in the transcript",
 }
+UPLOAD_LABEL = "Uploaded file"
 ENUM_FIELDS = frozenset({"category", "kind", "role", "status", "type"})
 DAY_FIELDS = frozenset({"due_date", "expires_on"})
 INSTANT_FIELD_PATTERN = re.compile(r"event_(start|end)|.+_at")
@@ -73,7 +77,7 @@ def format_text(field_name: str, text: str, time_zone: ZoneInfo) -> str:
         instant = datetime.fromisoformat(text).astimezone(time_zone)
         return f"{format_day(instant)}, {instant:%H:%M %Z}"
     if field_name.endswith("url") and text.startswith(MEDIA_URL_PREFIX):
-        return "Uploaded file"
+        return UPLOAD_LABEL
     return text
 
 
@@ -90,7 +94,7 @@ def format_value(field_name: str, value: object, time_zone: ZoneInfo) -> str | N
 def describe_change(field_name: str, change: FieldChange, time_zone: ZoneInfo) -> AuditChange:
     before = format_value(field_name, change["before"], time_zone)
     after = format_value(field_name, change["after"], time_zone)
-    if field_name.endswith("url") and before == after:
+    if before == after == UPLOAD_LABEL:
         after = "Another file"
     label = FIELD_LABELS.get(field_name) or spell_identifier(field_name)
     return AuditChange(label=label, before=before, after=after)

@@ -1,0 +1,1 @@
+export { MustReadScreen as default } from '@/features/compliance/screens/MustReadScreen';

@@ -1,0 +1,1 @@
+export { EditLicenseScreen as default } from '@/features/licenses/screens/LicenseFormScreens';

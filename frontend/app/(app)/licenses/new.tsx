@@ -1,0 +1,1 @@
+export { NewLicenseScreen as default } from '@/features/licenses/screens/LicenseFormScreens';

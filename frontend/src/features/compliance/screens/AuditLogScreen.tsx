@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { useCurrentProfile } from '@/api/session';
+import { ListScreen } from '@/components/ListScreen';
+import { SearchField } from '@/components/SearchField';
+import { formatDayLabel } from '@/lib/dates';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import { AuditEntryRow } from '../components/AuditEntryRow';
+import { AuditFilters } from '../components/AuditFilters';
+import { ExportButton } from '../components/ExportButton';
+import { useAuditLog, type AuditFilter } from '../queries';
+
+const MAX_SEARCH_LENGTH = 200;
+
+export function AuditLogScreen() {
+  const { timeZone } = useCurrentProfile();
+  const [searchText, setSearchText] = useState('');
+  const [selection, setSelection] = useState<AuditFilter>({});
+  const query = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH));
+  const filter = { ...selection, query };
+  const entries = useAuditLog(filter);
+  const isFiltered = Object.values(filter).some(Boolean);
+
+  return (
+    <ListScreen
+      title="Audit log"
+      subtitle="Nobody can edit or delete it"
+      actions={<ExportButton path="/audit-events/export" query={filter} fileName="Audit log.csv" />}
+      toolbar={
+        <>
+          <SearchField
+            placeholder="Search for a person or title"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <AuditFilters
+            filter={selection}
+            onChange={(changes) => setSelection({ ...selection, ...changes })}
+          />
+        </>
+      }
+      list={entries}
+      isGrouped
+      getSectionTitle={(entry) => formatDayLabel(entry.createdAt, timeZone)}
+      renderItem={(entry) => <AuditEntryRow entry={entry} timeZone={timeZone} />}
+      empty={{
+        icon: isFiltered ? 'search' : 'list',
+        title: isFiltered ? 'No changes match' : 'No changes yet',
+        message: isFiltered
+          ? 'Try other words, or fewer filters.'
+          : 'Changes to accounts, articles, courses and licenses appear here.',
+      }}
+    />
+  );
+}

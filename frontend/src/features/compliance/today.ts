@@ -1,0 +1,135 @@
+import type { Href } from 'expo-router';
+
+import type { Schemas } from '@/api/types';
+import type { IconName } from '@/components/Icon';
+import { describeExpiry } from '@/features/licenses/labels';
+import {
+  formatClockTime,
+  formatDate,
+  formatDayLabel,
+  formatRelativeTime,
+  formatShortDate,
+  getDateKey,
+  getDayOffset,
+  toZonedTime,
+} from '@/lib/dates';
+import { formatCount } from '@/lib/text';
+import type { Accent } from '@/theme/tokens';
+
+export type TodayItem = Schemas['TodayItem'];
+
+export interface TodayLine {
+  sectionTitle: string;
+  icon: IconName;
+  tone: Accent;
+  href: Href;
+  /** Stands below the item's title in the list. */
+  detail: string;
+  /** Stands for all items of this kind on the card. */
+  summary: string;
+}
+
+function countDaysUntil(day: string, timeZone: string): number {
+  return getDayOffset(day) - getDayOffset(getDateKey(Date.now(), timeZone));
+}
+
+function describeBooking({ title, time, timeZone }: TodayItem): TodayLine {
+  const start = time ?? Date.now();
+  const zone = timeZone ?? undefined;
+  const clockTime = formatClockTime(start, zone);
+  const dayOffset = getDayOffset(start, zone);
+  const dayName = dayOffset === 1 ? 'tomorrow' : toZonedTime(start, zone).format('dddd');
+  return {
+    sectionTitle: 'Next booking',
+    icon: 'calendar',
+    tone: 'primary',
+    href: '/bookings/mine',
+    detail: `${formatDayLabel(start, zone)} at ${clockTime}`,
+    summary: dayOffset > 0 ? `${title} ${dayName} at ${clockTime}` : `${title} at ${clockTime}`,
+  };
+}
+
+function describeTraining({ id, kindCount }: TodayItem, day: string, dayCount: number): TodayLine {
+  const weekday = ['today', 'tomorrow'][dayCount] ?? toZonedTime(day).format('dddd');
+  const dueText = dayCount < 7 ? weekday : formatShortDate(day);
+  const isOverdue = dayCount < 0;
+  const courseSummary = isOverdue ? '1 course overdue' : `1 course due ${dueText}`;
+  return {
+    sectionTitle: 'Training',
+    icon: 'book-open',
+    tone: isOverdue ? 'warning' : 'primary',
+    href: `/assignments/${id}`,
+    detail: isOverdue ? `Overdue since ${formatShortDate(day)}` : `Due ${dueText}`,
+    summary: kindCount === 1 ? courseSummary : `${formatCount(kindCount, 'course')} due`,
+  };
+}
+
+function describeLicense({ id, title }: TodayItem, day: string, dayCount: number): TodayLine {
+  return {
+    sectionTitle: 'Licenses',
+    icon: 'award',
+    tone: 'warning',
+    href: `/licenses/${id}`,
+    detail: `${dayCount < 0 ? 'Expired' : 'Expires'} ${formatDate(day)}`,
+    summary: `${title.replace('real estate ', '')} ${describeExpiry(dayCount)}`,
+  };
+}
+
+/** `timeZone` is that of the reader's office, which decides what day it is. */
+export function describeItem(item: TodayItem, timeZone: string): TodayLine {
+  const { kind, id, kindCount } = item;
+  const day = item.day ?? getDateKey(Date.now(), timeZone);
+  const age = formatRelativeTime(item.time ?? Date.now());
+  switch (kind) {
+    case 'booking':
+      return describeBooking(item);
+    case 'training':
+      return describeTraining(item, day, countDaysUntil(day, timeZone));
+    case 'license':
+      return describeLicense(item, day, countDaysUntil(day, timeZone));
+    case 'escalation':
+      return {
+        sectionTitle: 'Waiting for your answer',
+        icon: 'inbox',
+        tone: 'primary',
+        href: `/escalations/${id}`,
+        detail: `Question · ${age}`,
+        summary: `${formatCount(kindCount, 'question')} waiting`,
+      };
+    case 'post':
+    case 'article':
+      return {
+        sectionTitle: 'Read and confirm',
+        icon: 'check-square',
+        tone: 'primary',
+        href: `/${kind}s/${id}`,
+        detail: `${kind === 'post' ? 'Announcement' : 'Article'} · ${age}`,
+        summary: `${formatCount(kindCount, kind)} to confirm`,
+      };
+  }
+}
+
+/** The server lists the most urgent item of each kind first. */
+function listFirstItems(items: readonly TodayItem[]): TodayItem[] {
+  return items.filter((item, index) => item.kind !== items[index - 1]?.kind);
+}
+
+export function countUnlistedItems(items: readonly TodayItem[]): number {
+  const bookingCount = items.filter(({ kind }) => kind === 'booking').length;
+  const taskCount = listFirstItems(items)
+    .filter(({ kind }) => kind !== 'booking')
+    .reduce((sum, { kindCount }) => sum + kindCount, 0);
+  return taskCount + bookingCount - items.length;
+}
+
+export function summarizeToday(items: readonly TodayItem[], timeZone: string) {
+  const [firstItem, ...otherItems] = listFirstItems(items);
+  if (!firstItem) {
+    return null;
+  }
+  const { icon, summary, detail } = describeItem(firstItem, timeZone);
+  const otherSummaries = otherItems.map((item) => describeItem(item, timeZone).summary);
+  const isTitleInSummary = firstItem.kind === 'booking' || firstItem.kind === 'license';
+  const ownSubtitle = isTitleInSummary ? detail : firstItem.title;
+  return { icon, title: summary, subtitle: otherSummaries.join(' · ') || ownSubtitle };
+}
