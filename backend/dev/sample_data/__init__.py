@@ -8,6 +8,7 @@ from dev.sample_data.analytics import seed_analytics
 from dev.sample_data.assistant import seed_assistant
 from dev.sample_data.bookings import seed_bookings
 from dev.sample_data.brokerage import Brokerage
+from dev.sample_data.compliance import seed_compliance
 from dev.sample_data.escalations import seed_escalations
 from dev.sample_data.feed import seed_feed
 from dev.sample_data.knowledge import seed_knowledge
@@ -30,6 +31,7 @@ FEATURE_SEEDERS: list[Callable[[Brokerage], None]] = [
     seed_toolbox,
     seed_assistant,
     seed_feed,
+    seed_compliance,
     seed_messages,
     seed_notifications,
     seed_analytics,

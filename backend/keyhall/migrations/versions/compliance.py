@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "compliance"
-down_revision = "toolbox"
+down_revision = "search"
 
 
 def upgrade() -> None:

@@ -75,6 +75,8 @@ export function useAuditLog(filter: AuditFilter) {
   return usePagedList({
     queryKey: [...COMPLIANCE_QUERY_KEY, 'audit-log', filter],
     fetchPage: ({ cursor, signal }) =>
-      unwrapResponse(api.GET('/audit-events', { params: { query: { ...filter, cursor } }, signal })),
+      unwrapResponse(
+        api.GET('/audit-events', { params: { query: { ...filter, cursor } }, signal }),
+      ),
   });
 }

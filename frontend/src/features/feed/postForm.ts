@@ -17,6 +17,7 @@ export const postValuesSchema = z.object({
   body: z.string(),
   imageUrl: z.string().nullable(),
   pinned: z.boolean(),
+  requiresConfirmation: z.boolean(),
   eventStart: z.string().nullable(),
   eventEnd: z.string().nullable(),
   location: z.string(),
@@ -31,6 +32,7 @@ export const EMPTY_POST_VALUES: PostValues = {
   body: '',
   imageUrl: null,
   pinned: false,
+  requiresConfirmation: false,
   eventStart: null,
   eventEnd: null,
   location: '',
@@ -100,7 +102,11 @@ export function createPostSchema(savedValues = EMPTY_POST_VALUES) {
 }
 
 export function getPostValues(post: Post): PostValues {
-  return postValuesSchema.parse({ ...post, location: post.location ?? '' });
+  return postValuesSchema.parse({
+    ...post,
+    location: post.location ?? '',
+    requiresConfirmation: Boolean(post.mustRead),
+  });
 }
 
 /** The request fields that the post's type takes. */
@@ -110,6 +116,7 @@ export function getContentFields(values: PostValues) {
   return {
     body,
     imageUrl,
+    ...(type === 'announcement' && { requiresConfirmation: values.requiresConfirmation }),
     ...(type === 'event' && { eventStart, eventEnd, location }),
     ...(type === 'poll' && { pollOptions, pollClosesAt }),
   } satisfies Schemas['UpdatePostRequest'];

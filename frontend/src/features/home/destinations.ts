@@ -71,6 +71,14 @@ export const MORE_DESTINATIONS: readonly Destination[] = [
     isVisibleTo: isStaffOrAdmin,
   },
   {
+    group: 'Staff',
+    title: 'Compliance',
+    subtitle: 'Licenses and must-reads',
+    icon: 'shield',
+    href: '/compliance',
+    isVisibleTo: isStaffOrAdmin,
+  },
+  {
     group: 'My work',
     title: 'My drafts',
     subtitle: 'Listing, social and email copy',
@@ -83,6 +91,20 @@ export const MORE_DESTINATIONS: readonly Destination[] = [
     subtitle: 'What you asked the staff',
     icon: 'help-circle',
     href: '/questions',
+  },
+  {
+    group: 'My work',
+    title: 'My licenses',
+    subtitle: 'Licenses and E&O insurance',
+    icon: 'award',
+    href: '/licenses',
+  },
+  {
+    group: 'My work',
+    title: 'My record',
+    subtitle: 'What you completed and confirmed',
+    icon: 'clipboard',
+    href: '/records/me',
   },
   {
     group: 'Account',
@@ -100,6 +122,13 @@ export const ADMIN_DESTINATIONS: readonly Destination[] = [
     subtitle: 'Activity, answers, training and rooms',
     icon: 'bar-chart-2',
     href: '/admin/analytics',
+  },
+  {
+    group: 'Insights',
+    title: 'Audit log',
+    subtitle: 'Who changed what, and when',
+    icon: 'list',
+    href: '/admin/audit',
   },
   {
     group: 'People and places',

@@ -45,9 +45,13 @@ export function useTopics() {
   });
 }
 
+export function getArticleQueryKey(id: string) {
+  return [...KNOWLEDGE_QUERY_KEY, 'article', id];
+}
+
 export function useArticle(id: string) {
   return useQuery({
-    queryKey: [...KNOWLEDGE_QUERY_KEY, 'article', id],
+    queryKey: getArticleQueryKey(id),
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET('/articles/{id}', { params: { path: { id } }, signal })),
     ...PERSISTED_QUERY,

@@ -63,4 +63,7 @@ export function isStateCode(value: unknown): value is StateCode {
   return typeof value === 'string' && value in STATE_NAMES;
 }
 
-export const STATE_OPTIONS = Object.entries(STATE_NAMES).map(([value, label]) => ({ value, label }));
+export const STATE_OPTIONS = Object.entries(STATE_NAMES).map(([value, label]) => ({
+  value,
+  label,
+}));

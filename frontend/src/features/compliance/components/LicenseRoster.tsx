@@ -15,7 +15,12 @@ import { getStatusLabel, STATUS_TONES } from '@/features/licenses/labels';
 import { spacing, type Accent } from '@/theme/tokens';
 
 import { describeGroups } from '../labels';
-import { useLicenseCounts, useLicenseRoster, type GroupFilter, type LicenseProblem } from '../queries';
+import {
+  useLicenseCounts,
+  useLicenseRoster,
+  type GroupFilter,
+  type LicenseProblem,
+} from '../queries';
 import { ExportButton } from './ExportButton';
 
 type Holder = Schemas['LicenseHolder'];

@@ -23,7 +23,10 @@ export function MustReadOverview({ report }: { report: Report }) {
     ? `asked ${formatShortDate(requestedAt)}`
     : 'no longer required';
   const pressProps = report.isActive
-    ? { accessibilityLabel: `Open ${title}, ${progressText}`, onPress: () => router.push(report.path) }
+    ? {
+        accessibilityLabel: `Open ${title}, ${progressText}`,
+        onPress: () => router.push(report.path),
+      }
     : {};
   return (
     <Card variant="hero" {...pressProps}>

@@ -6,7 +6,12 @@ import { IconButton } from '@/components/IconButton';
 import { showErrorToast } from '@/components/ToastHost';
 
 const FORMATS = [
-  { extension: 'pdf', mimeType: 'application/pdf', icon: 'file-text', description: 'To print or send' },
+  {
+    extension: 'pdf',
+    mimeType: 'application/pdf',
+    icon: 'file-text',
+    description: 'To print or send',
+  },
   { extension: 'csv', mimeType: 'text/csv', icon: 'grid', description: 'For a spreadsheet' },
 ] as const;
 
@@ -34,7 +39,11 @@ export function RecordExportMenu({ id, name }: { id: string; name: string }) {
           requiresConnection: true,
           onPress: () =>
             shareFile.mutate(
-              { path: `/records/${id}/${extension}`, fileName: `${baseName}.${extension}`, mimeType },
+              {
+                path: `/records/${id}/${extension}`,
+                fileName: `${baseName}.${extension}`,
+                mimeType,
+              },
               { onError: (error) => showErrorToast(error) },
             ),
         }))}

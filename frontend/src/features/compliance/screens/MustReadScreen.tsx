@@ -9,8 +9,8 @@ import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { showErrorToast, showToast } from '@/components/ToastHost';
-import { formatPeopleCount } from '@/features/directory/admin/formatPeopleCount';
 import { formatDateTime } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
 
 import { ExportButton } from '../components/ExportButton';
 import { GroupBreakdown, MustReadOverview } from '../components/MustReadOverview';
@@ -23,7 +23,9 @@ function ReaderRow({ profile, confirmedAt, revision }: Schemas['MustReadReader']
     <ListItem
       title={profile.name}
       subtitle={
-        confirmedAt ? `${formatDateTime(confirmedAt)} · revision ${revision}` : describeGroups(profile)
+        confirmedAt
+          ? `${formatDateTime(confirmedAt)} · revision ${revision}`
+          : describeGroups(profile)
       }
       leading={<Avatar name={profile.name} photoUrl={profile.photoUrl} />}
       onPress={() => router.push(`/records/${profile.id}`)}
@@ -34,7 +36,7 @@ function ReaderRow({ profile, confirmedAt, revision }: Schemas['MustReadReader']
 function RemindButton({ id, filter, count }: { id: string; filter: GroupFilter; count: number }) {
   const confirm = useConfirm();
   const remindReaders = useRemindReaders(id);
-  const label = `Remind ${formatPeopleCount(count)}`;
+  const label = `Remind ${formatCount(count, 'person', 'people')}`;
 
   async function confirmReminders() {
     const message = 'They are notified to read and confirm it, at most once a day.';
@@ -43,7 +45,10 @@ function RemindButton({ id, filter, count }: { id: string; filter: GroupFilter; 
         onSuccess: ({ readerCount }) =>
           showToast(
             readerCount > 0
-              ? { type: 'success', message: `Reminded ${formatPeopleCount(readerCount)}` }
+              ? {
+                  type: 'success',
+                  message: `Reminded ${formatCount(readerCount, 'person', 'people')}`,
+                }
               : { type: 'info', message: 'Already reminded today' },
           ),
         onError: (error) => showErrorToast(error),
@@ -76,7 +81,11 @@ export function MustReadScreen() {
     <ListScreen
       title="Must-read"
       actions={
-        <ExportButton path={`/must-reads/${id}/export`} query={filter} fileName="Confirmations.csv" />
+        <ExportButton
+          path={`/must-reads/${id}/export`}
+          query={filter}
+          fileName="Confirmations.csv"
+        />
       }
       header={
         report && (

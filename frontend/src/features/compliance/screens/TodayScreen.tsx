@@ -21,7 +21,9 @@ export function TodayScreen() {
       subtitle={toZonedTime(new Date(), timeZone).format('dddd, MMMM D')}
       list={{ ...today, items }}
       header={
-        unlistedCount > 0 && <Notice message={`${unlistedCount} more appear as you finish these.`} />
+        unlistedCount > 0 && (
+          <Notice message={`${unlistedCount} more appear as you finish these.`} />
+        )
       }
       isGrouped
       getSectionTitle={(item) => describeItem(item, timeZone).sectionTitle}

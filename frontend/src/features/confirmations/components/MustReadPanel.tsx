@@ -37,7 +37,8 @@ export function MustReadPanel({ subject, state, canRenew, ...callbacks }: MustRe
   async function askAgain() {
     const isConfirmed = await confirm({
       title: 'Ask everyone again?',
-      message: 'They are notified to confirm the edited version. Earlier confirmations stay on record.',
+      message:
+        'They are notified to confirm the edited version. Earlier confirmations stay on record.',
       confirmLabel: 'Ask again',
     });
     if (isConfirmed) {
@@ -67,7 +68,9 @@ export function MustReadPanel({ subject, state, canRenew, ...callbacks }: MustRe
           size="compact"
           isLoading={confirmReading.isPending}
           requiresConnection
-          onPress={() => confirmReading.mutate(undefined, { onSuccess: () => playHaptic('success') })}
+          onPress={() =>
+            confirmReading.mutate(undefined, { onSuccess: () => playHaptic('success') })
+          }
         />
       )}
       {canRenew && subject.revision > requiredRevision && (

@@ -9,16 +9,23 @@ import { SelectSheet } from '@/components/SelectSheet';
 import { useOfficeOptions, useTeamOptions } from '../groups';
 import type { PeopleFilters } from '../people';
 
-type FilterChipProps = {
+type FilterChipProps<Value> = {
   title: string;
   allLabel: string;
   icon: IconName;
-  options: Option<string>[];
-  value: string | undefined;
-  onChange: (value: string | undefined) => void;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
 };
 
-function FilterChip({ title, allLabel, icon, options, value, onChange }: FilterChipProps) {
+export function FilterChip<Value extends string>({
+  title,
+  allLabel,
+  icon,
+  options,
+  value,
+  onChange,
+}: FilterChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label ?? allLabel;
   return (
@@ -44,11 +51,11 @@ function FilterChip({ title, allLabel, icon, options, value, onChange }: FilterC
 
 type GroupFiltersProps = { filters: PeopleFilters; onChange: (filters: PeopleFilters) => void };
 
-export function GroupFilters({ filters, onChange }: GroupFiltersProps) {
+export function GroupChips({ filters, onChange }: GroupFiltersProps) {
   const officeOptions = useOfficeOptions();
   const teamOptions = useTeamOptions();
   return (
-    <ChipRow>
+    <>
       {officeOptions.length > 1 && (
         <FilterChip
           title="Office"
@@ -69,6 +76,14 @@ export function GroupFilters({ filters, onChange }: GroupFiltersProps) {
           onChange={(teamId) => onChange({ ...filters, teamId })}
         />
       )}
+    </>
+  );
+}
+
+export function GroupFilters({ filters, onChange }: GroupFiltersProps) {
+  return (
+    <ChipRow>
+      <GroupChips filters={filters} onChange={onChange} />
       <Chip
         label="Staff"
         icon="briefcase"

@@ -25,7 +25,8 @@ export function PostBody({ post, isFoldable }: { post: Post; isFoldable: boolean
   const [unfoldedPostId, setUnfoldedPostId] = useState<string | null>(null);
   const { title, text } = splitTitle(post);
   const isLong = text.length > MAX_UNFOLDED_LENGTH || text.split('\n').length > FOLDED_LINE_COUNT;
-  const canFold = isFoldable && isLong;
+  // Nobody should confirm text that is hidden.
+  const canFold = isFoldable && isLong && !post.mustRead;
   const isFolded = canFold && unfoldedPostId !== post.id;
 
   return (

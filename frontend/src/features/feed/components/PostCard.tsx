@@ -12,6 +12,7 @@ import { PollPanel } from './PollPanel';
 import { PostBody } from './PostBody';
 import { PostFooter } from './PostFooter';
 import { PostHeader } from './PostHeader';
+import { PostMustRead } from './PostMustRead';
 
 interface PostCardProps {
   post: Post;
@@ -51,6 +52,7 @@ export const PostCard = memo(function PostCard({ post, isDetail = false }: PostC
       )}
       {post.type === 'poll' && <PollPanel post={post} />}
       {eventStart && eventEnd && <EventPanel post={post} start={eventStart} end={eventEnd} />}
+      {post.mustRead && <PostMustRead key={post.id} post={post} state={post.mustRead} />}
       <PostFooter post={post} onOpen={openPost} />
     </Card>
   );

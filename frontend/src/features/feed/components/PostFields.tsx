@@ -1,7 +1,9 @@
 import { useWatch, type Control } from 'react-hook-form';
 
 import { FormDateTimeField } from '@/components/FormDateTimeField';
+import { FormSwitch } from '@/components/FormSwitch';
 import { FormTextField } from '@/components/FormTextField';
+import { MUST_READ_SWITCH } from '@/features/confirmations/mustReadSwitch';
 import { FormImageField } from '@/features/media/components/FormImageField';
 
 import { MAX_BODY_LENGTH, MAX_LOCATION_LENGTH, type PostValues } from '../postForm';
@@ -63,6 +65,7 @@ export function PostFields({ control, isPollLocked = false }: PostFieldsProps) {
         />
       )}
       <FormImageField control={control} name="imageUrl" label="Photo (optional)" />
+      {type === 'announcement' && <FormSwitch control={control} {...MUST_READ_SWITCH} />}
     </>
   );
 }

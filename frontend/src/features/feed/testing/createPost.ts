@@ -28,6 +28,7 @@ export function createPost(overrides: Partial<Post> = {}): Post {
     hasReacted: false,
     reactionCount: 0,
     commentCount: 0,
+    mustRead: null,
     revision: 1,
     createdAt: '2026-01-05T15:00:00Z',
     editedAt: null,

@@ -11,6 +11,7 @@ import { formatDate } from '@/lib/dates';
 
 import { ArticleAdminActions, PublishButton } from '../components/ArticleAdminActions';
 import { ArticleHeading } from '../components/ArticleHeading';
+import { ArticleMustRead, MustReadHint } from '../components/ArticleMustRead';
 import { CitedBody } from '../components/CitedBody';
 import { useArticle, type Article } from '../queries';
 
@@ -57,6 +58,7 @@ export function ArticleScreen() {
             {...article}
             caption={`Updated ${formatDate(article.updatedAt)} · Revision ${article.revision}`}
           />
+          <MustReadHint article={article} />
           <Divider />
           {citedAt && Date.parse(article.updatedAt) > Date.parse(citedAt) ? (
             <>
@@ -71,6 +73,7 @@ export function ArticleScreen() {
               onPassageLayout={scrollToPassage}
             />
           )}
+          <ArticleMustRead article={article} />
         </>
       )}
     </QueryScreen>

@@ -2,19 +2,24 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { z } from 'zod';
 
 import { FormScreen } from '@/components/FormScreen';
+import { FormSwitch } from '@/components/FormSwitch';
 import { navigateBack } from '@/components/PageHeader';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
 import { showToast } from '@/components/ToastHost';
+import { MUST_READ_SWITCH } from '@/features/confirmations/mustReadSwitch';
 
 import { ArticleFields } from '../components/ArticleFields';
 import { ConflictNotice } from '../components/ConflictNotice';
-import { articleSchema, type ArticleValues } from '../forms';
+import { articleSchema } from '../forms';
 import { useArticle, useUpdateArticle, type Article } from '../queries';
 
 const TITLE = 'Edit article';
 const ERROR_MESSAGES = { article_changed: 'Not saved. Review the other version first.' };
+
+const editedArticleSchema = articleSchema.extend({ requiresConfirmation: z.boolean() });
 
 function closeEditor() {
   showToast({ type: 'success', message: 'Article saved' });
@@ -23,8 +28,11 @@ function closeEditor() {
 
 function ArticleEditor({ latestArticle }: { latestArticle: Article }) {
   const [baseArticle, setBaseArticle] = useState(latestArticle);
-  const { title, topic, body } = baseArticle;
-  const form = useForm({ resolver: zodResolver(articleSchema), values: { title, topic, body } });
+  const { title, topic, body, mustRead } = baseArticle;
+  const form = useForm({
+    resolver: zodResolver(editedArticleSchema),
+    values: { title, topic, body, requiresConfirmation: Boolean(mustRead) },
+  });
   const updateArticle = useUpdateArticle(baseArticle.id);
   const isOutdated = latestArticle.revision !== baseArticle.revision;
   const hasConflict = isOutdated && !updateArticle.isPending && !updateArticle.isSuccess;
@@ -33,7 +41,7 @@ function ArticleEditor({ latestArticle }: { latestArticle: Article }) {
     setBaseArticle(latestArticle);
   }
 
-  function saveArticle(values: ArticleValues, baseRevision: number) {
+  function saveArticle(values: z.infer<typeof editedArticleSchema>, baseRevision: number) {
     updateArticle.mutate({ ...values, baseRevision }, { onSuccess: closeEditor });
   }
 
@@ -61,6 +69,7 @@ function ArticleEditor({ latestArticle }: { latestArticle: Article }) {
         onSubmit={(values) => saveArticle(values, baseArticle.revision)}
       >
         <ArticleFields />
+        <FormSwitch control={form.control} {...MUST_READ_SWITCH} />
       </FormScreen>
     </FormProvider>
   );

@@ -8,18 +8,28 @@ import { FormScreen } from '@/components/FormScreen';
 import { FormSwitch } from '@/components/FormSwitch';
 import { navigateBack } from '@/components/PageHeader';
 import { showToast } from '@/components/ToastHost';
+import { MUST_READ_SWITCH } from '@/features/confirmations/mustReadSwitch';
 
 import { ArticleFields } from '../components/ArticleFields';
 import { articleSchema } from '../forms';
 import { useCreateArticle } from '../queries';
 
-const newArticleSchema = articleSchema.extend({ published: z.boolean() });
+const newArticleSchema = articleSchema.extend({
+  published: z.boolean(),
+  requiresConfirmation: z.boolean(),
+});
 
 export function NewArticleScreen() {
   const [id] = useState(createId);
   const form = useForm({
     resolver: zodResolver(newArticleSchema),
-    defaultValues: { title: '', topic: '', body: '', published: false },
+    defaultValues: {
+      title: '',
+      topic: '',
+      body: '',
+      published: false,
+      requiresConfirmation: false,
+    },
   });
   const isPublished = useWatch({ control: form.control, name: 'published' });
   const createArticle = useCreateArticle();
@@ -45,6 +55,7 @@ export function NewArticleScreen() {
           label="Publish now"
           description="Agents can read it, and the assistant answers from it."
         />
+        <FormSwitch control={form.control} {...MUST_READ_SWITCH} />
       </FormScreen>
     </FormProvider>
   );

@@ -17,7 +17,9 @@ export function LicenseRow({ license }: { license: Schemas['LicenseSummary'] }) 
     <ListItem
       title={license.title}
       subtitle={subtitle}
-      accessibilityLabel={[license.title, subtitle, getStatusLabel(license), verification].join(', ')}
+      accessibilityLabel={[license.title, subtitle, getStatusLabel(license), verification].join(
+        ', ',
+      )}
       icon={LICENSE_KINDS[license.kind].icon}
       onPress={() => router.push(`/licenses/${license.id}`)}
     >

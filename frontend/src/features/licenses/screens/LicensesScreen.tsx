@@ -28,7 +28,8 @@ export function LicensesScreen() {
       empty={{
         icon: 'award',
         title: 'No licenses yet',
-        message: 'Add your real estate license and E&O insurance to be reminded before they expire.',
+        message:
+          'Add your real estate license and E&O insurance to be reminded before they expire.',
       }}
       footer={
         <>
