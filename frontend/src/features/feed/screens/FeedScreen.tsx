@@ -6,6 +6,8 @@ import { useRef } from 'react';
 import { isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/ListScreen';
+import { TodayCard } from '@/features/compliance/components/TodayCard';
+import { useToday } from '@/features/compliance/useToday';
 import { NotificationBell } from '@/features/notifications/components/NotificationBell';
 import { SearchButton } from '@/features/search/components/SearchButton';
 import { LiveBanner } from '@/features/streams/components/LiveBanner';
@@ -24,6 +26,7 @@ const NEW_POST_ACTION = {
 export function FeedScreen() {
   const canPublish = isStaffOrAdmin(useCurrentProfile());
   const posts = usePosts();
+  const today = useToday();
   const hasNewPosts = useHasNewPosts(posts.items);
   const listRef = useRef<FlashListRef<Post>>(null);
   const now = dayjs();
@@ -56,7 +59,13 @@ export function FeedScreen() {
         )
       }
       floatingAction={canPublish ? NEW_POST_ACTION : undefined}
-      header={<LiveBanner />}
+      header={
+        <>
+          <TodayCard items={today.data?.items} />
+          <LiveBanner />
+        </>
+      }
+      onRefresh={() => Promise.all([posts.refetch(), today.refetch()])}
       list={posts}
       listRef={listRef}
       renderItem={(post) => <PostCard post={post} />}
