@@ -5,13 +5,15 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
 from flask import Flask, Response, current_app, g
-from sqlalchemy import URL, Engine, create_engine, make_url
-from sqlalchemy.exc import DBAPIError
+from psycopg import Connection, OperationalError
+from sqlalchemy import URL, Engine, create_engine, event, make_url
+from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.orm import Session
 
 from keyhall.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+KEEPALIVE_IDLE_SECONDS = 30
 POOL_TIMEOUT_SECONDS = 10
 
 logger = logging.getLogger(__name__)
@@ -21,16 +23,33 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def reject_closed_connection(connection: Connection[object], *_pool_objects: object) -> None:
+    """Make the pool replace a connection that the server closed, without a ping's round trip."""
+    try:
+        # Neither call blocks. The first reads the termination notice, the second the EOF.
+        connection.pgconn.consume_input()
+        connection.pgconn.consume_input()
+    except OperationalError as error:
+        raise DisconnectionError("The server closed an idle connection") from error
+
+
 def create_database_engine(settings: DatabaseSettings) -> Engine:
-    return create_engine(
+    engine = create_engine(
         parse_database_url(settings.database_url),
         pool_size=settings.database_pool_size,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
         # Bound parameters hold message text and hashes, which must stay out of the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Keepalives find a server that vanished without closing its idle connections.
+            "keepalives_idle": KEEPALIVE_IDLE_SECONDS,
+            # Compiling a query takes longer than any of these queries runs.
+            "options": "-c timezone=UTC -c jit=off",
+        },
     )
+    event.listen(engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def init_database(app: Flask, settings: DatabaseSettings) -> None:

@@ -4,12 +4,13 @@ import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import cached_property
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.orm import QueryableAttribute
 
 from keyhall.core.database import get_session
@@ -19,6 +20,7 @@ from keyhall.core.schemas import RequestModel, ResponseModel
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 200
 
+PAGE_ROW_COUNT = bindparam("page_row_count", type_=Integer)
 CURSOR_ADAPTER = TypeAdapter(list[object])
 SORT_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     value_type: TypeAdapter(value_type)
@@ -66,6 +68,75 @@ def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> tuple[obje
         raise InvalidCursorError("cursor is not a nextCursor value of this list") from None
 
 
+class RowPager:
+    """Pages through a statement. Each row is followed by its sort values.
+
+    Building a statement costs more than running it, so a frequent list keeps its pager in a module
+    constant and passes values for the statement's `bindparam`s. `sort_columns` are typed, never
+    NULL and unique together, so they usually end with the ID.
+    """
+
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        sort_columns: Sequence[SortColumn],
+        *,
+        descending: bool = False,
+    ) -> None:
+        self.sort_columns = sort_columns
+        self.descending = descending
+        self.cursor_names = [f"cursor_value_{index}" for index in range(len(sort_columns))]
+        self.select_first_page = (
+            statement.add_columns(
+                *(column.label(f"sort_value_{index}") for index, column in enumerate(sort_columns))
+            )
+            .order_by(*(column.desc() if descending else column.asc() for column in sort_columns))
+            .limit(PAGE_ROW_COUNT)
+        )
+
+    @cached_property
+    def select_next_page(self) -> Select[*tuple[Any, ...]]:
+        sort_key = tuple_(*self.sort_columns)
+        position = tuple_(
+            *(
+                bindparam(name, type_=column.type)
+                for name, column in zip(self.cursor_names, self.sort_columns, strict=True)
+            )
+        )
+        return self.select_first_page.where(
+            sort_key < position if self.descending else sort_key > position
+        )
+
+    def fetch_page(self, query: PageQuery, **parameters: object) -> Page[Row[*tuple[Any, ...]]]:
+        statement = self.select_first_page
+        parameters[PAGE_ROW_COUNT.key] = query.limit + 1
+        if query.cursor:
+            statement = self.select_next_page
+            position = decode_cursor(query.cursor, self.sort_columns)
+            parameters.update(zip(self.cursor_names, position, strict=True))
+        rows = get_session().execute(statement, parameters).all()
+        if len(rows) <= query.limit:
+            return Page(rows, None)
+        return Page(rows[:-1], encode_cursor(rows[-2][-len(self.sort_columns) :]))
+
+
+class EntityPager(Generic[ItemType]):
+    """A RowPager for a statement that selects one entity."""
+
+    def __init__(
+        self,
+        statement: Select[ItemType],
+        sort_columns: Sequence[SortColumn],
+        *,
+        descending: bool = False,
+    ) -> None:
+        self.row_pager = RowPager(statement, sort_columns, descending=descending)
+
+    def fetch_page(self, query: PageQuery, **parameters: object) -> Page[ItemType]:
+        page = self.row_pager.fetch_page(query, **parameters)
+        return Page([row[0] for row in page.items], page.next_cursor)
+
+
 def fetch_row_page(
     statement: Select[*tuple[Any, ...]],
     sort_columns: Sequence[SortColumn],
@@ -73,25 +144,8 @@ def fetch_row_page(
     *,
     descending: bool = False,
 ) -> Page[Row[*tuple[Any, ...]]]:
-    """Return one page of rows, each followed by its sort values.
-
-    `sort_columns` are typed, never NULL and unique together, so they usually end with the ID.
-    """
-    if query.cursor:
-        sort_key = tuple_(*sort_columns)
-        position = decode_cursor(query.cursor, sort_columns)
-        statement = statement.where(sort_key < position if descending else sort_key > position)
-    statement = (
-        statement.add_columns(
-            *(column.label(f"sort_value_{index}") for index, column in enumerate(sort_columns))
-        )
-        .order_by(*(column.desc() if descending else column.asc() for column in sort_columns))
-        .limit(query.limit + 1)
-    )
-    rows = get_session().execute(statement).all()
-    if len(rows) <= query.limit:
-        return Page(rows, None)
-    return Page(rows[:-1], encode_cursor(rows[-2][-len(sort_columns) :]))
+    """Return one page of a statement that is built for this request."""
+    return RowPager(statement, sort_columns, descending=descending).fetch_page(query)
 
 
 def fetch_page(
@@ -102,5 +156,4 @@ def fetch_page(
     descending: bool = False,
 ) -> Page[ItemType]:
     """Return one page of a statement that selects one entity."""
-    page = fetch_row_page(statement, sort_columns, query, descending=descending)
-    return Page([row[0] for row in page.items], page.next_cursor)
+    return EntityPager(statement, sort_columns, descending=descending).fetch_page(query)

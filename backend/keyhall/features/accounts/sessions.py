@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -21,6 +21,7 @@ from keyhall.features.accounts.signals import profile_seen
 
 TOKEN_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=60)
+VERIFIED_TOKEN_CACHE_SIZE = 10_000
 LAST_SEEN_RESOLUTION = timedelta(minutes=15)
 
 # Built once, because every request runs it.
@@ -47,13 +48,19 @@ def encode_token(session_id: UUID) -> str:
     return jwt.encode({"sid": str(session_id)}, signing_key, TOKEN_ALGORITHM)
 
 
-def decode_token(token: str) -> UUID:
-    signing_key = load_signing_key(get_settings().secret_key)
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(token: str, secret_key: SecretStr) -> UUID:
+    """A token only names a session and has no expiry, so the cached result grants nothing."""
+    signing_key = load_signing_key(secret_key)
     try:
         claims = jwt.decode(token, signing_key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError:
         raise UnauthorizedError("The bearer token is invalid") from None
     return UUID(claims["sid"])
+
+
+def decode_token(token: str) -> UUID:
+    return verify_token(token, get_settings().secret_key)
 
 
 def start_session(profile: Profile, device_name: str) -> str:
