@@ -61,3 +61,17 @@ def test_connection_lost_at_commit_answers_503(agent_client, monkeypatch):
     monkeypatch.setattr(Session, "commit", Mock(side_effect=[error, None]))
 
     assert agent_client.post("/auth/sign-out").status_code == 503
+
+
+def test_request_succeeds_after_the_server_closed_the_idle_connections(app, agent_client):
+    with app.extensions["database_engine"].connect() as connection:
+        agent_client.get("/me")
+        connection.exec_driver_sql(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+            " AND backend_type = 'client backend'"
+        )
+
+        response = agent_client.get("/me")
+
+    assert response.status_code == 200
