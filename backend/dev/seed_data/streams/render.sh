@@ -20,8 +20,9 @@ render_video() {
       drawtext=fontfile=$font:text='LARKSPUR RIDGE REALTY':fontsize=16:fontcolor=0xD4AF37:x=48:y=62,
       drawtext=fontfile=$font:text='$title':fontsize=44:fontcolor=0xF5F7FA:x=46:y=96,
       drawtext=fontfile=$font:fontsize=22:fontcolor=0xC7D0DC:x=48:y=160:$caption" \
-    -t "$duration" -c:v libx264 -profile:v main -crf 26 -g 60 -c:a aac -b:a 8k "$@"
+    -t "$duration" -c:v libx264 -profile:v main -crf 26 -c:a aac -b:a 8k "$@"
 }
 
-render_video 'From the archive' "text='%{pts\:gmtime\:0\:%M\\\\\:%S}'" 90 -movflags +faststart recording.mp4
-render_video 'Sales meeting' "text='On air':alpha='0.65+0.35*cos(PI*t)'" 6 -f mpegts live.m2ts
+render_video 'From the archive' "text='%{pts\:gmtime\:0\:%M\\\\\:%S}'" 90 -g 60 -movflags +faststart recording.mp4
+# Chromium does not start a repeated segment that has B-frames.
+render_video 'Sales meeting' "text='On air':alpha='0.65+0.35*cos(PI*t)'" 6 -g 20 -bf 0 -f mpegts live.m2ts

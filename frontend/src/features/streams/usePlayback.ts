@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer } from 'expo-video';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { buildVideoSource } from './videoSource';
 
@@ -22,29 +22,34 @@ export function usePlayback({ url, isMuted = false, getStartSecond, onFailure }:
     newPlayer.timeUpdateEventInterval = 0.5;
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  const hasStartedRef = useRef(false);
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (status === 'readyToPlay' && !hasLoaded) {
+    setHasLoaded(true);
+  }
+  const isLoading = status === 'loading' || !hasLoaded;
 
-  const handleStatus = useEffectEvent(() => {
-    if (status === 'error') {
-      onFailure();
+  const startPlayback = useEffectEvent(() => {
+    const startSecond = getStartSecond?.();
+    if (startSecond) {
+      player.seekBy(startSecond - player.currentTime);
     }
-    if (status === 'readyToPlay' && !hasStartedRef.current) {
-      hasStartedRef.current = true;
-      const startSecond = getStartSecond?.();
-      if (startSecond) {
-        player.seekBy(startSecond - player.currentTime);
-      }
-      player.play();
-    }
+    player.play();
   });
-  const reportStall = useEffectEvent(onFailure);
   useEffect(() => {
-    handleStatus();
-    // A live playlist that stops growing raises no error: the player buffers forever.
-    const timer =
-      status === 'loading' ? setTimeout(() => reportStall(), STALL_TIMEOUT_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [status]);
+    if (hasLoaded) {
+      startPlayback();
+    }
+  }, [hasLoaded]);
 
-  return { player, isLoading: status === 'loading' };
+  const reportFailure = useEffectEvent(onFailure);
+  useEffect(() => {
+    if (status === 'error') {
+      reportFailure();
+    }
+    // A live playlist that stops growing may raise no error: the player just keeps buffering.
+    const timer = isLoading ? setTimeout(() => reportFailure(), STALL_TIMEOUT_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [status, isLoading]);
+
+  return { player, isLoading };
 }
