@@ -7,16 +7,13 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
 
-from bs4.dammit import UnicodeDammit
-
 from keyhall.core.errors import InvalidInputError
+from keyhall.core.text_files import decode_text_file
 
 MAX_ROW_COUNT = 5000
 MAX_FILE_BYTES = 2 * 1024 * 1024
 MAX_HEADER_ROW_NUMBER = 50
 DELIMITERS = ",;\t|"
-# For a file without a byte-order mark, in order. Excel's plain "CSV" is the second.
-ENCODINGS = ["utf-8", "windows-1252"]
 # Headings without case, spaces or punctuation. Of two in one file, the earlier in its tuple wins.
 HEADINGS_BY_FIELD = {
     "email": ("workemail", "email", "emailaddress", "companyemail"),
@@ -137,7 +134,7 @@ def read_data_rows(text: str, header: Header) -> Iterator[FileRow]:
 
 
 def parse_roster_file(content: bytes) -> RosterFile:
-    text = UnicodeDammit(content, user_encodings=ENCODINGS).unicode_markup or ""
+    text = decode_text_file(content)
     header = find_header(text)
     require_unique_headings(header)
     rows = list(islice(read_data_rows(text, header), MAX_ROW_COUNT + 1))

@@ -2,11 +2,11 @@
 
 import re
 import textwrap
+import unicodedata
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
 
-import charset_normalizer
-
+from keyhall.core.text_files import decode_text_file
 from keyhall.features.streams.captions import (
     CLOCK_TIME,
     FRACTION,
@@ -25,7 +25,6 @@ MAX_LINE_LENGTH = 200
 MAX_MERGED_LINE_LENGTH = 140
 # A hit plays from the start of its line, so a line must not span much time.
 MAX_MERGED_LINE_SECONDS = 10
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 OTHER_FORMAT_PREFIXES = ("%PDF", "{\\rtf", "<?xml", "<!DOCTYPE", "<html")
 
 # "1:05" alone on a line, as YouTube's transcript panel copies it, or "[1:05] text".
@@ -88,7 +87,8 @@ def join_lines(lines: Sequence[Caption]) -> str:
 
 
 def parse_transcript(text: str) -> list[Caption]:
-    source_lines = [line.strip() for line in text.removeprefix("\ufeff").splitlines()]
+    text = unicodedata.normalize("NFC", text.removeprefix("\ufeff"))
+    source_lines = [line.strip() for line in text.splitlines()]
     captions = read_cues(source_lines)
     if captions is None:
         is_empty_webvtt = "WEBVTT" in source_lines[:1]
@@ -104,9 +104,8 @@ def parse_transcript(text: str) -> list[Caption]:
 
 
 def parse_transcript_file(content: bytes) -> list[Caption]:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    text = str(match)
-    if match is None or "\0" in text or text.startswith(OTHER_FORMAT_PREFIXES):
+    text = decode_text_file(content)
+    if "\0" in text or text.startswith(OTHER_FORMAT_PREFIXES):
         raise InvalidTranscriptError(
             "This isn’t a transcript file. Export it as .vtt or .srt, or paste its text."
         )

@@ -138,3 +138,11 @@ def test_any_content_gives_bounded_lines_or_transcript_error(content):
         lines = parse_transcript_file(content)
 
         assert all(0 < len(line.text) <= MAX_LINE_LENGTH for line in lines)
+
+
+def test_utf8_file_with_few_chinese_characters_keeps_them():
+    text = (DATA_DIRECTORY / "youtube.vtt").read_text("utf-8")
+
+    lines = parse_transcript_file(text.replace("verify", "疥拘寂谎").encode())
+
+    assert lines[-1].text == "疥拘寂谎 every wire"

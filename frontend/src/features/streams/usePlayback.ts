@@ -1,5 +1,5 @@
 import { useEvent } from 'expo';
-import { useVideoPlayer } from 'expo-video';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { buildVideoSource } from './videoSource';
@@ -10,13 +10,19 @@ interface PlaybackOptions {
   url: string;
   isMuted?: boolean;
   /** Read once, when the video has loaded. */
-  getStartSecond?: () => number;
+  startSecond?: number;
   /** Called when the video fails or has been loading for STALL_TIMEOUT_MS. */
   onFailure: () => void;
 }
 
+export function playFrom(player: VideoPlayer, second: number): void {
+  // `seekBy` may land on a distant keyframe, and miss the line that was tapped.
+  player.currentTime = second;
+  player.play();
+}
+
 /** A player that starts by itself once `url` has loaded. */
-export function usePlayback({ url, isMuted = false, getStartSecond, onFailure }: PlaybackOptions) {
+export function usePlayback({ url, isMuted = false, startSecond, onFailure }: PlaybackOptions) {
   const player = useVideoPlayer(buildVideoSource(url), (newPlayer) => {
     newPlayer.muted = isMuted;
     newPlayer.timeUpdateEventInterval = 0.5;
@@ -29,11 +35,11 @@ export function usePlayback({ url, isMuted = false, getStartSecond, onFailure }:
   const isLoading = status === 'loading' || !hasLoaded;
 
   const startPlayback = useEffectEvent(() => {
-    const startSecond = getStartSecond?.();
     if (startSecond) {
-      player.seekBy(startSecond - player.currentTime);
+      playFrom(player, startSecond);
+    } else {
+      player.play();
     }
-    player.play();
   });
   useEffect(() => {
     if (hasLoaded) {

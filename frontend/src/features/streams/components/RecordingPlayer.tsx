@@ -6,7 +6,7 @@ import { useSignedUrl } from '@/features/media/useSignedUrl';
 import { VideoFrame } from '@/features/training/components/VideoFrame';
 
 import type { Stream } from '../queries';
-import { usePlayback } from '../usePlayback';
+import { playFrom, usePlayback } from '../usePlayback';
 import { PlayerMessage } from './PlayerMessage';
 
 export type RecordingControls = { playFrom: (second: number) => void };
@@ -32,7 +32,7 @@ function RecordingVideo({
   const { player, isLoading } = usePlayback({
     url,
     onFailure,
-    getStartSecond: () => currentSecond,
+    startSecond: currentSecond,
   });
   const isFocused = useIsFocused();
 
@@ -43,10 +43,7 @@ function RecordingVideo({
     }
   });
   useImperativeHandle(controlsRef, () => ({
-    playFrom(second) {
-      player.seekBy(second - player.currentTime);
-      player.play();
-    },
+    playFrom: (second) => playFrom(player, second),
   }));
   useEffect(() => {
     if (!isFocused) {

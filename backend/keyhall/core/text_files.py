@@ -1,0 +1,8 @@
+from bs4.dammit import UnicodeDammit
+
+# For a file without a byte-order mark, in order. Excel's plain "CSV" is the second.
+ENCODINGS = ["utf-8", "windows-1252"]
+
+
+def decode_text_file(content: bytes) -> str:
+    return UnicodeDammit(content, user_encodings=ENCODINGS).unicode_markup or ""
