@@ -7,7 +7,7 @@ from flask import Blueprint, Response, send_file
 from dev.sample_data.streams import LIVE_URL_PREFIX, VIDEO_DIRECTORY
 from keyhall.core.access import allow_anonymous
 
-SEGMENT_PATH = VIDEO_DIRECTORY / "live.m2ts"
+SEGMENT_PATH = VIDEO_DIRECTORY / "live.mpegts"
 SEGMENT_SECONDS = 6
 WINDOW_SEGMENT_COUNT = 5
 START_TIME = time.monotonic()

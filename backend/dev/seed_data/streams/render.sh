@@ -24,5 +24,5 @@ render_video() {
 }
 
 render_video 'From the archive' "text='%{pts\:gmtime\:0\:%M\\\\\:%S}'" 90 -g 60 -movflags +faststart recording.mp4
-# No audio: Chromium does not start a segment whose audio begins before its video.
-render_video 'Sales meeting' "text='On air':alpha='0.65+0.35*cos(PI*t)'" 6 -g 20 -an -f mpegts live.m2ts
+# Not named .ts, which linters would read, or .m2ts, which selects Blu-ray packets.
+render_video 'Sales meeting' "text='On air':alpha='0.65+0.35*cos(PI*t)'" 6 -g 20 -bf 0 -f mpegts live.mpegts
