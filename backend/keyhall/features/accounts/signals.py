@@ -1,6 +1,6 @@
 """Lets other features react to account changes, inside the transaction that makes them.
 
-The sender of each signal is the Profile.
+The sender of a `profile_` signal is the Profile, and that of an `office_` signal the Office.
 """
 
 from blinker import Signal
@@ -13,3 +13,7 @@ profile_joined = Signal()
 profile_deactivated = Signal()
 # After `role` changes.
 profile_role_changed = Signal()
+# After `office_id` changes.
+profile_office_changed = Signal()
+# After `time_zone` changes. A receiver refuses the change by raising an ApiError.
+office_time_zone_changed = Signal()

@@ -46,3 +46,17 @@ class SpaceLimitError(InvalidInputError):
 
 class BookingsAffectedError(ConflictError):
     code = "bookings_affected"
+
+
+class TimeZoneExcludesBookingsError(ConflictError):
+    code = "time_zone_excludes_bookings"
+
+    def __init__(self, time_zone_name: str, booking_count: int) -> None:
+        noun = "booking" if booking_count == 1 else "bookings"
+        super().__init__(
+            f"timeZone={time_zone_name} excludes booking_count={booking_count} from opening hours",
+            fields={
+                "timeZone": f"{booking_count} upcoming {noun} would fall outside opening hours "
+                "in this time zone. Extend the hours or cancel first."
+            },
+        )

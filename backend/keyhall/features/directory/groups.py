@@ -15,6 +15,7 @@ from keyhall.core.records import IdInUseError, acquire_transaction_lock, add_rec
 from keyhall.core.text_search import normalize_text
 from keyhall.features.accounts.groups import Group
 from keyhall.features.accounts.models import Office, Profile, Team
+from keyhall.features.accounts.signals import office_time_zone_changed
 
 
 class NameInUseError(ConflictError):
@@ -79,6 +80,8 @@ def update_group(
         require_unused_name(model, group_id, values["name"])
     if changes := apply_changes(group, values):
         record_group_event(group, "updated", actor, changes)
+    if "time_zone" in changes:
+        office_time_zone_changed.send(group)
     return group
 
 

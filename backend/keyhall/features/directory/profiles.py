@@ -110,6 +110,8 @@ def propagate_changes(profile: Profile, field_names: Set[str]) -> None:
         signals.profile_deactivated.send(profile)
     if "role" in field_names:
         signals.profile_role_changed.send(profile)
+    if "office" in field_names:
+        signals.profile_office_changed.send(profile)
     if profile.active and field_names & {"active", "team"}:
         signals.profile_joined.send(profile)
     emit_to_profiles("profile:changed", ProfileChangedEvent(), [profile.id])

@@ -128,3 +128,13 @@ def test_alternatives_refuse_an_overlong_range(agent_client, space):
     result = get_alternatives(agent_client, space, TEN, TEN + timedelta(days=36500))
 
     assert result["code"] == "booking_too_long"
+
+
+def test_alternatives_to_resource_are_its_other_units(agent_client, office):
+    projector = create_space(office, kind=SpaceKind.RESOURCE, name="Projector 1")
+    for name in ("Projector", "Projector #2", "projector B", "Camera 1", "Drone"):
+        create_space(office, kind=SpaceKind.RESOURCE, name=name)
+
+    other_spaces = get_alternatives(agent_client, projector, TEN, ELEVEN)["otherSpaces"]
+
+    assert {item["name"] for item in other_spaces} == {"Projector", "Projector #2", "projector B"}

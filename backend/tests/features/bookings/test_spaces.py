@@ -199,3 +199,25 @@ def test_booking_made_during_archiving_does_not_survive(admin_client, agent_clie
     run_concurrently([*requests, archive])
 
     assert list_records(Booking, Booking.status == BookingStatus.CONFIRMED) == []
+
+
+def test_spaces_may_share_grid_cell(admin_client, body):
+    admin_client.post("/spaces", json=body)
+
+    assert admin_client.post("/spaces", json=body | {"name": "Room B"}).status_code == 201
+
+
+@pytest.mark.usefixtures("late_booking")
+def test_time_zone_that_excludes_booking_is_refused(admin_client, office):
+    response = admin_client.patch(f"/offices/{office.id}", json={"timeZone": "America/New_York"})
+
+    assert response.status_code == 409
+    assert "1 upcoming booking" in response.json["fields"]["timeZone"]
+    assert reload(office).time_zone == "America/Chicago"
+
+
+@pytest.mark.usefixtures("late_booking")
+def test_time_zone_that_includes_every_booking_is_accepted(admin_client, office):
+    response = admin_client.patch(f"/offices/{office.id}", json={"timeZone": "America/Denver"})
+
+    assert response.status_code == 200

@@ -1,5 +1,6 @@
 """The booking rules, and what is free. Nothing here writes."""
 
+import re
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -10,7 +11,7 @@ from sqlalchemy.orm import joinedload
 from keyhall.core.clock import get_current_time, get_day_end, get_day_start
 from keyhall.core.database import get_session
 from keyhall.features.bookings import errors
-from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space
+from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space, SpaceKind
 from keyhall.features.bookings.slots import (
     MAX_BOOKING_DURATION,
     SLOT_MINUTES,
@@ -23,6 +24,7 @@ from keyhall.features.bookings.slots import (
 
 ALTERNATIVE_SEARCH_DURATION = timedelta(days=7)
 MAX_ALTERNATIVE_SPACES = 3
+UNIT_SUFFIX_PATTERN = re.compile(r"[\s#-]+(?:\d+|[a-z])$")
 
 
 @dataclass(frozen=True)
@@ -121,12 +123,25 @@ def find_nearest_range(space: Space, time_range: TimeRange, now: datetime) -> Ti
     )
 
 
+def remove_unit_suffix(name: str) -> str:
+    """Return "projector" for "Projector 2", "Projector #2" and "Projector B"."""
+    return UNIT_SUFFIX_PATTERN.sub("", name.lower())
+
+
+def can_substitute(candidate: Space, space: Space) -> bool:
+    """Any other room replaces a room, but only another unit of a resource replaces it."""
+    if candidate.id == space.id or candidate.kind != space.kind:
+        return False
+    is_other_unit = remove_unit_suffix(candidate.name) == remove_unit_suffix(space.name)
+    return space.kind == SpaceKind.ROOM or is_other_unit
+
+
 def list_similar_free_spaces(space: Space, time_range: TimeRange) -> list[Space]:
-    """Return spaces of the same kind: those that seat as many first, then by closest capacity."""
+    """Return substitutes for `space`: those that seat as many first, then by closest capacity."""
     candidates = [
         candidate
         for candidate in list_free_spaces(space.office_id, time_range)
-        if candidate.kind == space.kind and candidate.id != space.id
+        if can_substitute(candidate, space)
     ]
     candidates.sort(
         key=lambda other: (other.capacity < space.capacity, abs(other.capacity - space.capacity))

@@ -185,3 +185,24 @@ def update_space(
     if changes:
         record_space_event(actor, get_update_action(space, changes), space, changes)
     return space
+
+
+def require_bookings_within_hours(office: Office) -> None:
+    """Bookings keep their instants when `office` changes time zone, while opening hours move."""
+    session = get_session()
+    space_ids = session.scalars(
+        select(Space.id)
+        .where(Space.office_id == office.id)
+        .order_by(Space.id)
+        .with_for_update(key_share=True)
+    )
+    bookings = session.scalars(
+        select_future_bookings(Booking.space_id.in_(space_ids.all())).options(
+            joinedload(Booking.space)
+        )
+    )
+    excluded_count = sum(
+        not booking.space.opening_hours.includes_range(booking.time_range) for booking in bookings
+    )
+    if excluded_count:
+        raise errors.TimeZoneExcludesBookingsError(office.time_zone, excluded_count)
