@@ -1,5 +1,6 @@
 """Chooses who handles an escalation, and tells them."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, exists, func, select
@@ -23,6 +24,7 @@ from keyhall.features.notifications.service import (
     NotificationContent,
     notify_matching_profiles,
     notify_profiles,
+    withdraw_profile_notifications,
 )
 
 IS_OPEN = Escalation.status == EscalationStatus.OPEN
@@ -39,15 +41,16 @@ def lock_assignments() -> None:
     acquire_transaction_lock("escalation_assignments")
 
 
-def build_notification(escalation: Escalation, title: str, body: str) -> NotificationContent:
-    path = f"/escalations/{escalation.id}"
-    return NotificationContent(NotificationKind.ESCALATION, title, body, path)
+def build_notification(escalation: Escalation, title: str) -> NotificationContent:
+    return NotificationContent(
+        NotificationKind.ESCALATION, title, escalation.question, escalation.path
+    )
 
 
 def notify_admins(escalation: Escalation, title: str) -> None:
     notify_matching_profiles(
         (Profile.role == Role.ADMIN) & (Profile.id != escalation.requester_id),
-        build_notification(escalation, title, escalation.question),
+        build_notification(escalation, title),
     )
 
 
@@ -67,11 +70,18 @@ def is_route_member(route_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def assign_to_profile(escalation: Escalation, assignee: Profile) -> None:
+def replace_assignee(escalation: Escalation, assignee: Profile | None) -> None:
+    """The previous assignee's notifications hold the question, which they may no longer open."""
+    if escalation.assignee_id:
+        withdraw_profile_notifications(escalation.assignee_id, escalation.path)
     escalation.assignee = assignee
     get_session().flush()
+
+
+def assign_to_profile(escalation: Escalation, assignee: Profile) -> None:
+    replace_assignee(escalation, assignee)
     title = f"Question from {escalation.requester.name}"
-    notify_profiles([assignee.id], build_notification(escalation, title, escalation.question))
+    notify_profiles([assignee.id], build_notification(escalation, title))
     event = EscalationEvent(escalation_id=escalation.id)
     emit_to_profiles("escalation:assigned", event, [assignee.id])
 
@@ -88,10 +98,16 @@ def assign_automatically(escalation: Escalation) -> None:
     if admin := find_assignee(Profile.role == Role.ADMIN, escalation.requester_id):
         assign_to_profile(escalation, admin)
     else:
-        escalation.assignee = None
+        replace_assignee(escalation, None)
 
 
-def reassign_open_escalations(condition: ColumnElement[bool]) -> None:
+def assign_or_notify_admins(escalation: Escalation) -> None:
+    assign_automatically(escalation)
+    if escalation.assignee is None:
+        notify_admins(escalation, f"Nobody is available to answer {escalation.requester.name}")
+
+
+def lock_open_escalations(condition: ColumnElement[bool]) -> Sequence[Escalation]:
     lock_assignments()
     statement = (
         select(Escalation)
@@ -99,17 +115,18 @@ def reassign_open_escalations(condition: ColumnElement[bool]) -> None:
         .order_by(Escalation.created_at)
         .with_for_update(key_share=True)
     )
-    for escalation in get_session().scalars(statement).all():
-        assign_automatically(escalation)
+    return get_session().scalars(statement).all()
 
 
 def assign_waiting_escalations() -> None:
-    reassign_open_escalations(Escalation.assignee_id.is_(None))
+    for escalation in lock_open_escalations(Escalation.assignee_id.is_(None)):
+        assign_automatically(escalation)
 
 
 def release_assignee(profile: Profile) -> None:
     """Take `profile` off its routes and open escalations, unless it is still active staff."""
     if profile.active and profile.is_staff:
         return
-    reassign_open_escalations(Escalation.assignee_id == profile.id)
+    for escalation in lock_open_escalations(Escalation.assignee_id == profile.id):
+        assign_or_notify_admins(escalation)
     get_session().execute(delete(route_members).where(route_members.c.profile_id == profile.id))

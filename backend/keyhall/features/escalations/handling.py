@@ -64,7 +64,7 @@ def resolve_escalation(escalation_id: UUID, handler: Profile) -> Escalation:
     # The requester was promised a notification, and no reply will bring one.
     if escalation.status == EscalationStatus.OPEN and escalation.requester_id != handler.id:
         title = f"{handler.name} resolved your question"
-        content = build_notification(escalation, title, escalation.question)
+        content = build_notification(escalation, title)
         notify_profiles([escalation.requester_id], content)
     escalation.status = EscalationStatus.RESOLVED
     escalation.resolved_at = get_current_time()

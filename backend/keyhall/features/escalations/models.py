@@ -97,3 +97,8 @@ class Escalation(Entity):
     requester: Mapped[Profile] = relationship(foreign_keys=requester_id)
     assignee: Mapped[Profile | None] = relationship(foreign_keys=assignee_id)
     article: Mapped[Article | None] = relationship()
+
+    @property
+    def path(self) -> str:
+        """The app route that opens this escalation."""
+        return f"/escalations/{self.id}"

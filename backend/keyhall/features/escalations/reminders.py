@@ -10,6 +10,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
+from keyhall.features.accounts.models import Profile
 from keyhall.features.escalations.assignment import IS_OPEN, build_notification, notify_admins
 from keyhall.features.escalations.models import Escalation
 from keyhall.features.notifications.service import notify_profiles
@@ -44,6 +45,8 @@ def lock_due_escalations(
     statement = (
         select(Escalation)
         .where(IS_OPEN, reminder_column <= get_current_time())
+        # A deactivated requester cannot receive a reply.
+        .where(Escalation.requester.has(Profile.active))
         .with_for_update(key_share=True, skip_locked=True)
     )
     return get_session().scalars(statement).all()
@@ -54,7 +57,7 @@ def send_reminders() -> None:
         if escalation.assignee_id:
             escalation.assignee_reminder_at = None
             title = f"{escalation.requester.name} is still waiting for your answer"
-            content = build_notification(escalation, title, escalation.question)
+            content = build_notification(escalation, title)
             notify_profiles([escalation.assignee_id], content)
     for escalation in lock_due_escalations(Escalation.admin_reminder_at):
         escalation.admin_reminder_at = None

@@ -12,11 +12,7 @@ from keyhall.core.errors import NotFoundError
 from keyhall.core.pagination import Page, PageQuery, fetch_page
 from keyhall.core.records import add_record, get_record
 from keyhall.features.accounts.models import Profile
-from keyhall.features.escalations.assignment import (
-    assign_automatically,
-    lock_assignments,
-    notify_admins,
-)
+from keyhall.features.escalations.assignment import assign_or_notify_admins, lock_assignments
 from keyhall.features.escalations.models import (
     Escalation,
     EscalationStatus,
@@ -63,9 +59,7 @@ def create_escalation(
         created_at=get_current_time(),
     )
     schedule_reminders(escalation, requester.time_zone)
-    assign_automatically(add_record(escalation))
-    if escalation.assignee is None:
-        notify_admins(escalation, f"Nobody is available to answer {requester.name}")
+    assign_or_notify_admins(add_record(escalation))
     return escalation
 
 

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, literal, select, update
+from sqlalchemy import ColumnElement, delete, func, literal, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 
 from keyhall.core.clock import get_current_time
@@ -96,19 +96,67 @@ def notify_everyone(content: NotificationContent, *, excluded_profile_id: UUID |
     enqueue_task(EXPAND_BROADCASTS_TASK)
 
 
-def withdraw_notifications(path: str) -> None:
-    """Remove the notifications that open `path`, because their item is gone."""
-    session = get_session()
-    session.execute(delete(Broadcast).where(Broadcast.path == path))
-    # A locked push is being delivered; waiting for it would tie this request to the relay.
-    waiting_push_ids = (
-        select(PendingPush.id).where(PendingPush.path == path).with_for_update(skip_locked=True)
+def is_waiting_push_of(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Match the undelivered pushes of the notifications that match `condition`."""
+    is_same_content = tuple_(
+        PendingPush.profile_id, PendingPush.path, PendingPush.title, PendingPush.body
+    ).in_(
+        select(
+            Notification.profile_id, Notification.path, Notification.title, Notification.body
+        ).where(condition)
     )
-    session.execute(delete(PendingPush).where(PendingPush.id.in_(waiting_push_ids)))
+    # A locked push is being delivered; waiting for it would tie this request to the relay.
+    push_ids = select(PendingPush.id).where(is_same_content).with_for_update(skip_locked=True)
+    return PendingPush.id.in_(push_ids.correlate(None))
+
+
+def delete_notifications(condition: ColumnElement[bool]) -> None:
+    session = get_session()
+    session.execute(delete(PendingPush).where(is_waiting_push_of(condition)))
     profile_ids = session.scalars(
-        delete(Notification).where(Notification.path == path).returning(Notification.profile_id)
+        delete(Notification).where(condition).returning(Notification.profile_id)
     )
     emit_notifications_changed(set(profile_ids))
+
+
+def withdraw_notifications(path: str) -> None:
+    """Remove the notifications that open `path`, because their item is gone."""
+    get_session().execute(delete(Broadcast).where(Broadcast.path == path))
+    delete_notifications(Notification.path == path)
+
+
+def withdraw_profile_notifications(profile_id: UUID, path: str) -> None:
+    """Remove the notifications of one profile that open `path`, which no longer concerns it."""
+    delete_notifications((Notification.profile_id == profile_id) & (Notification.path == path))
+
+
+def is_sent_as(content: NotificationContent) -> ColumnElement[bool]:
+    return (Notification.path == content.path) & (
+        Notification.deduplication_key == content.deduplication_key
+    )
+
+
+def withdraw_content(content: NotificationContent) -> None:
+    """Remove the notifications with the `path` and `deduplication_key` of `content`."""
+    delete_notifications(is_sent_as(content))
+
+
+def replace_content_body(content: NotificationContent) -> None:
+    """Set `body` wherever the `path` and `deduplication_key` of `content` were sent."""
+    session = get_session()
+    body = shorten_text(content.body)
+    # First, because it waits for a running expansion, whose rows the next statements then see.
+    session.execute(
+        update(Broadcast)
+        .filter_by(path=content.path, deduplication_key=content.deduplication_key)
+        .values(body=body)
+    )
+    condition = is_sent_as(content) & (Notification.body != body)
+    session.execute(update(PendingPush).where(is_waiting_push_of(condition)).values(body=body))
+    profile_ids = session.scalars(
+        update(Notification).where(condition).values(body=body).returning(Notification.profile_id)
+    )
+    emit_notifications_changed(profile_ids.all())
 
 
 def list_notifications(profile: Profile, query: PageQuery) -> Page[Notification]:

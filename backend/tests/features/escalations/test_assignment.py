@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from keyhall.features.escalations.models import Escalation, EscalationStatus, UnavailableAssignee
+from keyhall.features.notifications.models import Notification
 from tests.features.escalations.factories import create_escalation, create_route, create_staff
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_records, reload, save
@@ -121,3 +122,29 @@ def test_assignee_list_shows_workload_and_availability(admin_client, staff):
     [assignee] = admin_client.get("/escalation-assignees?query=sam").json["items"]
 
     assert (assignee["openCount"], assignee["isAvailable"]) == (1, False)
+
+
+def list_notification_titles(profile):
+    return [
+        item.title for item in list_records(Notification, Notification.profile_id == profile.id)
+    ]
+
+
+@pytest.mark.usefixtures("route")
+def test_demoted_assignee_loses_notification_with_question(escalate, admin_client, staff):
+    escalate()
+
+    admin_client.patch(f"/profiles/{staff.id}", json={"role": "agent"})
+
+    assert list_notification_titles(staff) == []
+
+
+def test_admins_are_notified_when_deactivation_leaves_no_assignee(
+    admin_client, admin, agent, staff
+):
+    save(UnavailableAssignee(profile_id=admin.id))
+    create_escalation(agent, staff)
+
+    admin_client.patch(f"/profiles/{staff.id}", json={"active": False})
+
+    assert list_notification_titles(admin) == ["Nobody is available to answer Avery Agent"]

@@ -71,3 +71,10 @@ def test_answered_escalation_sends_no_reminder(
     create_client(staff).post(f"/escalations/{friday_escalation.id}/reply", json={"text": "Yes."})
 
     assert list_reminded_ids(4) == []
+
+
+@pytest.mark.usefixtures("friday_escalation")
+def test_deactivated_requester_causes_no_reminder(admin_client, agent, list_reminded_ids):
+    admin_client.patch(f"/profiles/{agent.id}", json={"active": False})
+
+    assert list_reminded_ids(4) == []

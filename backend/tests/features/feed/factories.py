@@ -59,3 +59,7 @@ def add_comment(client, post, body="Thank you!"):
 
 def list_notification_titles(client):
     return [item["title"] for item in client.get("/notifications").json["items"]]
+
+
+def list_notification_bodies(client):
+    return [item["body"] for item in client.get("/notifications").json["items"]]

@@ -138,3 +138,18 @@ def test_text_of_past_event_is_editable(staff_client, event, clock):
     clock.move_to(event.event_end)
 
     assert staff_client.patch(event.path, json={"body": "Thanks, all"}).status_code == 200
+
+
+def test_deactivation_withdraws_rsvp(admin_client, agent, event):
+    admin_client.patch(f"/profiles/{agent.id}", json={"active": False})
+
+    assert admin_client.get(f"{event.path}/attendees").json["items"] == []
+    assert admin_client.get(event.path).json["goingCount"] == 0
+
+
+def test_deactivation_keeps_rsvp_of_past_event(admin_client, agent, event, clock):
+    clock.shift(timedelta(days=2))
+
+    admin_client.patch(f"/profiles/{agent.id}", json={"active": False})
+
+    assert admin_client.get(event.path).json["goingCount"] == 1

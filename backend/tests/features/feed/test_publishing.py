@@ -5,7 +5,7 @@ import pytest
 from keyhall.features.feed.models import Post
 from keyhall.features.notifications.models import Notification
 from tests.features.accounts.factories import create_profile
-from tests.features.feed.factories import format_future_time
+from tests.features.feed.factories import format_future_time, list_notification_bodies
 from tests.features.media.factories import upload_image
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_records
@@ -140,3 +140,21 @@ def test_update_sends_no_push(staff_client, agent, services, run_tasks):
     run_tasks()
 
     assert services.push_gateway.pushes == []
+
+
+def test_edited_announcement_replaces_notification_text(staff_client, agent_client, run_tasks):
+    post = staff_client.post("/posts", json={"type": "announcement", "body": "Code 4471"}).json
+    run_tasks()
+
+    staff_client.patch(f"/posts/{post['id']}", json={"body": "Ask for the code"})
+
+    assert list_notification_bodies(agent_client) == ["Ask for the code"]
+
+
+def test_announcement_edited_before_delivery_has_new_text(staff_client, agent_client, run_tasks):
+    post = staff_client.post("/posts", json={"type": "announcement", "body": "Code 4471"}).json
+
+    staff_client.patch(f"/posts/{post['id']}", json={"body": "Ask for the code"})
+    run_tasks()
+
+    assert list_notification_bodies(agent_client) == ["Ask for the code"]

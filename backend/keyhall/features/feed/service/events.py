@@ -56,6 +56,22 @@ def set_rsvp(post_id: UUID, user: Profile, status: RsvpStatus) -> schemas.RsvpSt
     )
 
 
+def withdraw_rsvps(profile: Profile) -> None:
+    """Remove the RSVPs of `profile` for events that have not started."""
+    session = get_session()
+    posts = session.scalars(
+        select(Post)
+        .join(Rsvp)
+        .where(Rsvp.user_id == profile.id, Post.event_start > get_current_time())
+        .order_by(Post.id)
+        .with_for_update(key_share=True, of=Post)
+    )
+    for post in posts.all():
+        rsvp = session.get_one(Rsvp, (post.id, profile.id))
+        adjust_rsvp_count(post, rsvp.status, -1)
+        session.delete(rsvp)
+
+
 def list_attendees(
     post_id: UUID, status: RsvpStatus, query: PageQuery
 ) -> Page[Row[*tuple[Any, ...]]]:

@@ -31,6 +31,7 @@ from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service import (
     NotificationContent,
     notify_everyone,
+    replace_content_body,
     withdraw_notifications,
 )
 
@@ -83,6 +84,16 @@ def update_must_read(post: Post, actor: Profile, *, is_required: bool | None = N
         )
 
 
+def build_announcement(post: Post) -> NotificationContent:
+    return NotificationContent(
+        kind=NotificationKind.ANNOUNCEMENT,
+        title=f"Announcement from {post.author.name}",
+        body=post.body,
+        path=post.path,
+        deduplication_key=f"announcement:{post.id}",
+    )
+
+
 def create_post(
     post_id: UUID,
     author: Profile,
@@ -105,10 +116,7 @@ def create_post(
         # The request to confirm takes the place of the announcement's notification.
         update_must_read(post, author, is_required=True)
     elif post_type == PostType.ANNOUNCEMENT:
-        announcement = NotificationContent(
-            NotificationKind.ANNOUNCEMENT, f"Announcement from {author.name}", post.body, post.path
-        )
-        notify_everyone(announcement, excluded_profile_id=author.id)
+        notify_everyone(build_announcement(post), excluded_profile_id=author.id)
     emit_to_everyone("post:created", PostEvent(post_id=post.id))
     return post
 
@@ -153,6 +161,8 @@ def edit_post(
         audit_post(post, editor, "updated", {"revision": revision_change})
     if post.type == PostType.POLL:
         polls.publish_poll_update(post)
+    if post.type == PostType.ANNOUNCEMENT:
+        replace_content_body(build_announcement(post))
     if changes.keys() & events.SCHEDULE_FIELD_NAMES:
         events.notify_event_moved(post, editor)
 

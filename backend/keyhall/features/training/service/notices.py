@@ -17,6 +17,10 @@ from keyhall.features.training.models import IS_OUTSTANDING, Assignment, Course,
 DUE_SOON_DAY_COUNT = 3
 
 
+def get_course_path(course_id: UUID) -> str:
+    return f"/courses/{course_id}"
+
+
 def notify_learners(
     course_id: UUID, user_ids: Collection[UUID], title: str, body: str, key: str | None = None
 ) -> int:
@@ -24,7 +28,7 @@ def notify_learners(
         kind=NotificationKind.TRAINING,
         title=title,
         body=body,
-        path=f"/courses/{course_id}",
+        path=get_course_path(course_id),
         deduplication_key=key and f"training-{key}:{course_id}",
     )
     return notify_profiles(user_ids, content)
