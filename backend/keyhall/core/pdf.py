@@ -1,4 +1,4 @@
-"""Generated PDFs, with Latin, Greek, Cyrillic, Arabic, Chinese, Japanese and Korean text."""
+"""Generated PDFs, with a font for each script that their text uses."""
 
 import unicodedata
 from collections.abc import Callable
@@ -15,9 +15,12 @@ if TYPE_CHECKING:
 
 BASE_FONT_FAMILY = "noto-sans"
 BASE_FONT_PATH = files("fontpkg_noto_sans") / "files/NotoSans[wdth,wght].ttf"
-FALLBACK_FONT_PATHS = {
-    "noto-sans-arabic": files("fontpkg_noto_sans_arabic") / "files/NotoSansArabic[wdth,wght].ttf",
-    "noto-sans-cjk": files("noto_cjk_sans_jp_regular") / "NotoSansCJKjp-Regular.otf",
+# The key is the first word of a character's Unicode name.
+FONT_PATHS_BY_SCRIPT = {
+    "ARABIC": files("fontpkg_noto_sans_arabic") / "files/NotoSansArabic[wdth,wght].ttf",
+    "CJK": files("noto_cjk_sans_jp_regular") / "NotoSansCJKjp-Regular.otf",
+    "HEBREW": files("fontpkg_heebo") / "files/Heebo[wght].ttf",
+    "THAI": files("fontpkg_noto_sans_thai") / "files/NotoSansThai[wdth,wght].ttf",
 }
 BODY_FONT_SIZE = 10
 
@@ -33,6 +36,12 @@ def requires_shaping(text: str) -> bool:
     )
 
 
+def get_fallback_script(character: str) -> str:
+    """The CJK font also has Hangul, kana and many symbols, so it takes every other character."""
+    script = unicodedata.name(character, "").partition(" ")[0]
+    return script if script in FONT_PATHS_BY_SCRIPT else "CJK"
+
+
 def create_document(title: str, text: str, orientation: Orientation) -> "FPDF":
     # fpdf2 and fontTools take tens of megabytes, which most workers never need.
     from fpdf import FPDF
@@ -45,15 +54,17 @@ def create_document(title: str, text: str, orientation: Orientation) -> "FPDF":
     document.set_text_shaping(requires_shaping(text))
 
     # Parsing a fallback font costs more than the rest of the document, so it is loaded on demand.
-    missing_code_points = {ord(character) for character in text if character.isprintable()}
-    fallback_families = []
-    for family, path in FALLBACK_FONT_PATHS.items():
-        for font in document.fonts.values():
-            missing_code_points -= getattr(font, "cmap", {}).keys()
-        if missing_code_points:
-            document.add_font(family, fname=str(path))
-            fallback_families.append(family)
-    document.set_fallback_fonts(fallback_families)
+    base_code_points = getattr(document.current_font, "cmap", {})
+    scripts = sorted(
+        {
+            get_fallback_script(character)
+            for character in set(text)
+            if character.isprintable() and ord(character) not in base_code_points
+        }
+    )
+    for script in scripts:
+        document.add_font(script, fname=str(FONT_PATHS_BY_SCRIPT[script]))
+    document.set_fallback_fonts(scripts)
     document.add_page()
     return document
 

@@ -21,8 +21,9 @@ def test_name_is_extracted_unchanged(name):
     assert render_text(name) == name
 
 
-def test_arabic_name_has_no_missing_glyph(caplog):
-    assert set(render_text("محمد")) == set("محمد")
+@pytest.mark.parametrize("name", ["محمد", "אברהם", "สมชาย", "ใจดี"])
+def test_shaped_name_has_no_missing_glyph(caplog, name):
+    assert set(render_text(name)) == set(name)
     assert "missing" not in caplog.text
 
 
