@@ -71,10 +71,11 @@ def select_unanswered_questions() -> Select[*tuple[Any, ...]]:
         .group_by(Escalation.question_key)
         .subquery()
     )
-    has_phrasing = exists().where(
-        func.md5(func.split_words(Phrasing.text)) == groups.c.question_key,
-        Article.id == Phrasing.article_id,
-        Article.published,
+    # NOT IN hashes each phrasing once; a correlated EXISTS can repeat that for each question.
+    phrasing_keys = (
+        select(func.md5(func.split_words(Phrasing.text)))
+        .join_from(Phrasing, Article)
+        .where(Article.published)
     )
     return (
         select(
@@ -84,7 +85,7 @@ def select_unanswered_questions() -> Select[*tuple[Any, ...]]:
             Escalation.created_at.label("last_asked_at"),
         )
         .join(groups, groups.c.latest_id == Escalation.id)
-        .where(~has_phrasing)
+        .where(groups.c.question_key.not_in(phrasing_keys))
     )
 
 

@@ -86,11 +86,23 @@ def load_daily_counts(period: Period) -> Sequence[Row[*tuple[Any, ...]]]:
         row_count = func.coalesce(counts.c.row_count, 0)
         return func.sum(row_count).over(order_by=days.c.day, rows=(1 - WEEK_DAY_COUNT, 0))
 
-    day_end = convert_to_instant(days.c.day + 1, period.time_zone.key)
+    day_end = (
+        select(convert_to_instant(days.c.day + 1, period.time_zone.key))
+        .correlate(days)
+        .scalar_subquery()
+    )
     closed_at = func.least(Escalation.answered_at, Escalation.resolved_at)
-    open_escalation_count = COUNT_ESCALATIONS.where(
-        Escalation.created_at < day_end, IS_OPEN | (closed_at >= day_end)
-    ).scalar_subquery()
+    # Materialized, so that each day reads these rows and not the whole history.
+    escalations = (
+        select(Escalation.created_at, closed_at.label("closed_at"))
+        .where(IS_OPEN | (closed_at >= period.start))
+        .cte()
+        .prefix_with("MATERIALIZED")
+    )
+    is_open_at_day_end = (escalations.c.created_at < day_end) & (
+        escalations.c.closed_at.is_(None) | (escalations.c.closed_at >= day_end)
+    )
+    open_escalation_count = select(func.count()).where(is_open_at_day_end).scalar_subquery()
     statement = select(
         days.c.day,
         func.coalesce(questions.c.row_count, 0).label("question_count"),

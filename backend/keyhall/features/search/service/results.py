@@ -18,6 +18,7 @@ from keyhall.features.search.service.sources import (
     Source,
     build_parameters,
     build_post_source,
+    inline_number,
     match_similar_titles,
 )
 from keyhall.features.streams.schemas import StreamListItem
@@ -33,24 +34,17 @@ SET_SIMILARITY_THRESHOLD = select(
 def select_first_rows(source: Source, row_count: int) -> ResultSelect:
     """Select the first matches with their `position`, since a UNION keeps no order."""
     ordering = [column.desc() if source.descending else column for column in source.sort_columns]
-    sort_values = [
-        column.label(f"sort_value_{index}") for index, column in enumerate(source.sort_columns)
-    ]
-    rows = (
-        source.statement.add_columns(*sort_values)
+    # Only the IDs of all matches are sorted; the other columns are computed for the first alone.
+    record_id = source.sort_columns[-1]
+    first_ids = (
+        source.statement.with_only_columns(record_id)
         .where(source.is_match)
         .order_by(*ordering)
-        .limit(row_count)
-        .subquery()
+        .limit(inline_number(row_count))
+        .correlate(None)
     )
-    position = func.row_number().over(
-        order_by=[
-            rows.c[value.name].desc() if source.descending else rows.c[value.name]
-            for value in sort_values
-        ]
-    )
-    result_columns = [rows.c[column.name] for column in source.statement.selected_columns]
-    return select(*result_columns, position.label("position"))
+    position = func.row_number().over(order_by=ordering).label("position")
+    return source.statement.add_columns(position).where(record_id.in_(first_ids))
 
 
 def select_group(kind: SearchKind, source: Source) -> list[ResultSelect]:

@@ -18,6 +18,7 @@ from sqlalchemy import (
     cast,
     false,
     func,
+    literal_column,
     select,
     true,
     tuple_,
@@ -52,6 +53,7 @@ class Source:
     # Every row of this kind that the reader may open.
     statement: ResultSelect
     is_match: ColumnElement[bool]
+    # The last one is the ID.
     sort_columns: Sequence[SortColumn]
     # Has a trigram index. None for a kind without titles.
     normalized_title: SQLColumnExpression[str] | None
@@ -64,6 +66,11 @@ def build_parameters(reader: Profile, text: str) -> dict[str, object]:
         "reader_id": reader.id,
         "is_admin": reader.is_admin,
     }
+
+
+def inline_number(value: int) -> ColumnElement[int]:
+    """A LIMIT that is a bound parameter makes PostgreSQL plan the statement on every execution."""
+    return literal_column(f"{value:d}")
 
 
 def matches_query(vector: SQLColumnExpression[str]) -> ColumnElement[bool]:
@@ -118,13 +125,12 @@ def build_course_source() -> Source:
         .where(Assignment.course_id == Course.id, Assignment.user_id == bindparam("reader_id"))
         .where(IS_VISIBLE)
         .order_by(Assignment.assigned_at.desc())
-        .limit(1)
+        .limit(inline_number(1))
         .scalar_subquery()
     )
     path = func.coalesce(assignment_path, build_path("/admin/courses/", Course.id))
-    can_open = (bindparam("is_admin", type_=Boolean) & Course.published) | assignment_path.is_not(
-        None
-    )
+    is_admin = bindparam("is_admin", type_=Boolean)
+    can_open = (is_admin & Course.published) | assignment_path.is_not(None)
     statement = select_results(Course.id, path, Course.title, Course.description).where(can_open)
     return build_titled_source(Course, statement)
 
@@ -141,14 +147,14 @@ def build_post_source(row_count: int, position: tuple[object, ...] | None = None
     recent_posts = (
         posts.add_columns(Post.search_vector)
         .order_by(*newest_first)
-        .limit(RECENT_POST_COUNT)
+        .limit(inline_number(RECENT_POST_COUNT))
         .subquery()
     )
     recent_matches = (
         select(recent_posts.c.id)
         .where(matches_query(recent_posts.c.search_vector))
         .order_by(*(recent_posts.c[str(column.key)].desc() for column in POST_ORDER))
-        .limit(row_count)
+        .limit(inline_number(row_count))
         .cte()
     )
     has_too_few = select(func.count()).select_from(recent_matches).scalar_subquery() < row_count
@@ -161,7 +167,7 @@ def build_post_source(row_count: int, position: tuple[object, ...] | None = None
     first_matches = (
         select(all_matches.c.id)
         .order_by(*(column.desc() for column in all_matches.c))
-        .limit(row_count)
+        .limit(inline_number(row_count))
     )
     path = build_path("/posts/", Post.id)
     return Source(
@@ -225,10 +231,10 @@ def match_similar_titles(source: Source) -> Source | None:
     title = source.normalized_title
     if title is None:
         return None
-    is_long_enough = func.length(SEARCH_TEXT) >= MIN_SIMILAR_TEXT_LENGTH
+    is_long_enough = func.length(NORMALIZED_SEARCH_TEXT) >= MIN_SIMILAR_TEXT_LENGTH
     return Source(
         source.statement,
         is_long_enough & title.bool_op("%>")(NORMALIZED_SEARCH_TEXT),
-        [title.op("<->>")(NORMALIZED_SEARCH_TEXT), source.statement.selected_columns.id],
+        [title.op("<->>")(NORMALIZED_SEARCH_TEXT), source.sort_columns[-1]],
         title,
     )
