@@ -7,20 +7,11 @@ down_revision = "analytics"
 
 
 def upgrade() -> None:
-    # Each word is a prefix. Punctuation inside a word joins its parts into a phrase, so that
-    # "E&O" is `e <-> o:*`, and punctuation at its end completes it, so that "50%" is not "500".
-    op.execute(r"""
+    # The parts of a word such as "E&O" must be adjacent, which needs a vector with positions.
+    op.execute("""
         CREATE FUNCTION build_search_query(value text) RETURNS tsquery
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
-        RETURN (
-            SELECT to_tsquery('simple', string_agg(
-                replace(split_words(word), ' ', ' <-> ')
-                    || CASE WHEN word ~ '[[\:punct\:]]$' THEN '' ELSE '\:*' END,
-                ' & '
-            ))
-            FROM string_to_table(value, ' ') AS word
-            WHERE split_words(word) <> ''
-        )
+        RETURN build_prefix_query(value, ' <-> ')
     """)
     for table_name, column_name in (("articles", "title"), ("profiles", "name")):
         op.execute(

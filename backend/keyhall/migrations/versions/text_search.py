@@ -26,10 +26,19 @@ def upgrade() -> None:
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
         RETURN '%' || regexp_replace(normalize_text(value), '([%_\\])', '\\\1', 'g') || '%'
     """)
+    # Each word is a prefix, unless punctuation ends it: "50%" does not match "500", and "E&O" is
+    # `e & o:*`. `part_operator` joins the parts of such a word.
     op.execute(r"""
-        CREATE FUNCTION build_prefix_query(value text) RETURNS tsquery
+        CREATE FUNCTION build_prefix_query(value text, part_operator text DEFAULT ' & ')
+        RETURNS tsquery
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
-        RETURN to_tsquery(
-            'simple', replace(nullif(split_words(value), ''), ' ', '\:* & ') || '\:*'
+        RETURN (
+            SELECT to_tsquery('simple', string_agg(
+                replace(split_words(word), ' ', part_operator)
+                    || CASE WHEN word ~ '[[\:punct\:]]$' THEN '' ELSE '\:*' END,
+                ' & '
+            ))
+            FROM string_to_table(value, ' ') AS word
+            WHERE split_words(word) <> ''
         )
     """)

@@ -72,6 +72,13 @@ def test_symbols_are_text(agent_client, text, expected_title):
     assert search_titles(agent_client, text) == [expected_title]
 
 
+def test_ampersand_is_text_in_transcripts(agent_client):
+    create_recording("[0:01] Every office opens early.", title="Hours")
+    create_recording("[0:01] Renew your E&O cover.", title="Insurance")
+
+    assert search_titles(agent_client, "E&O") == ["Insurance"]
+
+
 @pytest.mark.parametrize("text", ["", "%", "_", "&", "'", '""', "\\", "!(|:*<->", "%%%%", "🙂"])
 def test_text_without_words_matches_nothing(agent_client, create_each_kind, text):
     create_each_kind("Lockbox codes")
