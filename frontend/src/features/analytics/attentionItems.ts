@@ -29,7 +29,7 @@ function describeStream({
     title,
     subtitle: isLive ? 'Live now' : `Stream · ${formatDateTime(scheduledAt)}`,
     icon: isLive ? 'radio' : 'video',
-    tone: isLive ? 'success' : 'info',
+    tone: isLive ? 'error' : 'info',
     href: `/admin/streams/${id}`,
   };
 }

@@ -4,7 +4,8 @@ const FRAME = { width: 40, height: 100, axisMaximum: 10, pointCount: 4 };
 
 test.each([
   [0, 2],
-  [5, 6],
+  [3, 4],
+  [24, 30],
   [13, 16],
   [100, 100],
   [1204, 1600],

@@ -2,11 +2,11 @@ export type ChartPoint = { label: string; value: number | null };
 
 export type ChartFrame = { width: number; height: number; axisMaximum: number; pointCount: number };
 
-const AXIS_STEPS = [1, 2, 3, 4, 5, 6, 8, 10];
+const AXIS_STEPS = [1, 1.5, 2, 3, 4, 5, 6, 8, 10];
 
 /** A round number at or above `largestValue`, whose half is a whole number too. */
 export function getAxisMaximum(largestValue: number): number {
-  const half = Math.max(largestValue / 2, 1);
+  const half = Math.max(Math.ceil(largestValue / 2), 1);
   const magnitude = 10 ** Math.floor(Math.log10(half));
   return 2 * magnitude * (AXIS_STEPS.find((step) => step * magnitude >= half) ?? 10);
 }
