@@ -14,7 +14,9 @@ function renderDashboard(reply: Parameters<typeof stubApi>[0][string]) {
 test('lists only the counts above zero', async () => {
   renderDashboard(createDashboard({ openEscalationCount: 3, oldEscalationCount: 1 }));
 
-  expect(await screen.findByLabelText('3 open escalations, 1 waiting more than 2 days')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('3 open escalations, 1 waiting more than 2 days'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(/pending invitation/)).toBeNull();
 });
 
