@@ -89,7 +89,6 @@ export function ChatInput({
           value={text}
           onChangeText={changeText}
           multiline
-          numberOfLines={text === '' ? 1 : undefined}
           style={[inputStyles.input, styles.input, onAttach && styles.inputAfterButton]}
         />
         <IconButton
