@@ -1,4 +1,5 @@
 import { useEvent } from 'expo';
+import { useIsFocused } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
@@ -59,6 +60,14 @@ function VideoLessonPlayer({
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   useWatchTracker(player, saveProgress);
+
+  // A screen opened on top, as by a notification, leaves this one mounted and counting.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) {
+      player.pause();
+    }
+  }, [isFocused, player]);
 
   const canResume = resumePosition >= 1 && resumePosition < (module.durationSec ?? 0) - 1;
   const hasResumedRef = useRef(false);
