@@ -30,9 +30,11 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
     },
     // The offline cache holds the brokerage's data and must stay out of cloud backups.
     allowBackup: false,
-    // The system's pickers need no access to storage. WRITE_EXTERNAL_STORAGE stays, because the
-    // camera of Android 9 and older fails without it.
+    // The system's pickers and event editor need no permission. WRITE_EXTERNAL_STORAGE stays,
+    // because the camera of Android 9 and older fails without it.
     blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -57,6 +59,13 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
       { icon: './assets/notification-icon.png', color: '#D4AF37', defaultChannel: 'default' },
     ],
     [
+      'expo-calendar',
+      {
+        calendarPermission: 'Keyhall adds the events and bookings you choose to your calendar.',
+        remindersPermission: false,
+      },
+    ],
+    [
       'expo-image-picker',
       {
         cameraPermission:
@@ -66,6 +75,7 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
         microphonePermission: false,
       },
     ],
+    './plugins/withLeftToRightLayout',
     ...firebasePlugins,
   ],
   extra: { apiUrl },

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 import { registerApp } from '@/registerApp';
+import { nativeCalendar } from '@/services/native/calendar';
 import { createCrashlyticsReporter } from '@/services/native/crashReporter';
 import { nativeFileSharer } from '@/services/native/fileSharer';
 import { nativeFileUploader } from '@/services/native/fileUploader';
@@ -19,6 +20,7 @@ registerApp({
   crashReporter: createCrashlyticsReporter(),
   tokenStorage: secureTokenStorage,
   notifications: createNotificationService(),
+  calendar: nativeCalendar,
   fileSharer: nativeFileSharer,
   fileUploader: nativeFileUploader,
   DateTimePicker: NativeDateTimePicker,

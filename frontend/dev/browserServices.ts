@@ -1,7 +1,6 @@
 import type { Services } from '@/services/types';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
-
 import { BROWSER_KEYS } from './browserKeys';
 import { getDevApiUrl } from './devApi';
 import { BrowserDateTimePicker } from './fakes/BrowserDateTimePicker';
@@ -10,7 +9,15 @@ import { browserNotifications } from './fakes/browserNotifications';
 import { BrowserWebView } from './fakes/BrowserWebView';
 import { consoleCrashReporter } from './fakes/consoleCrashReporter';
 
+/** A phone's multiline input starts at one line and grows with its text; a textarea does neither. */
+function enableTextareaGrowth(): void {
+  const style = document.createElement('style');
+  style.textContent = 'textarea { field-sizing: content; }';
+  document.head.append(style);
+}
+
 export function createBrowserServices(): Services {
+  enableTextareaGrowth();
   // In a browser, company sign-in ends in a popup, which hands its result to the opener.
   maybeCompleteAuthSession();
   return {
@@ -22,6 +29,7 @@ export function createBrowserServices(): Services {
       deleteToken: async () => localStorage.removeItem(BROWSER_KEYS.token),
     },
     notifications: browserNotifications,
+    calendar: { addEvent: async () => false },
     fileSharer: browserFileSharer,
     fileUploader: browserFileUploader,
     DateTimePicker: BrowserDateTimePicker,

@@ -1,3 +1,4 @@
+import { nativeCalendar } from '@/services/native/calendar';
 import { nativeFileSharer } from '@/services/native/fileSharer';
 import { nativeFileUploader } from '@/services/native/fileUploader';
 import { NativeDateTimePicker } from '@/services/native/NativeDateTimePicker';
@@ -17,6 +18,7 @@ export function createPhoneServices(): Services {
     crashReporter: consoleCrashReporter,
     tokenStorage: secureTokenStorage,
     notifications: phoneNotifications,
+    calendar: nativeCalendar,
     fileSharer: nativeFileSharer,
     fileUploader: nativeFileUploader,
     DateTimePicker: NativeDateTimePicker,

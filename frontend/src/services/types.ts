@@ -38,6 +38,20 @@ export interface NotificationService {
   openSystemSettings: () => Promise<void>;
 }
 
+export interface CalendarEvent {
+  title: string;
+  /** ISO 8601 instants. */
+  start: string;
+  end: string;
+  location: string;
+  notes?: string;
+}
+
+export interface CalendarService {
+  /** Opens the system's editor with `event`. Resolves to false if the app may not open it. */
+  addEvent: (event: CalendarEvent) => Promise<boolean>;
+}
+
 export interface FileDescription {
   fileName: string;
   mimeType: string;
@@ -113,6 +127,7 @@ export interface Services {
   crashReporter: CrashReporter;
   tokenStorage: TokenStorage;
   notifications: NotificationService;
+  calendar: CalendarService;
   fileSharer: FileSharer;
   fileUploader: FileUploader;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -39,6 +39,7 @@ export function createFakeServices() {
       unregisterDevice: jest.fn().mockResolvedValue(undefined),
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
+    calendar: { addEvent: jest.fn().mockResolvedValue(false) },
     fileSharer: {
       shareRemoteFile: jest.fn().mockResolvedValue(undefined),
       shareTextFile: jest.fn().mockResolvedValue(undefined),

@@ -1,5 +1,5 @@
 import { getErrorMessage } from '@/api/errors';
-import { useShareFile } from '@/api/files';
+import { useAddToCalendar } from '@/api/useAddToCalendar';
 import { useIsOffline } from '@/api/useIsOffline';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -22,7 +22,7 @@ import { useConfirmedCancellation } from '../useConfirmedCancellation';
 
 export function BookingCard({ booking, now }: { booking: Booking; now: number }) {
   const isOffline = useIsOffline();
-  const shareFile = useShareFile();
+  const addEvent = useAddToCalendar();
   const { requestCancellation, pendingBookingId } = useConfirmedCancellation();
   const { space } = booking;
   const hasStarted = Date.parse(booking.start) <= now;
@@ -30,11 +30,16 @@ export function BookingCard({ booking, now }: { booking: Booking; now: number })
   const description = `${space.name}, ${formatDatedSlotRange(booking, space.office.timeZone)}`;
 
   function addToCalendar() {
-    shareFile.mutate(
+    addEvent.mutate(
       {
         path: `/bookings/${booking.id}/calendar`,
         fileName: 'booking.ics',
-        mimeType: 'text/calendar',
+        event: {
+          title: space.name,
+          start: booking.start,
+          end: booking.end,
+          location: `${space.office.name}, ${formatFloor(space.floor)}`,
+        },
       },
       { onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }) },
     );
@@ -69,7 +74,7 @@ export function BookingCard({ booking, now }: { booking: Booking; now: number })
             variant="tonal"
             size="compact"
             disabled={isOffline}
-            isLoading={shareFile.isPending}
+            isLoading={addEvent.isPending}
             onPress={addToCalendar}
             flex
           />

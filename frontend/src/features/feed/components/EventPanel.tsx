@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { useShareFile } from '@/api/files';
+import { useAddToCalendar } from '@/api/useAddToCalendar';
 import { useIsOffline } from '@/api/useIsOffline';
 import { Badge } from '@/components/Badge';
 import { Column } from '@/components/Column';
@@ -35,14 +35,19 @@ function DateTile({ start, hasEnded }: { start: string; hasEnded: boolean }) {
 
 export function EventPanel({ post, start, end }: { post: Post; start: string; end: string }) {
   const sendRsvp = useRsvp(post);
-  const shareFile = useShareFile();
+  const addEvent = useAddToCalendar();
   const isOffline = useIsOffline();
   const hasEnded = dayjs().isAfter(end);
   const maybeText = post.maybeCount > 0 ? ` · ${post.maybeCount} maybe` : '';
 
   function addToCalendar() {
-    shareFile.mutate(
-      { path: `/posts/${post.id}/calendar`, fileName: 'event.ics', mimeType: 'text/calendar' },
+    const [title = ''] = post.body.split('\n');
+    addEvent.mutate(
+      {
+        path: `/posts/${post.id}/calendar`,
+        fileName: 'event.ics',
+        event: { title, start, end, location: post.location ?? '', notes: post.body },
+      },
       { onError: showFeedError },
     );
   }
@@ -80,7 +85,7 @@ export function EventPanel({ post, start, end }: { post: Post; start: string; en
             <TextLink
               icon="calendar"
               label="Add to calendar"
-              disabled={isOffline || shareFile.isPending}
+              disabled={isOffline || addEvent.isPending}
               onPress={addToCalendar}
             />
           )}
