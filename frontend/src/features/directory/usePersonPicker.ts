@@ -6,6 +6,8 @@ import type { EmptyStateProps } from '@/components/EmptyState';
 import type { PeopleFilters } from './people';
 import { usePeopleSearch } from './queries';
 
+export const SEARCH_PLACEHOLDER = 'Search name, title, team or office';
+
 export const NO_MATCHES: EmptyStateProps = {
   icon: 'search',
   title: 'No one found',

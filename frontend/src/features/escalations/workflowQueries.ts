@@ -4,7 +4,6 @@ import { api, unwrapResponse } from '@/api/client';
 import { updatePagedItem, usePagedList } from '@/api/paging';
 import type { Schemas } from '@/api/types';
 import { fetchAllItems } from '@/features/directory/fetchAllItems';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { ESCALATIONS_QUERY_KEY } from './queries';
 
@@ -58,8 +57,7 @@ export function useDeleteRoute(id: string) {
   );
 }
 
-export function useAssignees(searchText: string) {
-  const query = useDebouncedValue(searchText.trim());
+export function useAssignees(query: string) {
   return usePagedList({
     queryKey: [...ASSIGNEES_KEY, 'list', query],
     fetchPage: ({ cursor, signal }) =>

@@ -5,7 +5,6 @@ import { usePagedList } from '@/api/paging';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import { fetchAllItems } from '@/features/directory/fetchAllItems';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 export type Article = Schemas['Article'];
 export type ArticleSummary = Schemas['ArticleSummary'];
@@ -13,7 +12,6 @@ export type ArticleStatus = Schemas['ArticleStatus'];
 export type GlossaryEntry = Schemas['GlossaryEntry'];
 
 export const KNOWLEDGE_QUERY_KEY = ['knowledge'] as const;
-const MAX_SEARCH_LENGTH = 200;
 
 interface ArticleFilters {
   searchText: string;
@@ -21,8 +19,7 @@ interface ArticleFilters {
   status?: ArticleStatus;
 }
 
-export function useArticles({ searchText, topic, status }: ArticleFilters) {
-  const query = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH));
+export function useArticles({ searchText: query, topic, status }: ArticleFilters) {
   return usePagedList({
     queryKey: [...KNOWLEDGE_QUERY_KEY, 'articles', { query, topic, status }],
     fetchPage: ({ cursor, signal }) =>

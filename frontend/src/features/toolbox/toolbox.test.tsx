@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { goOffline, renderScreen } from '@/testing/renderScreen';
 import { createPage, getRequests, stubApi } from '@/testing/stubApi';
@@ -56,6 +56,7 @@ test('searches offline, without case or accents', async () => {
   goOffline();
 
   fireEvent.changeText(screen.getByLabelText('Search resources'), 'RESUME');
+  act(() => jest.advanceTimersByTime(1000));
 
   expect(screen.getByText('Résumé guide')).toBeOnTheScreen();
   expect(screen.queryByText('Net sheet')).toBeNull();

@@ -1,23 +1,19 @@
 import { useState } from 'react';
 
 import { useCurrentProfile } from '@/api/session';
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import { ListScreen } from '@/components/ListScreen';
-import { SearchField } from '@/components/SearchField';
 import { formatDayLabel } from '@/lib/dates';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { AuditEntryRow } from '../components/AuditEntryRow';
 import { AuditFilters } from '../components/AuditFilters';
 import { ExportButton } from '../components/ExportButton';
 import { useAuditLog, type AuditFilter } from '../queries';
 
-const MAX_SEARCH_LENGTH = 200;
-
 export function AuditLogScreen() {
   const { timeZone } = useCurrentProfile();
-  const [searchText, setSearchText] = useState('');
+  const [query, setQuery] = useState('');
   const [selection, setSelection] = useState<AuditFilter>({});
-  const query = useDebouncedValue(searchText.trim().slice(0, MAX_SEARCH_LENGTH));
   const filter = { ...selection, query };
   const entries = useAuditLog(filter);
   const isFiltered = Object.values(filter).some(Boolean);
@@ -29,11 +25,7 @@ export function AuditLogScreen() {
       actions={<ExportButton path="/audit-events/export" query={filter} fileName="Audit log.csv" />}
       toolbar={
         <>
-          <SearchField
-            placeholder="Search for a person or title"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <DebouncedSearchField placeholder="Search for a person or title" onSearch={setQuery} />
           <AuditFilters
             filter={selection}
             onChange={(changes) => setSelection({ ...selection, ...changes })}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { Profile } from '@/api/session';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
@@ -15,7 +16,6 @@ import { useRouteChoice } from '@/lib/useRouteChoice';
 
 import { InvitationSheet } from './InvitationSheet';
 import { useInvitations, usePeopleCounts, type Invitation } from './queries';
-import { DebouncedSearchField } from '../components/DebouncedSearchField';
 import { PersonRow } from '../components/PersonRow';
 import { usePeopleSearch } from '../queries';
 import { NO_MATCHES } from '../usePersonPicker';

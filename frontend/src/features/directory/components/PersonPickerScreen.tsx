@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
 
-import { NO_MATCHES, usePersonPicker, type PersonPickerProps } from '../usePersonPicker';
-import { DebouncedSearchField } from './DebouncedSearchField';
+import {
+  NO_MATCHES,
+  SEARCH_PLACEHOLDER,
+  usePersonPicker,
+  type PersonPickerProps,
+} from '../usePersonPicker';
 import { PersonRow } from './PersonRow';
 
 type PersonPickerScreenProps = PersonPickerProps & ScreenFrameProps & { header?: ReactNode };
@@ -24,7 +29,7 @@ export function PersonPickerScreen({
       {...screenProps}
       toolbar={
         <>
-          <DebouncedSearchField onSearch={setQuery} />
+          <DebouncedSearchField placeholder={SEARCH_PLACEHOLDER} onSearch={setQuery} />
           {toolbar}
         </>
       }

@@ -1,11 +1,16 @@
 import { Button } from '@/components/Button';
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import { ListGroup } from '@/components/ListGroup';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
 import { Sheet, type SheetProps } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 
-import { NO_MATCHES, usePersonPicker, type PersonPickerProps } from '../usePersonPicker';
-import { DebouncedSearchField } from './DebouncedSearchField';
+import {
+  NO_MATCHES,
+  SEARCH_PLACEHOLDER,
+  usePersonPicker,
+  type PersonPickerProps,
+} from '../usePersonPicker';
 import { PersonRow } from './PersonRow';
 
 // A sheet does not virtualize its rows.
@@ -27,7 +32,7 @@ function PersonSheetContent(props: PersonPickerProps & Pick<SheetProps, 'onClose
   const { list, setQuery } = usePersonPicker(props);
   return (
     <>
-      <DebouncedSearchField onSearch={setQuery} />
+      <DebouncedSearchField placeholder={SEARCH_PLACEHOLDER} onSearch={setQuery} />
       {selectedIds && (
         <Button
           label={`Done (${selectedIds.length} selected)`}

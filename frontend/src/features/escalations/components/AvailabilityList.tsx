@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 
 import { useAssignees } from '../workflowQueries';
@@ -21,7 +21,7 @@ export function AvailabilityList(frameProps: ScreenFrameProps) {
             Switch someone off while they’re away. They keep their open questions and get no new
             ones.
           </Text>
-          <SearchField placeholder="Search staff" value={searchText} onChangeText={setSearchText} />
+          <DebouncedSearchField placeholder="Search staff" onSearch={setSearchText} />
         </>
       }
       list={assignees}

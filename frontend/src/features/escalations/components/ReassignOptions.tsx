@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
-import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { formatTopic, getTopicIcon } from '@/features/knowledge/topics';
@@ -33,7 +33,7 @@ function PersonOptions({ escalation, onSelect }: ReassignOptionsProps) {
 
   return (
     <>
-      <SearchField placeholder="Search staff" value={searchText} onChangeText={setSearchText} />
+      <DebouncedSearchField placeholder="Search staff" onSearch={setSearchText} />
       <ListGroup>
         {candidates.map((assignee) => (
           <ListItem

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
 import { formatShortDate } from '@/lib/dates';
 import { useRouteChoice } from '@/lib/useRouteChoice';
 
@@ -43,11 +43,7 @@ export function AdminArticleList(frameProps: ScreenFrameProps) {
       {...frameProps}
       header={
         <>
-          <SearchField
-            placeholder="Search articles"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <DebouncedSearchField placeholder="Search articles" onSearch={setSearchText} />
           <FilterChips options={STATUS_OPTIONS} value={status} onChange={setStatus} />
         </>
       }

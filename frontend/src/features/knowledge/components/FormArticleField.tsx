@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { FormFieldProps } from '@/components/formField';
 import { ListGroup } from '@/components/ListGroup';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
 import { PickerField } from '@/components/PickerField';
-import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 
@@ -20,7 +20,7 @@ function ArticleSearch({ onSelect }: { onSelect: (article: ArticleChoice) => voi
   const articles = useArticles({ searchText });
   return (
     <>
-      <SearchField placeholder="Search articles" value={searchText} onChangeText={setSearchText} />
+      <DebouncedSearchField placeholder="Search articles" onSearch={setSearchText} />
       <ListGroup>
         {articles.items.map((article) => (
           <ArticleRow key={article.id} article={article} onPress={() => onSelect(article)} />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
 import { ListScreen } from '@/components/ListScreen';
-import { SearchField } from '@/components/SearchField';
 
 import { ArticleRow } from '../components/ArticleRow';
 import { useArticles, useTopics } from '../queries';
@@ -39,11 +39,7 @@ export function KnowledgeScreen() {
       subtitle="Policies and how-tos"
       toolbar={
         <>
-          <SearchField
-            placeholder="Search articles"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <DebouncedSearchField placeholder="Search articles" onSearch={setSearchText} />
           {topicOptions.length > 0 && (
             <FilterChips
               options={[{ value: undefined, label: 'All' }, ...topicOptions]}

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useIsOffline } from '@/api/useIsOffline';
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ListScreen } from '@/components/ListScreen';
 import { OfflineHint } from '@/components/OfflineHint';
-import { SearchField } from '@/components/SearchField';
-import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { ConversationRow } from '../components/ConversationRow';
 import { MessageMatchRow } from '../components/MessageMatchRow';
@@ -37,8 +36,7 @@ const NO_MATCHES: EmptyStateProps = {
 };
 
 export function ConversationsScreen() {
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const [query, setQuery] = useState('');
   const conversations = useConversations();
   const results = useConversationSearch(query, conversations.items);
   const unreadCount = useUnreadMessageCount();
@@ -50,13 +48,7 @@ export function ConversationsScreen() {
       title="Messages"
       overline={unreadCount > 0 ? `${unreadCount} unread` : 'Direct and private'}
       actions={<IconButton icon="edit" accessibilityLabel="New" onPress={openPersonPicker} />}
-      toolbar={
-        <SearchField
-          placeholder="Search conversations"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      }
+      toolbar={<DebouncedSearchField placeholder="Search conversations" onSearch={setQuery} />}
       header={
         isSearching && isOffline ? (
           <OfflineHint message="Reconnect to search inside messages." />

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { DebouncedSearchField } from '@/features/directory/components/DebouncedSearchField';
 
 import { StreamStatusBadge } from '../components/StreamStatusBadge';
 import { StreamThumbnail } from '../components/StreamThumbnail';

@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
-import { SearchField } from '@/components/SearchField';
 import { SectionHeader } from '@/components/SectionHeader';
 
 import { useTranscript, type Stream } from '../queries';
@@ -57,24 +57,27 @@ export function RecordingView({
       title="Recording"
       actions={actions}
       toolbar={
-        <RecordingPlayer
-          stream={stream}
-          currentSecond={currentSecond}
-          onSecondChange={setCurrentSecond}
-          controlsRef={controlsRef}
-        />
+        <>
+          <RecordingPlayer
+            stream={stream}
+            currentSecond={currentSecond}
+            onSecondChange={setCurrentSecond}
+            controlsRef={controlsRef}
+          />
+          {/* Below the details, the keyboard would cover it. */}
+          {hasTranscript && (
+            <DebouncedSearchField
+              placeholder="Search this transcript"
+              initialText={initialSearchText}
+              onSearch={setSearchText}
+            />
+          )}
+        </>
       }
       header={
         <>
           <StreamDetails stream={stream} />
           {hasTranscript && <SectionHeader title="Transcript" />}
-          {hasTranscript && (
-            <SearchField
-              placeholder="Search this transcript"
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-          )}
         </>
       }
       list={{ ...transcript, items: lines }}

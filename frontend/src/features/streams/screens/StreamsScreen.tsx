@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
 import { RefreshErrorNotice } from '@/components/RefreshErrorNotice';
 import { SectionHeader } from '@/components/SectionHeader';
-import { DebouncedSearchField } from '@/features/directory/components/DebouncedSearchField';
 
 import { LiveSection } from '../components/LiveSection';
 import { StreamRow } from '../components/StreamRow';

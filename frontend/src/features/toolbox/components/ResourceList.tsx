@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
+import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
 
 import { useResources, type Resource } from '../queries';
 import { filterResources, type ResourceKind } from '../resources';
@@ -39,11 +39,7 @@ export function ResourceList({ emptyMessage, ...listProps }: ResourceListProps) 
       {...listProps}
       toolbar={
         <>
-          <SearchField
-            placeholder="Search resources"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <DebouncedSearchField placeholder="Search resources" onSearch={setSearchText} />
           <FilterChips options={KIND_OPTIONS} value={kind} onChange={setKind} />
         </>
       }
