@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   '.*react-native',
   '@?expo',
@@ -24,6 +26,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first test of a file also transforms its imports when the cache is cold.
   testTimeout: 60_000,
 };
