@@ -1,8 +1,10 @@
+import { join } from 'node:path';
+
 import { chooseFile, createApiSession, expect, signInAs, test } from '../support';
 import { API_URL } from '../support/environment';
 import { getVideoTime, waitForPlayback } from '../support/streams';
 
-const RECORDING_PATH = '../backend/dev/seed_data/streams/recording.mp4';
+const RECORDING_PATH = join(__dirname, '../../../backend/dev/seed_data/streams/recording.mp4');
 const TEAMS_TRANSCRIPT =
   'WEBVTT\r\n\r\na1/7-0\r\n00:01:05.200 --> 00:01:09.000\r\n<v Dana>Mind the gazebo easement.</v>\r\n';
 
