@@ -7,6 +7,8 @@ import socket
 import subprocess
 from contextlib import suppress
 
+import psutil
+
 # Below the range of ephemeral ports, so no client takes the port of a stopped server.
 PORT_RANGE = range(20000, 32000)
 
@@ -51,10 +53,8 @@ class Process:
 
     def kill_children(self):
         """Kill the workers and leave the supervising parent, as the kernel does without memory."""
-        listing = subprocess.check_output(["ps", "-A", "-o", "pid=,ppid="], text=True)
-        for pid, parent_pid in (map(int, line.split()) for line in listing.splitlines()):
-            if parent_pid == self.popen.pid:
-                os.kill(pid, signal.SIGKILL)
+        for child in psutil.Process(self.popen.pid).children():
+            child.kill()
 
     def read_log(self):
         return self.log_path.read_text()
