@@ -10,6 +10,7 @@ from keyhall.features.knowledge.models import Article, GlossaryEntry, KnowledgeV
 
 # The version of a database whose knowledge tables were never written.
 EMPTY_VERSION = UUID(int=0)
+SELECT_VERSION = select(KnowledgeVersion.version).where(KnowledgeVersion.id)
 
 
 @dataclass(frozen=True, slots=True)
@@ -23,8 +24,7 @@ class PublishedArticle:
 
 def get_knowledge_version() -> UUID:
     """Read it before the loaders, so that a cache is never older than its version."""
-    statement = select(KnowledgeVersion.version).where(KnowledgeVersion.id)
-    return get_session().scalar(statement) or EMPTY_VERSION
+    return get_session().scalar(SELECT_VERSION) or EMPTY_VERSION
 
 
 def load_published_articles() -> list[PublishedArticle]:

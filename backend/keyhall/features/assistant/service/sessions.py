@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from keyhall.core.errors import NotFoundError
-from keyhall.core.pagination import Page, PageQuery, fetch_page
+from keyhall.core.pagination import EntityPager, Page, PageQuery
 from keyhall.core.records import add_record, find_repeated_create, get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.assistant.models import (
@@ -15,6 +15,19 @@ from keyhall.features.assistant.models import (
     AssistantTurn,
     TurnRating,
     TurnRole,
+)
+
+SESSION_PAGER = EntityPager(
+    select(AssistantSession).where(AssistantSession.user_id == bindparam("user_id"), HAS_QUESTION),
+    [AssistantSession.last_question_at, AssistantSession.id],
+    descending=True,
+)
+TURN_PAGER = EntityPager(
+    select(AssistantTurn)
+    .where(AssistantTurn.session_id == bindparam("session_id"))
+    .options(joinedload(AssistantTurn.escalation), joinedload(AssistantTurn.booking)),
+    [AssistantTurn.created_at, AssistantTurn.id],
+    descending=True,
 )
 
 
@@ -31,20 +44,11 @@ def get_own_session(session_id: UUID, user: Profile) -> AssistantSession:
 
 
 def list_sessions(user: Profile, query: PageQuery) -> Page[AssistantSession]:
-    statement = select(AssistantSession).where(AssistantSession.user_id == user.id, HAS_QUESTION)
-    sort_columns = [AssistantSession.last_question_at, AssistantSession.id]
-    return fetch_page(statement, sort_columns, query, descending=True)
+    return SESSION_PAGER.fetch_page(query, user_id=user.id)
 
 
 def list_turns(session: AssistantSession, query: PageQuery) -> Page[AssistantTurn]:
-    statement = (
-        select(AssistantTurn)
-        .where(AssistantTurn.session_id == session.id)
-        .options(joinedload(AssistantTurn.escalation), joinedload(AssistantTurn.booking))
-    )
-    return fetch_page(
-        statement, [AssistantTurn.created_at, AssistantTurn.id], query, descending=True
-    )
+    return TURN_PAGER.fetch_page(query, session_id=session.id)
 
 
 def get_own_answer(turn_id: UUID, user: Profile) -> AssistantTurn:

@@ -14,7 +14,7 @@ from keyhall.features.compliance import schemas
 from keyhall.features.confirmations.models import Confirmation
 from keyhall.features.training.models import IS_VISIBLE, Assignment, Course, QuizAttempt
 from keyhall.features.training.schemas import QuizAttempt as QuizAttemptSchema
-from keyhall.features.training.service.completion import mark_overdue
+from keyhall.features.training.service.completion import mark_learner_overdue
 
 MAX_LISTED_ATTEMPTS = 5
 
@@ -26,7 +26,7 @@ def get_record_owner(profile_id: UUID, reader: Profile) -> Profile:
 
 
 def mark_overdue_assignments(owner: Profile) -> None:
-    mark_overdue(Assignment.user_id == owner.id)
+    mark_learner_overdue(owner.id)
 
 
 def select_assignments(owner: Profile) -> Select[Assignment]:

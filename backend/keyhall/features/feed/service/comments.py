@@ -1,12 +1,13 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Row, bindparam, select
+from sqlalchemy.orm import Bundle
 
 from keyhall.core.audit import record_audit_event
 from keyhall.core.clock import get_current_time
 from keyhall.core.errors import ForbiddenError, NotFoundError
-from keyhall.core.pagination import Page, PageQuery, fetch_page
+from keyhall.core.pagination import Page, PageQuery, RowPager
 from keyhall.core.records import add_record, find_repeated_create, get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.feed.models import Comment, Post
@@ -14,15 +15,27 @@ from keyhall.features.feed.service.lookup import can_manage_post, get_headline, 
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service import NotificationContent, notify_profiles
 
-
-def list_comments(post_id: UUID, query: PageQuery) -> Page[Comment]:
-    get_post(post_id)
-    statement = (
-        select(Comment)
-        .where(Comment.post_id == post_id, Comment.deleted_at.is_(None))
-        .options(joinedload(Comment.author, innerjoin=True))
+COMMENT_PAGER = RowPager(
+    select(
+        Comment.id,
+        Comment.post_id,
+        Comment.author_id,
+        Bundle[Any](
+            "author", Profile.id, Profile.name, Profile.title, Profile.photo_url, Profile.active
+        ),
+        Comment.body,
+        Comment.created_at,
+        Comment.edited_at,
     )
-    return fetch_page(statement, [Comment.created_at, Comment.id], query)
+    .join(Comment.author)
+    .where(Comment.post_id == bindparam("post_id"), Comment.deleted_at.is_(None)),
+    [Comment.created_at, Comment.id],
+)
+
+
+def list_comments(post_id: UUID, query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
+    get_post(post_id)
+    return COMMENT_PAGER.fetch_page(query, post_id=post_id)
 
 
 def create_comment(comment_id: UUID, post_id: UUID, author: Profile, body: str) -> Comment:

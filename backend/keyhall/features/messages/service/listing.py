@@ -4,17 +4,18 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Bundle, aliased
 
 from keyhall.core.database import get_session
-from keyhall.core.pagination import Page, PageQuery, fetch_row_page
+from keyhall.core.pagination import Page, PageQuery, RowPager, fetch_row_page
 from keyhall.core.text_search import build_prefix_query, contains_words, normalize_text
 from keyhall.features.accounts.models import Profile
 from keyhall.features.accounts.schemas import PersonSummary
 from keyhall.features.messages import schemas
 from keyhall.features.messages.errors import ConversationNotFoundError
 from keyhall.features.messages.models import Conversation, ConversationMember, Message
+from keyhall.features.messages.service.membership import IS_OWN_MEMBERSHIP
 
 ResultRow = Row[*tuple[Any, ...]]
 
@@ -53,6 +54,22 @@ SELECT_CONVERSATIONS = (
         (Message.conversation_id == Conversation.id)
         & (Message.sequence == Conversation.last_sequence),
     )
+)
+
+IS_REQUESTED_CONVERSATION = ConversationMember.conversation_id == bindparam("conversation_id")
+SELECT_CONVERSATION = SELECT_CONVERSATIONS.where(IS_REQUESTED_CONVERSATION, IS_OWN_MEMBERSHIP)
+SELECT_STARTED_CONVERSATIONS = SELECT_CONVERSATIONS.where(
+    IS_OWN_MEMBERSHIP, ConversationMember.last_message_at.is_not(None)
+)
+RECENCY_COLUMNS = [ConversationMember.last_message_at, ConversationMember.conversation_id]
+CONVERSATION_PAGER = RowPager(SELECT_STARTED_CONVERSATIONS, RECENCY_COLUMNS, descending=True)
+SELECT_READ_SEQUENCES = select(
+    ConversationMember.profile_id, ConversationMember.read_sequence
+).where(IS_REQUESTED_CONVERSATION)
+MESSAGE_PAGER = RowPager(
+    select(*MESSAGE_COLUMNS).where(Message.conversation_id == bindparam("conversation_id")),
+    [Message.sequence],
+    descending=True,
 )
 
 
@@ -95,11 +112,8 @@ def build_conversation(row: ResultRow, profile_id: UUID) -> schemas.Conversation
 
 
 def get_conversation(conversation_id: UUID, profile: Profile) -> schemas.Conversation:
-    statement = SELECT_CONVERSATIONS.where(
-        ConversationMember.conversation_id == conversation_id,
-        ConversationMember.profile_id == profile.id,
-    )
-    row = get_session().execute(statement).first()
+    parameters = {"conversation_id": conversation_id, "profile_id": profile.id}
+    row = get_session().execute(SELECT_CONVERSATION, parameters).first()
     if row is None:
         raise ConversationNotFoundError(conversation_id)
     return build_conversation(row, profile.id)
@@ -109,29 +123,24 @@ def list_conversations(
     profile: Profile, query: schemas.ConversationQuery
 ) -> Page[schemas.Conversation]:
     """List the conversations that have a message, the most recent first."""
-    statement = SELECT_CONVERSATIONS.where(
-        ConversationMember.profile_id == profile.id, ConversationMember.last_message_at.is_not(None)
-    )
+    pager = CONVERSATION_PAGER
     if query.query:
-        statement = statement.where(contains_words(normalize_text(Profile.name), query.query))
-    sort_columns = [ConversationMember.last_message_at, ConversationMember.conversation_id]
-    page = fetch_row_page(statement, sort_columns, query, descending=True)
+        is_match = contains_words(normalize_text(Profile.name), query.query)
+        pager = RowPager(
+            SELECT_STARTED_CONVERSATIONS.where(is_match), RECENCY_COLUMNS, descending=True
+        )
+    page = pager.fetch_page(query, profile_id=profile.id)
     return Page([build_conversation(row, profile.id) for row in page.items], page.next_cursor)
 
 
 def list_messages(
     conversation_id: UUID, profile: Profile, query: PageQuery
 ) -> Page[schemas.Message]:
-    members = get_session().execute(
-        select(ConversationMember.profile_id, ConversationMember.read_sequence).where(
-            ConversationMember.conversation_id == conversation_id
-        )
-    )
+    members = get_session().execute(SELECT_READ_SEQUENCES, {"conversation_id": conversation_id})
     read_sequences = dict(members.all())
     if profile.id not in read_sequences:
         raise ConversationNotFoundError(conversation_id)
-    statement = select(*MESSAGE_COLUMNS).where(Message.conversation_id == conversation_id)
-    page = fetch_row_page(statement, [Message.sequence], query, descending=True)
+    page = MESSAGE_PAGER.fetch_page(query, conversation_id=conversation_id)
     return Page([build_message(row, read_sequences) for row in page.items], page.next_cursor)
 
 

@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Float, exists, func, select, true
+from sqlalchemy import Float, bindparam, exists, func, select
 from sqlalchemy.orm import contains_eager, undefer
 
 from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
-from keyhall.core.pagination import Page, PageQuery, fetch_page
+from keyhall.core.pagination import EntityPager, Page, PageQuery, fetch_page
 from keyhall.features.accounts.models import Profile
 from keyhall.features.training import schemas
 from keyhall.features.training.models import (
@@ -20,7 +20,11 @@ from keyhall.features.training.models import (
     ModuleProgress,
     QuizAttempt,
 )
-from keyhall.features.training.service.completion import load_learner_modules, mark_overdue
+from keyhall.features.training.service.completion import (
+    load_learner_modules,
+    mark_assignment_overdue,
+    mark_learner_overdue,
+)
 
 # Open assignments by due time, then completed ones, the latest first.
 LIST_SORT_COLUMNS = [
@@ -32,19 +36,58 @@ LIST_SORT_COLUMNS = [
     Assignment.id.expression,
 ]
 
+IS_OWN = Assignment.user_id == bindparam("learner_id")
+SELECT_ASSIGNMENT = (
+    select(Assignment)
+    .join(Course)
+    .where(Assignment.id == bindparam("assignment_id"), IS_VISIBLE)
+    .options(contains_eager(Assignment.course), undefer(Assignment.completed_modules))
+)
+SELECT_OWN_ASSIGNMENT = SELECT_ASSIGNMENT.where(IS_OWN)
+LOCK_ASSIGNMENT = SELECT_ASSIGNMENT.with_for_update(key_share=True, of=Assignment)
+LOCK_OWN_ASSIGNMENT = LOCK_ASSIGNMENT.where(IS_OWN)
+SELECT_OWN_ASSIGNMENTS = (
+    select(Assignment)
+    .join(Course)
+    .where(IS_OWN, IS_VISIBLE)
+    .options(contains_eager(Assignment.course).load_only(Course.category))
+)
+ASSIGNMENT_PAGER = EntityPager(SELECT_OWN_ASSIGNMENTS, LIST_SORT_COLUMNS)
+IS_MODULE_DONE = exists().where(
+    ModuleProgress.assignment_id == Assignment.id,
+    ModuleProgress.module_id == Module.id,
+    ModuleProgress.done_at.is_not(None),
+)
+SELECT_NEXT_MODULE = (
+    select(Assignment.id, Module)
+    .join_from(Assignment, Course)
+    .join(Module, Module.course_id == Course.id)
+    .where(IS_OWN, IS_OUTSTANDING, ~Module.archived, ~IS_MODULE_DONE)
+    .order_by(Assignment.due_at, Assignment.id, Module.position)
+    .limit(1)
+)
+SELECT_TOTALS = (
+    select(
+        func.count(),
+        func.coalesce(func.sum(Assignment.module_count), 0),
+        func.coalesce(func.sum(Assignment.done_module_count), 0),
+    )
+    .join_from(Assignment, Course)
+    .where(IS_OWN, Assignment.is_current, IS_VISIBLE)
+)
+
 
 def get_visible_assignment(
-    assignment_id: UUID, is_permitted: ColumnElement[bool], *, lock: bool = False
+    assignment_id: UUID, learner: Profile | None, *, lock: bool = False
 ) -> Assignment:
-    statement = (
-        select(Assignment)
-        .join(Course)
-        .where(Assignment.id == assignment_id, IS_VISIBLE, is_permitted)
-        .options(contains_eager(Assignment.course), undefer(Assignment.completed_modules))
-    )
-    if lock:
-        statement = statement.with_for_update(key_share=True, of=Assignment)
-    assignment = get_session().scalar(statement)
+    """Return an assignment of `learner`, or of anyone if `learner` is None."""
+    parameters = {"assignment_id": assignment_id}
+    if learner:
+        statement = LOCK_OWN_ASSIGNMENT if lock else SELECT_OWN_ASSIGNMENT
+        parameters["learner_id"] = learner.id
+    else:
+        statement = LOCK_ASSIGNMENT if lock else SELECT_ASSIGNMENT
+    assignment = get_session().scalar(statement, parameters)
     if assignment is None:
         raise NotFoundError(f"Assignment id={assignment_id} does not exist")
     return assignment
@@ -52,8 +95,7 @@ def get_visible_assignment(
 
 def get_readable_assignment(assignment_id: UUID, reader: Profile) -> Assignment:
     """Staff read everyone's assignments, which they show to auditors."""
-    is_permitted = true() if reader.is_staff else Assignment.user_id == reader.id
-    return get_visible_assignment(assignment_id, is_permitted)
+    return get_visible_assignment(assignment_id, None if reader.is_staff else reader)
 
 
 def build_detail(
@@ -63,43 +105,23 @@ def build_detail(
 
 
 def load_detail(assignment_id: UUID, reader: Profile) -> schemas.Assignment:
-    mark_overdue(Assignment.id == assignment_id)
+    mark_assignment_overdue(assignment_id)
     assignment = get_readable_assignment(assignment_id, reader)
     return build_detail(assignment, load_learner_modules(assignment))
 
 
 def list_assignments(learner: Profile, query: schemas.AssignmentQuery) -> Page[Assignment]:
-    mark_overdue(Assignment.user_id == learner.id)
-    statement = (
-        select(Assignment)
-        .join(Course)
-        .where(Assignment.user_id == learner.id, IS_VISIBLE)
-        .options(contains_eager(Assignment.course).load_only(Course.category))
-    )
+    mark_learner_overdue(learner.id)
+    pager = ASSIGNMENT_PAGER
     if query.course_id:
-        statement = statement.where(Assignment.course_id == query.course_id)
-    return fetch_page(statement, LIST_SORT_COLUMNS, query)
+        statement = SELECT_OWN_ASSIGNMENTS.where(Assignment.course_id == query.course_id)
+        pager = EntityPager(statement, LIST_SORT_COLUMNS)
+    return pager.fetch_page(query, learner_id=learner.id)
 
 
 def find_next_module(learner: Profile) -> schemas.NextModule | None:
     """Return the first unfinished module of the assignment that is due soonest."""
-    is_done = exists().where(
-        ModuleProgress.assignment_id == Assignment.id,
-        ModuleProgress.module_id == Module.id,
-        ModuleProgress.done_at.is_not(None),
-    )
-    row = (
-        get_session()
-        .execute(
-            select(Assignment.id, Module)
-            .join_from(Assignment, Course)
-            .join(Module, Module.course_id == Course.id)
-            .where(Assignment.user_id == learner.id, IS_OUTSTANDING, ~Module.archived, ~is_done)
-            .order_by(Assignment.due_at, Assignment.id, Module.position)
-            .limit(1)
-        )
-        .first()
-    )
+    row = get_session().execute(SELECT_NEXT_MODULE, {"learner_id": learner.id}).first()
     if row is None:
         return None
     assignment_id, module = row
@@ -109,16 +131,8 @@ def find_next_module(learner: Profile) -> schemas.NextModule | None:
 
 
 def summarize_training(learner: Profile) -> schemas.TrainingSummary:
-    totals = select(
-        func.count(),
-        func.coalesce(func.sum(Assignment.module_count), 0),
-        func.coalesce(func.sum(Assignment.done_module_count), 0),
-    ).join_from(Assignment, Course)
-    course_count, module_count, done_module_count = (
-        get_session()
-        .execute(totals.where(Assignment.user_id == learner.id, Assignment.is_current, IS_VISIBLE))
-        .one()
-    )
+    totals = get_session().execute(SELECT_TOTALS, {"learner_id": learner.id})
+    course_count, module_count, done_module_count = totals.one()
     return schemas.TrainingSummary(
         course_count=course_count,
         module_count=module_count,
@@ -128,9 +142,9 @@ def summarize_training(learner: Profile) -> schemas.TrainingSummary:
 
 
 def get_quiz(assignment_id: UUID, module_id: UUID, learner: Profile) -> Module:
-    assignment = get_visible_assignment(
-        assignment_id, (Assignment.user_id == learner.id) & Course.published
-    )
+    assignment = get_visible_assignment(assignment_id, learner)
+    if not assignment.course.published:
+        raise NotFoundError(f"Assignment id={assignment_id} does not exist")
     module = get_session().scalar(
         select(Module).where(
             Module.id == module_id,

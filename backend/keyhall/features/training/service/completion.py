@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, Update, bindparam, func, select, update
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
@@ -20,18 +21,21 @@ from keyhall.features.training.models import (
 
 ModuleState = tuple[Module, ModuleProgress | None]
 
+SELECT_MODULE_STATES = (
+    select(Module, ModuleProgress)
+    .outerjoin(
+        ModuleProgress,
+        (ModuleProgress.module_id == Module.id)
+        & (ModuleProgress.assignment_id == bindparam("assignment_id")),
+    )
+    .where(Module.course_id == bindparam("course_id"), ~Module.archived)
+    .order_by(Module.position)
+)
+
 
 def load_module_states(assignment: Assignment) -> list[ModuleState]:
-    rows = get_session().execute(
-        select(Module, ModuleProgress)
-        .outerjoin(
-            ModuleProgress,
-            (ModuleProgress.module_id == Module.id)
-            & (ModuleProgress.assignment_id == assignment.id),
-        )
-        .where(Module.course_id == assignment.course_id, ~Module.archived)
-        .order_by(Module.position)
-    )
+    parameters = {"assignment_id": assignment.id, "course_id": assignment.course_id}
+    rows = get_session().execute(SELECT_MODULE_STATES, parameters)
     return [(module, progress) for module, progress in rows]
 
 
@@ -83,24 +87,46 @@ def refresh_assignment(assignment: Assignment, states: Sequence[ModuleState]) ->
         assignment.status = AssignmentStatus.ASSIGNED
 
 
-def mark_overdue(*conditions: ColumnElement[bool]) -> None:
+def build_overdue_update(*conditions: ColumnElement[bool]) -> Update:
     # A locked row belongs to a write that derives the status itself, or is marked on the next load.
     lapsed_ids = (
         select(Assignment.id)
         .where(
             Assignment.is_current,
-            Assignment.status.in_([AssignmentStatus.ASSIGNED, AssignmentStatus.IN_PROGRESS]),
-            Assignment.due_at < get_current_time(),
+            (Assignment.status == AssignmentStatus.ASSIGNED)
+            | (Assignment.status == AssignmentStatus.IN_PROGRESS),
+            Assignment.due_at < bindparam("now"),
             *conditions,
         )
         .with_for_update(key_share=True, skip_locked=True)
     )
-    get_session().execute(
+    return (
         update(Assignment)
         .where(Assignment.id.in_(lapsed_ids))
-        .values(status=AssignmentStatus.OVERDUE),
-        execution_options={"synchronize_session": False},
+        .values(status=AssignmentStatus.OVERDUE)
     )
+
+
+MARK_ASSIGNMENT_OVERDUE = build_overdue_update(Assignment.id == bindparam("assignment_id"))
+MARK_LEARNER_OVERDUE = build_overdue_update(Assignment.user_id == bindparam("learner_id"))
+
+
+def run_overdue_update(statement: Update, **parameters: object) -> None:
+    session = get_session()
+    session.flush()
+    session.connection().execute(statement, {"now": get_current_time(), **parameters})
+
+
+def mark_overdue(*conditions: ColumnElement[bool]) -> None:
+    run_overdue_update(build_overdue_update(*conditions))
+
+
+def mark_assignment_overdue(assignment_id: UUID) -> None:
+    run_overdue_update(MARK_ASSIGNMENT_OVERDUE, assignment_id=assignment_id)
+
+
+def mark_learner_overdue(learner_id: UUID) -> None:
+    run_overdue_update(MARK_LEARNER_OVERDUE, learner_id=learner_id)
 
 
 def synchronize_open_assignments(course: Course) -> None:

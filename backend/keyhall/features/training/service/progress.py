@@ -143,9 +143,7 @@ def build_result(
 
 
 def record_progress(learner: Profile, report: schemas.ProgressRequest) -> schemas.ProgressResult:
-    assignment = assignments.get_visible_assignment(
-        report.assignment_id, Assignment.user_id == learner.id, lock=True
-    )
+    assignment = assignments.get_visible_assignment(report.assignment_id, learner, lock=True)
     if report.answers is not None and (
         repeated_attempt := find_repeated_create(
             QuizAttempt, report.attempt_id, QuizAttempt.assignment_id, assignment.id

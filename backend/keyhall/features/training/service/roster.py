@@ -125,7 +125,7 @@ def remind_learners(course: Course, actor: Profile, request: schemas.RemindLearn
 
 
 def lock_open_assignment(assignment_id: UUID) -> Assignment:
-    assignment = assignments.get_visible_assignment(assignment_id, true(), lock=True)
+    assignment = assignments.get_visible_assignment(assignment_id, None, lock=True)
     if assignment.completed_at:
         raise AssignmentCompletedError(f"Assignment id={assignment_id} is completed")
     return assignment
