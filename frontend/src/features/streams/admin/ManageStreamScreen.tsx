@@ -8,7 +8,8 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { Row } from '@/components/Row';
 import { Switch } from '@/components/Switch';
 import { Text } from '@/components/Text';
-import { formatCount, formatPlaybackTime } from '@/features/training/labels';
+import { formatPlaybackTime } from '@/features/training/labels';
+import { formatCount } from '@/lib/text';
 
 import { LivePlayer } from '../components/LivePlayer';
 import { StreamStatusBadge } from '../components/StreamStatusBadge';
