@@ -30,6 +30,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.ts' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.ts' },
   ],
   webServer: [
     {
