@@ -23,6 +23,9 @@ FONT_PATHS_BY_SCRIPT = {
     "THAI": files("fontpkg_noto_sans_thai") / "files/NotoSansThai[wdth,wght].ttf",
 }
 BODY_FONT_SIZE = 10
+NAVY = "#0F1826"
+GOLD = "#A8862A"
+GRAY = "#566172"
 
 Orientation = Literal["portrait", "landscape"]
 

@@ -2,12 +2,25 @@ from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Identity, Index, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Computed,
+    Date,
+    DateTime,
+    ForeignKey,
+    Identity,
+    Index,
+    Text,
+    bindparam,
+    func,
+    text,
+)
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keyhall.core.access import STAFF_ROLES, Role
-from keyhall.core.clock import get_current_time
+from keyhall.core.clock import get_current_date, get_current_time
 from keyhall.core.interfaces.push import DevicePlatform
 from keyhall.core.models import Base, CreationTime, Entity
 from keyhall.core.services import get_settings
@@ -88,7 +101,29 @@ class Profile(Entity):
 
     @property
     def current_date(self) -> date:
-        return get_current_time().astimezone(self.time_zone).date()
+        return get_current_date(self.time_zone)
+
+
+# The fields of `schemas.PersonSummary`.
+PERSON_SUMMARY_COLUMNS = (
+    Profile.id,
+    Profile.name,
+    Profile.title,
+    Profile.photo_url,
+    Profile.active,
+)
+# `Profile.time_zone` in SQL, for a statement with an outer join from Profile to Office.
+PROFILE_TIME_ZONE = func.coalesce(
+    Office.time_zone,
+    bindparam("default_time_zone", type_=Text, callable_=lambda: get_settings().default_time_zone),
+)
+PROFILE_CURRENT_DATE = func.date(
+    func.timezone(
+        PROFILE_TIME_ZONE,
+        bindparam("current_time", type_=DateTime(timezone=True), callable_=get_current_time),
+    ),
+    type_=Date,
+)
 
 
 class AuthSession(Entity):

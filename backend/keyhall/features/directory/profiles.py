@@ -20,7 +20,7 @@ from keyhall.features.accounts.models import AuthSession, Office, Profile, Team
 from keyhall.features.accounts.sessions import revoke_sessions
 from keyhall.features.directory.schemas import ProfileChangedEvent
 from keyhall.features.media.models import MediaAudience, MediaKind
-from keyhall.features.media.service import attach_media, set_media_audience
+from keyhall.features.media.service import attach_media, withdraw_media
 
 SELF_EDITABLE_FIELDS = frozenset({"name", "title", "phone", "photo_url"})
 ACCESS_FIELDS = frozenset({"role", "active"})
@@ -62,8 +62,7 @@ def claim_email(profile: Profile, email: str) -> None:
 def replace_photo(profile: Profile, photo_url: str | None, actor: Profile) -> None:
     if photo_url:
         attach_media(photo_url, actor, MediaAudience.EVERYONE, kind=MediaKind.IMAGE)
-    if profile.photo_url:
-        set_media_audience(profile.photo_url, MediaAudience.VIEWERS)
+    withdraw_media(profile.photo_url)
 
 
 def resolve_groups(values: Mapping[str, Any]) -> dict[str, Any]:

@@ -11,7 +11,7 @@ from keyhall.core.database import get_session
 from keyhall.core.errors import ForbiddenError, NotFoundError
 from keyhall.core.pagination import Page, fetch_row_page
 from keyhall.core.text_search import contains_words, normalize_text
-from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.escalations.assignment import (
     IS_ACTIVE_STAFF,
     IS_AVAILABLE,
@@ -25,11 +25,7 @@ from keyhall.features.escalations.schemas import AssigneeQuery
 AssigneeRow = Row[*tuple[Any, ...]]
 
 SELECT_ASSIGNEES = select(
-    Profile.id,
-    Profile.name,
-    Profile.title,
-    Profile.photo_url,
-    Profile.active,
+    *PERSON_SUMMARY_COLUMNS,
     IS_AVAILABLE.label("is_available"),
     OPEN_COUNT.label("open_count"),
 ).where(IS_ACTIVE_STAFF)

@@ -3,6 +3,8 @@ from itertools import pairwise
 from markdown_it import MarkdownIt
 from markdown_it.token import Token
 
+from keyhall.core.text import truncate_text
+
 MAX_EXCERPT_LENGTH = 180
 MAX_PARSED_LENGTH = 2000
 TEXT_TOKEN_TYPES = frozenset({"text", "code_inline"})
@@ -26,4 +28,4 @@ def build_excerpt(markdown: str) -> str:
         for previous_token, token in pairwise(parser.parse(markdown[:MAX_PARSED_LENGTH]))
         if previous_token.type == "paragraph_open"
     )
-    return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[: MAX_EXCERPT_LENGTH - 1]}…"
+    return truncate_text(text, MAX_EXCERPT_LENGTH)

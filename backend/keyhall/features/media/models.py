@@ -10,6 +10,14 @@ from keyhall.core.models import CreationTime, Entity
 MEDIA_URL_PREFIX = "/media/"
 
 
+def is_upload_url(url: str) -> bool:
+    return url.startswith(MEDIA_URL_PREFIX)
+
+
+def parse_media_id(url: str) -> UUID:
+    return UUID(url.removeprefix(MEDIA_URL_PREFIX))
+
+
 class MediaKind(StrEnum):
     IMAGE = "image"
     VIDEO = "video"

@@ -6,7 +6,9 @@ from apiflask.fields import UploadFile
 from pydantic import AfterValidator, Field, StringConstraints
 
 from keyhall.core.schemas import RequestModel, ResponseModel, normalize_http_url
-from keyhall.features.media.models import MEDIA_URL_PREFIX, MediaKind
+from keyhall.features.media.models import MEDIA_URL_PREFIX, MediaKind, is_upload_url, parse_media_id
+
+MAX_DURATION_SEC = 8 * 60 * 60
 
 MediaUrl = Annotated[
     str,
@@ -17,9 +19,9 @@ MediaUrl = Annotated[
 
 
 def normalize_media_or_web_url(url: str) -> str:
-    if not url.startswith(MEDIA_URL_PREFIX):
+    if not is_upload_url(url):
         return normalize_http_url(url)
-    return f"{MEDIA_URL_PREFIX}{UUID(url.removeprefix(MEDIA_URL_PREFIX))}"
+    return f"{MEDIA_URL_PREFIX}{parse_media_id(url)}"
 
 
 MediaOrWebUrl = Annotated[

@@ -9,7 +9,13 @@ from keyhall.core.errors import InvalidInputError, NotFoundError
 from keyhall.core.records import get_record
 from keyhall.core.services import get_services
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.models import MEDIA_URL_PREFIX, Media, MediaAudience, MediaKind
+from keyhall.features.media.models import (
+    Media,
+    MediaAudience,
+    MediaKind,
+    is_upload_url,
+    parse_media_id,
+)
 
 
 class InvalidMediaError(InvalidInputError):
@@ -18,11 +24,6 @@ class InvalidMediaError(InvalidInputError):
 
 class WrongMediaKindError(InvalidInputError):
     code = "wrong_media_kind"
-
-
-def parse_media_id(url: str) -> UUID:
-    """`url` has passed the MediaUrl schema type."""
-    return UUID(url.removeprefix(MEDIA_URL_PREFIX))
 
 
 def can_read_media(profile: Profile, media: Media) -> bool:
@@ -70,7 +71,7 @@ def set_media_audience(url: str, audience: MediaAudience) -> None:
 
 def withdraw_media(url: str | None) -> None:
     """Stop sharing the upload that a record no longer uses. Any other `url` is ignored."""
-    if url and url.startswith(MEDIA_URL_PREFIX):
+    if url and is_upload_url(url):
         set_media_audience(url, MediaAudience.VIEWERS)
 
 

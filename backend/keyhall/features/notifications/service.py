@@ -12,6 +12,7 @@ from keyhall.core.database import get_session
 from keyhall.core.pagination import Page, PageQuery, fetch_page
 from keyhall.core.realtime import emit_to_profiles
 from keyhall.core.tasks import enqueue_task
+from keyhall.core.text import truncate_text
 from keyhall.features.accounts.models import Profile
 from keyhall.features.notifications.models import (
     Broadcast,
@@ -39,8 +40,7 @@ class NotificationContent:
 
 
 def shorten_text(text: str) -> str:
-    line = " ".join(text.split())
-    return line if len(line) <= MAX_TEXT_LENGTH else f"{line[: MAX_TEXT_LENGTH - 1]}…"
+    return truncate_text(" ".join(text.split()), MAX_TEXT_LENGTH)
 
 
 def emit_notifications_changed(profile_ids: Collection[UUID]) -> None:

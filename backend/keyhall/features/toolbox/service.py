@@ -12,7 +12,7 @@ from keyhall.core.errors import InvalidInputError
 from keyhall.core.pagination import Page, PageQuery, fetch_page
 from keyhall.core.records import add_record, find_repeated_create
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.models import MEDIA_URL_PREFIX, MediaAudience
+from keyhall.features.media.models import MediaAudience, is_upload_url
 from keyhall.features.media.service import attach_media, withdraw_media
 from keyhall.features.toolbox.models import Resource, ResourceKind
 
@@ -34,7 +34,7 @@ def get_category_spelling(category: str, resource_id: UUID) -> str:
 
 
 def validate_url_for_kind(kind: ResourceKind, url: str) -> None:
-    is_upload = url.startswith(MEDIA_URL_PREFIX)
+    is_upload = is_upload_url(url)
     if kind == ResourceKind.LINK and is_upload:
         message = "Enter a link that starts with http:// or https://."
         raise InvalidInputError("kind=link needs a web url", fields={"url": message})
@@ -59,7 +59,7 @@ def apply_resource_values(
     if url != resource.url:
         previous_label = get_source_label(resource)
         withdraw_media(resource.url)
-        is_upload = url.startswith(MEDIA_URL_PREFIX)
+        is_upload = is_upload_url(url)
         resource.file = attach_media(url, actor, MediaAudience.EVERYONE) if is_upload else None
         resource.url = url
         changes["source"] = FieldChange(before=previous_label, after=get_source_label(resource))

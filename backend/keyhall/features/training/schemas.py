@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated, Self
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field, StringConstraints, model_validator
+from pydantic import Field, StringConstraints, model_validator
 
 from keyhall.core.pagination import PageQuery, PageResponse
 from keyhall.core.schemas import (
@@ -13,31 +13,22 @@ from keyhall.core.schemas import (
     RequestModel,
     ResponseModel,
     Title,
-    normalize_http_url,
 )
 from keyhall.features.accounts.schemas import PersonSummary
-from keyhall.features.media.models import MEDIA_URL_PREFIX
+from keyhall.features.media.schemas import MAX_DURATION_SEC, MediaOrWebUrl
 from keyhall.features.training.models import AssignmentStatus, CourseCategory, ModuleKind
 
 MAX_MODULE_COUNT = 50
 MAX_QUESTION_COUNT = 100
 MAX_OPTION_COUNT = 6
-MAX_DURATION_SEC = 8 * 60 * 60
 MAX_INTERVAL_COUNT = 2000
 MAX_POSITION = 1_000_000
-
-
-def normalize_module_url(url: str) -> str:
-    if not url.startswith(MEDIA_URL_PREFIX):
-        return normalize_http_url(url)
-    return f"{MEDIA_URL_PREFIX}{UUID(url.removeprefix(MEDIA_URL_PREFIX))}"
 
 
 Description = Annotated[str, StringConstraints(max_length=2000)]
 DueDays = Annotated[int, Field(ge=1, le=365)]
 PassMark = Annotated[int, Field(ge=1, le=100)]
 Position = Annotated[float, Field(ge=0, le=MAX_POSITION)]
-ModuleUrl = Annotated[str, StringConstraints(max_length=2000), AfterValidator(normalize_module_url)]
 OptionText = Annotated[str, StringConstraints(min_length=1, max_length=300)]
 
 
@@ -80,7 +71,7 @@ class QuizQuestionInput(RequestModel):
 class SaveModuleRequest(RequestModel):
     kind: ModuleKind
     title: Title
-    media_url: ModuleUrl | None = None
+    media_url: MediaOrWebUrl | None = None
     duration_sec: int | None = Field(
         default=None, ge=1, le=MAX_DURATION_SEC, description="Ignored for an upload."
     )

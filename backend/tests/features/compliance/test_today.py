@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
@@ -13,7 +13,7 @@ from tests.features.confirmations.factories import (
 from tests.features.escalations.factories import create_escalation
 from tests.features.licenses.factories import create_license
 from tests.features.training.factories import build_quiz, create_assignment, create_course
-from tests.support.database import assert_max_queries
+from tests.support.database import assert_max_queries, save
 
 
 def book_room(office, user, name, hour_count, **values):
@@ -84,3 +84,13 @@ def test_long_list_is_cut_and_counted(agent, staff, staff_client):
         create_escalation(agent, staff)
 
     assert list_items(staff_client, "kindCount") == [MAX_ITEMS_PER_KIND + 1] * MAX_ITEMS_PER_KIND
+
+
+def test_expiring_period_starts_on_office_date(create_client, agent, clock):
+    # 7 PM on January 12 in Chicago; April 13 is 91 days later.
+    clock.move_to(datetime(2027, 1, 13, 1, tzinfo=UTC))
+    entry = create_license(agent)
+    entry.expires_on = date(2027, 4, 13)
+    save(entry)
+
+    assert list_items(create_client(agent)) == []

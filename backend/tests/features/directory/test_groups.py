@@ -68,3 +68,9 @@ def test_empty_team_is_deleted(admin_client):
 
 def test_office_with_members_is_kept(admin_client, office):
     assert admin_client.delete(f"/offices/{office.id}").json["code"] == "group_in_use"
+
+
+def test_time_zone_that_postgresql_reads_as_fixed_offset_is_refused(admin_client):
+    response = admin_client.post("/offices", json={"name": "Paris", "timeZone": "CET"})
+
+    assert response.status_code == 422

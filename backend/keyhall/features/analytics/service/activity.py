@@ -6,23 +6,23 @@ from typing import Any
 from sqlalchemy import Row, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.pagination import Page, PageQuery, fetch_row_page
-from keyhall.core.services import get_settings
-from keyhall.features.accounts.models import Office, Profile
+from keyhall.features.accounts.models import PROFILE_CURRENT_DATE, Office, Profile
 from keyhall.features.analytics.models import ActiveDay
-from keyhall.features.analytics.service.periods import Period, convert_to_local_day, select_days
+from keyhall.features.analytics.service.periods import Period, select_days
 
 WEEK_DAY_COUNT = 7
 
 
 def record_active_day(profile: Profile) -> None:
-    office_time_zone = select(Office.time_zone).where(Office.id == profile.office_id)
-    time_zone = func.coalesce(office_time_zone.scalar_subquery(), get_settings().default_time_zone)
-    today = convert_to_local_day(get_current_time(), time_zone)
+    row = (
+        select(PROFILE_CURRENT_DATE, Profile.id)
+        .outerjoin_from(Profile, Office)
+        .where(Profile.id == profile.id)
+    )
     get_session().execute(
-        insert(ActiveDay).values(day=today, profile_id=profile.id).on_conflict_do_nothing()
+        insert(ActiveDay).from_select(["day", "profile_id"], row).on_conflict_do_nothing()
     )
 
 

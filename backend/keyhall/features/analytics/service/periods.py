@@ -19,7 +19,7 @@ from sqlalchemy import (
     select,
 )
 
-from keyhall.core.clock import get_current_time, get_day_end, get_day_start
+from keyhall.core.clock import get_current_date, get_day_end, get_day_start
 
 
 @dataclass(frozen=True)
@@ -50,7 +50,7 @@ class Period:
 
 
 def get_recent_period(day_count: int, time_zone: ZoneInfo) -> Period:
-    today = get_current_time().astimezone(time_zone).date()
+    today = get_current_date(time_zone)
     return Period(today - timedelta(days=day_count - 1), today, time_zone)
 
 

@@ -3,8 +3,8 @@
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
+from keyhall.core.clock import format_clock_time
 from keyhall.features.bookings.models import Space, SpaceKind
-from keyhall.features.bookings.service.notices import format_clock_time
 from keyhall.features.bookings.slots import TimeRange
 
 

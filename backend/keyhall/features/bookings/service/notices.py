@@ -1,11 +1,11 @@
-"""What the owner of a booking is told."""
+"""Notifications to the owner of a booking."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from keyhall.core.clock import get_current_time
+from keyhall.core.clock import format_time_range, get_current_time
 from keyhall.core.database import get_session
 from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space
 from keyhall.features.notifications.models import NotificationKind
@@ -15,18 +15,8 @@ REMINDER_LEAD_TIME = timedelta(minutes=15)
 MY_BOOKINGS_PATH = "/bookings/mine"
 
 
-def format_clock_time(local_time: datetime) -> str:
-    return f"{local_time:%I:%M %p}".removeprefix("0")
-
-
 def format_booking_time(booking: Booking) -> str:
-    """Return text such as "Tue, Jan 12, 10:00 AM – 11:00 AM CST"."""
-    start = booking.start.astimezone(booking.space.time_zone)
-    end = booking.end.astimezone(booking.space.time_zone)
-    return (
-        f"{start:%a, %b} {start.day}, "
-        f"{format_clock_time(start)} – {format_clock_time(end)} {end:%Z}"
-    )
+    return format_time_range(booking.start, booking.end, booking.space.time_zone)
 
 
 def format_location(space: Space) -> str:

@@ -8,7 +8,7 @@ from keyhall.core.audit import AuditEvent, FieldChange
 from keyhall.core.clock import format_day
 from keyhall.features.compliance.schemas import AuditChange
 from keyhall.features.compliance.service.license_roster import format_number
-from keyhall.features.media.models import MEDIA_URL_PREFIX
+from keyhall.features.media.models import is_upload_url
 
 SUBJECT_NOUNS = {
     "profile": "Account",
@@ -76,7 +76,7 @@ def format_text(field_name: str, text: str, time_zone: ZoneInfo) -> str:
     if INSTANT_FIELD_PATTERN.fullmatch(field_name):
         instant = datetime.fromisoformat(text).astimezone(time_zone)
         return f"{format_day(instant)}, {instant:%H:%M %Z}"
-    if field_name.endswith("url") and text.startswith(MEDIA_URL_PREFIX):
+    if field_name.endswith("url") and is_upload_url(text):
         return UPLOAD_LABEL
     return text
 

@@ -4,15 +4,13 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Select, cast, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, exists, func, or_, select
 
 from keyhall.core.access import Role
-from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.downloads import CsvCell
 from keyhall.core.pagination import fetch_page
-from keyhall.core.services import get_settings
-from keyhall.features.accounts.models import Office, Profile
+from keyhall.features.accounts.models import PROFILE_CURRENT_DATE, Office, Profile
 from keyhall.features.accounts.schemas import Profile as ProfileSchema
 from keyhall.features.compliance import schemas
 from keyhall.features.compliance.schemas import LicenseProblem
@@ -41,8 +39,7 @@ def match_holder(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
 
 def build_problem_conditions() -> dict[LicenseProblem, ColumnElement[bool]]:
     """The conditions need an outer join to Office, whose zone decides the date."""
-    time_zone = func.coalesce(Office.time_zone, get_settings().default_time_zone)
-    today = cast(func.timezone(time_zone, get_current_time()), Date)
+    today = PROFILE_CURRENT_DATE
     lacks_kind = or_(*(~match_holder(License.kind == kind) for kind in LicenseKind))
     return {
         LicenseProblem.EXPIRED: match_holder(License.expires_on < today),

@@ -11,7 +11,7 @@ from sqlalchemy.orm import joinedload
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.downloads import CsvCell
-from keyhall.core.pdf import BODY_FONT_SIZE, render_pdf
+from keyhall.core.pdf import BODY_FONT_SIZE, GOLD, GRAY, NAVY, render_pdf
 from keyhall.core.records import get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.compliance.service import people, records
@@ -28,9 +28,6 @@ if TYPE_CHECKING:
 TABLE_HEADER = ("Item", "Status", "Date", "Details")
 CSV_HEADER = [*people.PERSON_CSV_HEADER, "Section", *TABLE_HEADER]
 KIND_LABELS = {MustReadKind.POST: "Announcement", MustReadKind.ARTICLE: "Article"}
-NAVY = "#0F1826"
-GOLD = "#A8862A"
-GRAY = "#566172"
 RULE_COLOR = "#D5DAE1"
 HEADING_FILL = "#EEF1F5"
 PAGE_MARGIN = 44

@@ -21,8 +21,9 @@ from sqlalchemy import (
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
-from keyhall.features.accounts.models import Office, Profile
+from keyhall.features.accounts.models import PROFILE_CURRENT_DATE, Office, Profile
 from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space
+from keyhall.features.bookings.slots import MAX_BOOKING_DURATION
 from keyhall.features.compliance.schemas import Today, TodayItem, TodayItemKind
 from keyhall.features.confirmations.models import MustRead, MustReadKind
 from keyhall.features.confirmations.service import select_confirmation_time
@@ -35,11 +36,15 @@ MAX_ITEMS_PER_KIND = 20
 MAX_TITLE_LENGTH = 200
 BOOKING_PERIOD = timedelta(days=7)
 TRAINING_PERIOD = timedelta(days=14)
-# No booking is this long, so it bounds the index scan for one that is still running.
-BOOKING_LOOKBACK = timedelta(days=1)
 
 PROFILE_ID = bindparam("profile_id", type_=Profile.id.type)
 NOW = bindparam("now", type_=DateTime(timezone=True))
+TODAY = (
+    select(PROFILE_CURRENT_DATE)
+    .outerjoin_from(Profile, Office)
+    .where(Profile.id == PROFILE_ID)
+    .scalar_subquery()
+)
 
 Column = SQLColumnExpression[Any]
 NO_TIME = cast(null(), DateTime(timezone=True))
@@ -95,7 +100,7 @@ ITEMS = union_all(
     .where(
         IS_CONFIRMED,
         Booking.user_id == PROFILE_ID,
-        Booking.start.between(NOW - BOOKING_LOOKBACK, NOW + BOOKING_PERIOD),
+        Booking.start.between(NOW - MAX_BOOKING_DURATION, NOW + BOOKING_PERIOD),
         Booking.end > NOW,
     )
     .limit(1),
@@ -109,14 +114,14 @@ ITEMS = union_all(
     .where(
         IS_OUTSTANDING,
         Assignment.user_id == PROFILE_ID,
-        Assignment.due_date <= cast(NOW + TRAINING_PERIOD, Date),
+        Assignment.due_date <= TODAY + TRAINING_PERIOD.days,
     ),
     select_must_reads(MustReadKind.POST),
     select_must_reads(MustReadKind.ARTICLE),
     select_items(TodayItemKind.LICENSE, License.id, TITLE_SQL, day=License.expires_on).where(
         IS_CURRENT,
         License.profile_id == PROFILE_ID,
-        License.expires_on <= cast(NOW + EXPIRING_PERIOD, Date),
+        License.expires_on <= TODAY + EXPIRING_PERIOD.days,
     ),
 ).subquery()
 SELECT_ITEMS = select(ITEMS).order_by(ITEMS.c.day, ITEMS.c.time, ITEMS.c.id)

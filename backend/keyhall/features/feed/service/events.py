@@ -1,4 +1,4 @@
-"""RSVPs, and what the attendees of an event are told."""
+"""RSVPs, and the notifications to an event's attendees."""
 
 from datetime import datetime, timedelta
 from typing import Any
@@ -6,10 +6,10 @@ from uuid import UUID
 
 from sqlalchemy import Row, select
 
-from keyhall.core.clock import get_current_time
+from keyhall.core.clock import format_time_range, get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.pagination import Page, PageQuery, fetch_row_page
-from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.feed import schemas
 from keyhall.features.feed.errors import EventEndedError
 from keyhall.features.feed.models import Post, PostType, Rsvp, RsvpStatus
@@ -77,18 +77,11 @@ def list_attendees(
 ) -> Page[Row[*tuple[Any, ...]]]:
     get_post(post_id, PostType.EVENT)
     statement = (
-        select(Profile.id, Profile.name, Profile.title, Profile.photo_url, Profile.active)
+        select(*PERSON_SUMMARY_COLUMNS)
         .join(Rsvp, Rsvp.user_id == Profile.id)
         .where(Rsvp.post_id == post_id, Rsvp.status == status)
     )
     return fetch_row_page(statement, [Rsvp.created_at, Rsvp.user_id], query)
-
-
-def format_schedule(post: Post) -> str:
-    """Return text such as "Tue, Jan 12, 9:00 AM – 10:30 AM CST · Boardroom"."""
-    start, end = (time.astimezone(post.author.time_zone) for time in get_event_times(post))
-    end_day = "" if start.date() == end.date() else f"{end:%a, %b %-d}, "
-    return f"{start:%a, %b %-d, %-I:%M %p} – {end_day}{end:%-I:%M %p %Z} · {post.location}"
 
 
 def notify_attendees(
@@ -101,10 +94,11 @@ def notify_attendees(
 ) -> None:
     """Notify those who answered going or maybe."""
     attendee_ids = select(Rsvp.user_id).where(Rsvp.post_id == post.id, Rsvp.status != RsvpStatus.NO)
+    times = format_time_range(*get_event_times(post), post.author.time_zone)
     content = NotificationContent(
         kind=NotificationKind.EVENT,
         title=f"{title_prefix}: {get_headline(post)}",
-        body=format_schedule(post),
+        body=f"{times} · {post.location}",
         path=path,
         deduplication_key=deduplication_key,
     )

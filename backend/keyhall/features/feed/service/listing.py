@@ -13,7 +13,7 @@ from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
 from keyhall.core.pagination import PageQuery, decode_cursor, encode_cursor
-from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.confirmations.service import select_state
 from keyhall.features.feed import schemas
 from keyhall.features.feed.models import PollOption, PollVote, Post, PostType, Reaction, Rsvp
@@ -29,7 +29,7 @@ CURSOR_PARAMETERS = {
 }
 
 AUTHOR = (
-    select(Profile.id, Profile.name, Profile.title, Profile.photo_url, Profile.active)
+    select(*PERSON_SUMMARY_COLUMNS)
     .where(Profile.id == Post.author_id)
     .correlate(Post)
     .subquery("author")

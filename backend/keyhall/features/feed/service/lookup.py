@@ -4,6 +4,7 @@ from sqlalchemy import bindparam, select
 
 from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
+from keyhall.core.text import truncate_text
 from keyhall.features.accounts.models import Profile
 from keyhall.features.feed.models import Post, PostType
 
@@ -32,5 +33,4 @@ def can_manage_post(actor: Profile, post: Post) -> bool:
 
 def get_headline(post: Post) -> str:
     """Return the first line of the body, shortened, to name the post elsewhere."""
-    line = post.body.partition("\n")[0].strip()
-    return line if len(line) <= MAX_HEADLINE_LENGTH else f"{line[: MAX_HEADLINE_LENGTH - 1]}…"
+    return truncate_text(post.body.partition("\n")[0].strip(), MAX_HEADLINE_LENGTH)

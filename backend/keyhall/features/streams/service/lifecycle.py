@@ -14,7 +14,8 @@ from keyhall.core.errors import ConflictError, InvalidInputError
 from keyhall.core.realtime import emit_to_everyone
 from keyhall.core.records import acquire_transaction_lock, add_record, find_repeated_create
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.models import MEDIA_URL_PREFIX
+from keyhall.features.media.attachments import attach_video
+from keyhall.features.media.models import is_upload_url
 from keyhall.features.media.service import withdraw_media
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service import (
@@ -25,7 +26,6 @@ from keyhall.features.notifications.service import (
 from keyhall.features.streams.models import Stream, StreamStatus
 from keyhall.features.streams.schemas import StreamEvent
 from keyhall.features.streams.service.listing import find_live_stream
-from keyhall.features.training.service.module_media import attach_video
 
 URL_FIELDS = ("live_url", "recording_url")
 
@@ -150,7 +150,7 @@ def publish_recording(stream: Stream, actor: Profile, url: str) -> None:
     require_not_live(stream)
     if url == stream.recording_url:
         return
-    duration_sec = attach_video(url, actor) if url.startswith(MEDIA_URL_PREFIX) else None
+    duration_sec = attach_video(url, actor) if is_upload_url(url) else None
     withdraw_media(stream.recording_url)
     values = {
         "status": StreamStatus.ARCHIVED,

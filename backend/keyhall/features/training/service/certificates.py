@@ -1,7 +1,7 @@
 from typing import TYPE_CHECKING
 
 from keyhall.core.clock import format_day
-from keyhall.core.pdf import render_pdf
+from keyhall.core.pdf import GOLD, GRAY, NAVY, render_pdf
 from keyhall.core.services import get_settings
 from keyhall.features.training.errors import AssignmentIncompleteError
 from keyhall.features.training.models import Assignment
@@ -9,9 +9,6 @@ from keyhall.features.training.models import Assignment
 if TYPE_CHECKING:
     from fpdf import FPDF
 
-NAVY = "#0F1826"
-GOLD = "#A8862A"
-GRAY = "#566172"
 BORDER_INSET = 28
 TEXT_MARGIN = 80
 MIN_FONT_SIZE = 14

@@ -7,11 +7,10 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, Select, false, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
-from keyhall.core.clock import format_day, get_current_time, get_day_end
+from keyhall.core.clock import format_day, get_current_date, get_current_time, get_day_end
 from keyhall.core.database import get_session
 from keyhall.core.records import acquire_transaction_lock
-from keyhall.core.services import get_settings
-from keyhall.features.accounts.models import Office, Profile, Team
+from keyhall.features.accounts.models import PROFILE_TIME_ZONE, Office, Profile, Team
 from keyhall.features.training.models import Assignment, Course, ReminderStage
 from keyhall.features.training.service import notices
 
@@ -24,8 +23,8 @@ def lock_catalog() -> None:
 
 
 def build_deadline(due_date: date, time_zone: ZoneInfo) -> dict[str, date | datetime | int]:
-    """Return the deadline columns of an assignment whose learner is told of `due_date` now."""
-    today = get_current_time().astimezone(time_zone).date()
+    """Return the deadline columns of an assignment whose learner is notified of `due_date` now."""
+    today = get_current_date(time_zone)
     is_due_soon = (due_date - today).days <= notices.DUE_SOON_DAY_COUNT
     return {
         "due_date": due_date,
@@ -36,7 +35,7 @@ def build_deadline(due_date: date, time_zone: ZoneInfo) -> dict[str, date | date
 
 def create_assignments(course: Course, profile_ids: Select[UUID], time_zone: ZoneInfo) -> int:
     """Assign `course` to the profiles in `time_zone` that lack it, and return their count."""
-    due_date = get_current_time().astimezone(time_zone).date() + timedelta(course.due_days)
+    due_date = get_current_date(time_zone) + timedelta(course.due_days)
     values = {
         "course_id": course.id,
         "course_title": course.title,
@@ -60,13 +59,14 @@ def create_assignments(course: Course, profile_ids: Select[UUID], time_zone: Zon
 
 def enroll_profiles(course: Course, is_selected: ColumnElement[bool]) -> int:
     """Assign `course` to the selected active profiles. The caller holds `lock_catalog`."""
-    time_zone_name = func.coalesce(Office.time_zone, get_settings().default_time_zone)
     profile_ids = (
         select(Profile.id).select_from(Profile).outerjoin(Office).where(Profile.active, is_selected)
     )
-    names = get_session().scalars(profile_ids.with_only_columns(time_zone_name).distinct())
+    names = get_session().scalars(profile_ids.with_only_columns(PROFILE_TIME_ZONE).distinct())
     return sum(
-        create_assignments(course, profile_ids.where(time_zone_name == name), ZoneInfo(name))
+        create_assignments(
+            course, profile_ids.where(literal(name) == PROFILE_TIME_ZONE), ZoneInfo(name)
+        )
         for name in names.all()
     )
 

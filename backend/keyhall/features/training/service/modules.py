@@ -10,7 +10,8 @@ from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
 from keyhall.core.records import IdInUseError, add_record, get_record
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.models import MEDIA_URL_PREFIX
+from keyhall.features.media.attachments import attach_document, attach_video
+from keyhall.features.media.models import is_upload_url
 from keyhall.features.training import schemas
 from keyhall.features.training.errors import ModuleLimitError
 from keyhall.features.training.models import (
@@ -20,7 +21,7 @@ from keyhall.features.training.models import (
     ModuleProgress,
     QuizQuestion,
 )
-from keyhall.features.training.service import courses, module_media
+from keyhall.features.training.service import courses
 
 
 def get_module(course_id: UUID, module_id: UUID) -> Module:
@@ -49,14 +50,14 @@ def replace_media(
     module: Module, content: schemas.SaveModuleRequest, actor: Profile
 ) -> dict[str, FieldChange]:
     url = content.media_url
-    is_upload = url is not None and url.startswith(MEDIA_URL_PREFIX)
+    is_upload = url is not None and is_upload_url(url)
     values: dict[str, object] = {"media_url": url, "duration_sec": None, "page_count": None}
     if url == module.media_url and (is_upload or content.duration_sec is None):
         return {}
     if url and module.kind == ModuleKind.DOCUMENT:
-        values["page_count"] = module_media.attach_document(url, actor)
+        values["page_count"] = attach_document(url, actor)
     elif url and is_upload:
-        values["duration_sec"] = module_media.attach_video(url, actor)
+        values["duration_sec"] = attach_video(url, actor)
     elif url:
         values["duration_sec"] = content.duration_sec
 

@@ -1,4 +1,4 @@
-"""Reads the length of an uploaded video or document from the file itself."""
+"""Attaches an uploaded video or document, and reads its length from the file itself."""
 
 from typing import IO, BinaryIO, cast
 
@@ -7,9 +7,9 @@ from tinytag import TinyTag, TinyTagException
 from keyhall.core.errors import InvalidInputError
 from keyhall.core.threads import run_in_thread
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.models import MEDIA_URL_PREFIX, MediaAudience, MediaKind
+from keyhall.features.media.models import MediaAudience, MediaKind, is_upload_url
+from keyhall.features.media.schemas import MAX_DURATION_SEC
 from keyhall.features.media.service import attach_media, open_media
-from keyhall.features.training.schemas import MAX_DURATION_SEC
 
 # The containers that both iOS and Android play.
 VIDEO_CONTENT_TYPES = frozenset({"video/mp4", "video/quicktime", "video/x-m4v"})
@@ -68,7 +68,7 @@ def attach_video(url: str, actor: Profile) -> int:
 
 def attach_document(url: str, actor: Profile) -> int:
     """Return the page count of the upload."""
-    if not url.startswith(MEDIA_URL_PREFIX):
+    if not is_upload_url(url):
         raise UnreadableDocumentError(f"url={url} is not an upload")
     media = attach_media(url, actor, MediaAudience.EVERYONE)
     if media.kind != MediaKind.PDF:
