@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatPlaybackTime } from '@/features/training/labels';
-import { accents, sizes, spacing } from '@/theme/tokens';
+import { accents, radii, sizes, spacing } from '@/theme/tokens';
 
 import type { TranscriptLine } from '../queries';
 
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.cardPadding,
     paddingVertical: spacing.md,
   },
-  current: { backgroundColor: accents.neutral.container },
+  current: { borderRadius: radii.lg, backgroundColor: accents.neutral.container },
   time: { minWidth: 36 },
 });
