@@ -12,16 +12,17 @@ import { TREND_METRICS } from '../trendMetrics';
 import { ChartCard } from './ChartCard';
 import { TrendChart } from './TrendChart';
 
-const METRIC_OPTIONS = TREND_METRICS.map((metric) => ({ value: metric, label: metric.label }));
+const METRIC_OPTIONS = TREND_METRICS.map(({ field, label }) => ({ value: field, label }));
 
 export function TrendCard({ trend }: { trend: Schemas['AnalyticsDay'][] }) {
-  const [metric, setMetric] = useState(TREND_METRICS[0]);
+  const [field, setField] = useState(TREND_METRICS[0].field);
   const [selectedDay, setSelectedDay] = useState<string>();
   const [isTableOpen, setIsTableOpen] = useState(false);
+  const metric = TREND_METRICS.find((other) => other.field === field) ?? TREND_METRICS[0];
   const formatValue = metric.isPercent ? formatPercent : formatNumber;
   const points = trend.map((day) => ({
     label: formatShortDate(day.day),
-    value: day[metric.field],
+    value: day[field],
   }));
   const touchedIndex = trend.findIndex(({ day }) => day === selectedDay);
   const selectedIndex = touchedIndex < 0 ? trend.length - 1 : touchedIndex;
@@ -29,7 +30,7 @@ export function TrendCard({ trend }: { trend: Schemas['AnalyticsDay'][] }) {
 
   return (
     <>
-      <FilterChips options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
+      <FilterChips options={METRIC_OPTIONS} value={field} onChange={setField} />
       <ChartCard
         title={formatValue(selectedPoint?.value ?? null)}
         titleVariant="headline"
