@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from functools import partial
 from uuid import UUID
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
@@ -16,11 +17,21 @@ from keyhall.core.socket_managers import LocalSocketManager, RedisSocketManager
 MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
+def decline_socket_compression(application: WSGIApplication) -> WSGIApplication:
+    """Android offers permessage-deflate, whose buffers would double the memory of a socket."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return application(environ, start_response)
+
+    return handle_request
+
+
 def create_socket_server(app: Flask, settings: Settings) -> SocketIO:
     manager = (
         RedisSocketManager(str(settings.redis_url)) if settings.redis_url else LocalSocketManager()
     )
-    return SocketIO(
+    socket_server = SocketIO(
         app,
         async_mode=settings.socket_async_mode,
         client_manager=manager,
@@ -30,6 +41,8 @@ def create_socket_server(app: Flask, settings: Settings) -> SocketIO:
         manage_session=False,
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
     )
+    app.wsgi_app = decline_socket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+    return socket_server
 
 
 def get_socket_server() -> SocketIO:

@@ -4,8 +4,20 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, literal, select, tuple_, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    func,
+    select,
+    tuple_,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.sql.dml import ReturningInsert
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
@@ -26,6 +38,19 @@ EXPAND_BROADCASTS_TASK = "notifications.expand_broadcasts"
 DELIVER_PUSHES_TASK = "notifications.deliver_pushes"
 # Keeps a push well under the 4 KB that Apple and Google accept.
 MAX_TEXT_LENGTH = 200
+
+CONTENT_COLUMNS = (
+    Notification.kind,
+    Notification.title,
+    Notification.body,
+    Notification.path,
+    Notification.deduplication_key,
+    Notification.created_at,
+)
+INSERT_PUSH = insert(PendingPush).inline()
+COUNT_UNREAD = select(func.count()).where(
+    Notification.profile_id == bindparam("profile_id"), Notification.read_at.is_(None)
+)
 
 
 @dataclass(frozen=True)
@@ -57,37 +82,54 @@ def queue_pushes(profile_ids: Collection[UUID], title: str, body: str, path: str
         "path": path,
         "due_at": get_current_time(),
     }
-    get_session().execute(
-        insert(PendingPush), [{"profile_id": profile_id, **content} for profile_id in profile_ids]
+    get_session().connection().execute(
+        INSERT_PUSH, [{"profile_id": profile_id, **content} for profile_id in profile_ids]
     )
     enqueue_task(DELIVER_PUSHES_TASK)
 
 
-def notify_matching_profiles(condition: ColumnElement[bool], content: NotificationContent) -> int:
-    """Notify the active profiles that match `condition` and return how many were notified."""
-    values = {
-        Notification.kind: content.kind,
-        Notification.title: shorten_text(content.title),
-        Notification.body: shorten_text(content.body),
-        Notification.path: content.path,
-        Notification.deduplication_key: content.deduplication_key,
-        Notification.created_at: get_current_time(),
-    }
-    rows = select(Profile.id, *(literal(value, column.type) for column, value in values.items()))
-    statement = (
+def build_notification_insert(condition: ColumnElement[bool]) -> ReturningInsert[UUID]:
+    values = [bindparam(f"new_{column.key}", type_=column.type) for column in CONTENT_COLUMNS]
+    rows = select(Profile.id, *values).where(Profile.active, condition)
+    return (
         insert(Notification)
-        .from_select([Notification.profile_id, *values], rows.where(Profile.active, condition))
+        .from_select([Notification.profile_id, *CONTENT_COLUMNS], rows)
         .on_conflict_do_nothing()
         .returning(Notification.profile_id)
     )
-    profile_ids = get_session().scalars(statement).all()
+
+
+NOTIFY_PROFILES = build_notification_insert(
+    Profile.id == any_(bindparam("profile_ids", type_=ARRAY(Uuid)))
+)
+
+
+def insert_notifications(
+    statement: ReturningInsert[UUID], content: NotificationContent, **parameters: object
+) -> int:
+    parameters.update(
+        new_kind=content.kind,
+        new_title=shorten_text(content.title),
+        new_body=shorten_text(content.body),
+        new_path=content.path,
+        new_deduplication_key=content.deduplication_key,
+        new_created_at=get_current_time(),
+    )
+    session = get_session()
+    session.flush()
+    profile_ids = session.connection().scalars(statement, parameters).all()
     queue_pushes(profile_ids, content.title, content.body, content.path)
     emit_notifications_changed(profile_ids)
     return len(profile_ids)
 
 
+def notify_matching_profiles(condition: ColumnElement[bool], content: NotificationContent) -> int:
+    """Notify the active profiles that match `condition` and return how many were notified."""
+    return insert_notifications(build_notification_insert(condition), content)
+
+
 def notify_profiles(profile_ids: Collection[UUID], content: NotificationContent) -> int:
-    return notify_matching_profiles(Profile.id.in_(profile_ids), content)
+    return insert_notifications(NOTIFY_PROFILES, content, profile_ids=list(profile_ids))
 
 
 def notify_everyone(content: NotificationContent, *, excluded_profile_id: UUID | None) -> None:
@@ -173,7 +215,7 @@ def is_unread_by(profile: Profile) -> ColumnElement[bool]:
 
 
 def count_unread_notifications(profile: Profile) -> int:
-    return get_session().scalars(select(func.count()).where(is_unread_by(profile))).one()
+    return get_session().scalars(COUNT_UNREAD, {"profile_id": profile.id}).one()
 
 
 def mark_notifications_read(profile: Profile, notification_ids: Sequence[UUID] | None) -> None:

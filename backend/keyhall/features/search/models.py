@@ -16,7 +16,12 @@ def build_title_vector(title: SQLColumnExpression[str]) -> ColumnElement[str]:
 
 WORD_INDEXES = [
     Index(f"ix_{table_name}_title_words", build_title_vector(title), postgresql_using="gin")
-    for table_name, title in {"articles": Article.title, "profiles": Profile.name}.items()
+    for table_name, title in {
+        "articles": Article.title,
+        "courses": Course.title,
+        "profiles": Profile.name,
+        "resources": Resource.title,
+    }.items()
 ]
 TRIGRAM_INDEXES = [
     Index(

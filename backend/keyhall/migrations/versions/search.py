@@ -13,7 +13,12 @@ def upgrade() -> None:
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
         RETURN build_prefix_query(value, ' <-> ')
     """)
-    for table_name, column_name in (("articles", "title"), ("profiles", "name")):
+    for table_name, column_name in (
+        ("articles", "title"),
+        ("courses", "title"),
+        ("profiles", "name"),
+        ("resources", "title"),
+    ):
         op.execute(
             f"CREATE INDEX ix_{table_name}_title_words ON {table_name}"
             f" USING gin (to_tsvector('simple', split_words({column_name})))"

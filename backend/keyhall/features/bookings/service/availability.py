@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import DateTime, and_, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from keyhall.core.clock import get_current_time, get_day_end, get_day_start
@@ -26,6 +26,25 @@ ALTERNATIVE_SEARCH_DURATION = timedelta(days=7)
 MAX_ALTERNATIVE_SPACES = 3
 UNIT_SUFFIX_PATTERN = re.compile(r"[\s#-]+(?:\d+|[a-z])$")
 
+RANGE_START = bindparam("range_start", type_=DateTime(timezone=True))
+# The first comparison gives the indexes a lower bound.
+IS_CONFIRMED_AFTER_START = and_(
+    IS_CONFIRMED, Booking.start > RANGE_START - MAX_BOOKING_DURATION, Booking.end > RANGE_START
+)
+IS_CONFIRMED_IN_RANGE = IS_CONFIRMED_AFTER_START & (Booking.start < bindparam("range_end"))
+SELECT_BOOKED_RANGES = select(Booking.start, Booking.end).where(
+    Booking.space_id == bindparam("space_id"), IS_CONFIRMED_IN_RANGE
+)
+SELECT_ACTIVE_SPACES = (
+    select(Space)
+    .where(Space.office_id == bindparam("office_id"), Space.active)
+    .options(joinedload(Space.office, innerjoin=True))
+    .order_by(Space.name)
+)
+SELECT_UNBOOKED_SPACES = SELECT_ACTIVE_SPACES.where(
+    ~select(Booking.id).where(Booking.space_id == Space.id, IS_CONFIRMED_IN_RANGE).exists()
+)
+
 
 @dataclass(frozen=True)
 class Alternatives:
@@ -33,31 +52,18 @@ class Alternatives:
     other_spaces: list[Space]
 
 
-def is_confirmed_after(instant: datetime) -> ColumnElement[bool]:
-    """Match confirmed bookings that end after `instant`, with a lower bound for the indexes."""
-    return and_(IS_CONFIRMED, Booking.start > instant - MAX_BOOKING_DURATION, Booking.end > instant)
-
-
-def is_confirmed_during(time_range: TimeRange) -> ColumnElement[bool]:
-    return is_confirmed_after(time_range.start) & (Booking.start < time_range.end)
+def bind_range(time_range: TimeRange) -> dict[str, datetime]:
+    """Return the parameters of IS_CONFIRMED_IN_RANGE."""
+    return {"range_start": time_range.start, "range_end": time_range.end}
 
 
 def list_active_spaces(office_id: UUID) -> list[Space]:
-    statement = (
-        select(Space)
-        .where(Space.office_id == office_id, Space.active)
-        .options(joinedload(Space.office, innerjoin=True))
-        .order_by(Space.name)
-    )
-    return list(get_session().scalars(statement))
+    return list(get_session().scalars(SELECT_ACTIVE_SPACES, {"office_id": office_id}))
 
 
 def list_booked_ranges(space: Space, time_range: TimeRange) -> list[TimeRange]:
-    rows = get_session().execute(
-        select(Booking.start, Booking.end).where(
-            Booking.space_id == space.id, is_confirmed_during(time_range)
-        )
-    )
+    parameters = {"space_id": space.id, **bind_range(time_range)}
+    rows = get_session().execute(SELECT_BOOKED_RANGES, parameters)
     return [TimeRange(start, end) for start, end in rows]
 
 
@@ -100,14 +106,8 @@ def check_availability(space: Space, time_range: TimeRange) -> None:
 
 def list_free_spaces(office_id: UUID, time_range: TimeRange) -> list[Space]:
     """Return the active spaces that are open and unbooked throughout `time_range`."""
-    is_booked = select(Booking.id).where(
-        Booking.space_id == Space.id, is_confirmed_during(time_range)
-    )
-    spaces = get_session().scalars(
-        select(Space)
-        .where(Space.office_id == office_id, Space.active, ~is_booked.exists())
-        .order_by(Space.name)
-    )
+    parameters = {"office_id": office_id, **bind_range(time_range)}
+    spaces = get_session().scalars(SELECT_UNBOOKED_SPACES, parameters)
     return [space for space in spaces if space.opening_hours.includes_range(time_range)]
 
 

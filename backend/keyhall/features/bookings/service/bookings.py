@@ -3,17 +3,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from psycopg.errors import ExclusionViolation
-from sqlalchemy import ColumnElement, Select, select
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from keyhall.core.audit import FieldChange, record_audit_event
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.errors import ForbiddenError
-from keyhall.core.pagination import Page, PageQuery, fetch_page
-from keyhall.core.records import add_record, find_repeated_create, get_record
+from keyhall.core.pagination import EntityPager, Page, PageQuery
+from keyhall.core.records import find_repeated_create, get_record
 from keyhall.features.accounts.errors import AccountDisabledError
 from keyhall.features.accounts.models import Profile
 from keyhall.features.bookings.errors import BookingStartedError, SlotTakenError
@@ -25,17 +25,29 @@ from keyhall.features.bookings.models import (
     Space,
 )
 from keyhall.features.bookings.service.availability import (
-    is_confirmed_after,
+    IS_CONFIRMED_AFTER_START,
     validate_booking_rules,
 )
 from keyhall.features.bookings.service.notices import format_booking_time, notify_cancellation
 from keyhall.features.bookings.slots import TimeRange
 
+LOCK_PROFILE = (
+    select(Profile.active).where(Profile.id == bindparam("user_id")).with_for_update(read=True)
+)
+INSERT_UNLESS_TAKEN = (
+    insert(Booking).on_conflict_do_nothing(constraint="ex_bookings_overlap").returning(Booking)
+)
+SELECT_UPCOMING_BOOKINGS = (
+    select(Booking)
+    .where(Booking.user_id == bindparam("user_id"), IS_CONFIRMED_AFTER_START)
+    .options(joinedload(Booking.space, innerjoin=True).joinedload(Space.office, innerjoin=True))
+)
+UPCOMING_BOOKING_PAGER = EntityPager(SELECT_UPCOMING_BOOKINGS, [Booking.start, Booking.id])
+
 
 def lock_active_profile(profile: Profile) -> None:
     """A concurrent deactivation either precedes this check or waits and sees the new booking."""
-    statement = select(Profile.active).where(Profile.id == profile.id).with_for_update(read=True)
-    if not get_session().scalar(statement):
+    if not get_session().scalar(LOCK_PROFILE, {"user_id": profile.id}):
         raise AccountDisabledError
 
 
@@ -48,45 +60,31 @@ def create_booking(
 ) -> Booking:
     """Holds the space's row lock: unordered inserts deadlock on the exclusion constraint.
 
-    The insert has its own savepoint, so the transaction stays usable after a SlotTakenError.
+    An overlap skips the insert, so the transaction stays usable after a SlotTakenError.
     """
     if booking := find_repeated_create(Booking, booking_id, Booking.user_id, user.id):
         return booking
     lock_active_profile(user)
     space = get_record(Space, space_id, lock=True)
     validate_booking_rules(space, time_range)
-    booking = Booking(
-        id=booking_id,
-        space=space,
-        user_id=user.id,
-        start=time_range.start,
-        end=time_range.end,
-        created_via=created_via,
-    )
-    try:
-        with get_session().begin_nested():
-            return add_record(booking)
-    except IntegrityError as error:
-        if isinstance(error.orig, ExclusionViolation):
-            raise SlotTakenError from error
-        raise
-
-
-def select_upcoming_bookings(user: Profile) -> Select[Booking]:
-    """Select the bookings of `user` that have not ended, with their spaces and offices."""
-    return (
-        select(Booking)
-        .where(Booking.user_id == user.id, is_confirmed_after(get_current_time()))
-        .options(joinedload(Booking.space, innerjoin=True).joinedload(Space.office, innerjoin=True))
-    )
+    values = {
+        "id": booking_id,
+        "space_id": space.id,
+        "user_id": user.id,
+        "start": time_range.start,
+        "end": time_range.end,
+        "created_via": created_via,
+    }
+    booking = get_session().scalar(INSERT_UNLESS_TAKEN, values)
+    if booking is None:
+        raise SlotTakenError
+    set_committed_value(booking, "space", space)
+    return booking
 
 
 def list_upcoming_bookings(user: Profile, query: PageQuery) -> Page[Booking]:
-    return fetch_page(select_upcoming_bookings(user), [Booking.start, Booking.id], query)
-
-
-def find_next_booking(user: Profile) -> Booking | None:
-    return get_session().scalar(select_upcoming_bookings(user).order_by(Booking.start).limit(1))
+    """List the bookings of `user` that have not ended, with their spaces and offices."""
+    return UPCOMING_BOOKING_PAGER.fetch_page(query, user_id=user.id, range_start=get_current_time())
 
 
 def get_managed_booking(booking_id: UUID, actor: Profile, *, lock: bool = False) -> Booking:

@@ -5,7 +5,7 @@ from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
@@ -13,22 +13,27 @@ from keyhall.core.records import get_record
 from keyhall.features.accounts.models import Office, Profile
 from keyhall.features.bookings import schemas
 from keyhall.features.bookings.models import Booking, Space
-from keyhall.features.bookings.service.availability import is_confirmed_during, list_active_spaces
+from keyhall.features.bookings.service.availability import (
+    IS_CONFIRMED_IN_RANGE,
+    bind_range,
+    list_active_spaces,
+)
 from keyhall.features.bookings.slots import TimeRange, get_day_range
+
+SELECT_OFFICE_BOOKINGS = (
+    select(Booking.id, Booking.space_id, Booking.user_id, Booking.start, Booking.end, Profile.name)
+    .join(Booking.space)
+    .join(Booking.user)
+    .where(Space.office_id == bindparam("office_id"), IS_CONFIRMED_IN_RANGE)
+    .order_by(Booking.start)
+)
 
 
 def list_bookings_by_space(
     viewer: Profile, office: Office, day_range: TimeRange
 ) -> defaultdict[UUID, list[schemas.ScheduledBooking]]:
-    rows = get_session().execute(
-        select(
-            Booking.id, Booking.space_id, Booking.user_id, Booking.start, Booking.end, Profile.name
-        )
-        .join(Booking.space)
-        .join(Booking.user)
-        .where(Space.office_id == office.id, is_confirmed_during(day_range))
-        .order_by(Booking.start)
-    )
+    parameters = {"office_id": office.id, **bind_range(day_range)}
+    rows = get_session().execute(SELECT_OFFICE_BOOKINGS, parameters)
     bookings_by_space = defaultdict(list)
     for booking_id, space_id, user_id, start, end, owner_name in rows:
         bookings_by_space[space_id].append(

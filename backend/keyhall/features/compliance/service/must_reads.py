@@ -28,7 +28,8 @@ from keyhall.features.notifications.service import NotificationContent, notify_m
 
 CSV_HEADER = [*people.PERSON_CSV_HEADER, "Title", "Status", "Revision", "Confirmed at"]
 IS_ASKED = Profile.active & (Profile.id != MustRead.requester_id)
-IS_CONFIRMED = Confirmation.id.is_not(None)
+# On the join column, so that PostgreSQL plans the negation as an anti join.
+IS_CONFIRMED = Confirmation.profile_id.is_not(None)
 
 
 def select_readers(must_read_id: UUID, *columns: Any) -> Select[*tuple[Any, ...]]:
