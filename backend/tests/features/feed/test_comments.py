@@ -4,7 +4,13 @@ from uuid import uuid4
 import pytest
 
 from keyhall.core.audit import AuditEvent
-from tests.features.feed.factories import add_comment, create_post, list_notification_titles
+from keyhall.features.notifications.models import PendingPush
+from tests.features.feed.factories import (
+    add_comment,
+    create_post,
+    list_notification_bodies,
+    list_notification_titles,
+)
 from tests.support.concurrency import run_concurrently
 from tests.support.database import assert_max_queries, list_records, reload
 from tests.support.paging import list_all_items
@@ -91,3 +97,25 @@ def test_only_changes_by_others_are_audited(agent_client, admin_client, staff_cl
     staff_client.delete(comment_path)
 
     assert sorted(event.action for event in list_records(AuditEvent)) == ["deleted", "updated"]
+
+
+def test_removed_comment_leaves_notifications(agent_client, staff_client, post, comment_path):
+    add_comment(agent_client, post, "Kept")
+
+    agent_client.delete(comment_path)
+
+    assert list_notification_bodies(staff_client) == ["Kept"]
+
+
+def test_removed_comment_is_not_pushed(agent_client, post, comment_path):
+    add_comment(agent_client, post, "Kept")
+
+    agent_client.delete(comment_path)
+
+    assert [push.body for push in list_records(PendingPush)] == ["Kept"]
+
+
+def test_edited_comment_replaces_notification_text(admin_client, staff_client, comment_path):
+    admin_client.patch(comment_path, json={"body": "Moderated"})
+
+    assert list_notification_bodies(staff_client) == ["Moderated"]

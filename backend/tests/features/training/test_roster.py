@@ -192,3 +192,12 @@ def test_export_escapes_formulas(admin_client, agent, course, complete_course):
 
     [row] = csv.DictReader(io.StringIO(response.data.decode("utf-8-sig")))
     assert (row["Name"], row["Status"], row["Score"]) == ("'=HYPERLINK(1)", "Completed", "80")
+
+
+def test_withdrawal_removes_learner_notifications(admin_client, agent, other_agent, course):
+    assign_course(admin_client, course, userIds=[str(agent.id), str(other_agent.id)])
+
+    admin_client.delete(f"/assignments/{list_assignments(agent)[0].id}")
+
+    assert list_notification_titles(agent) == []
+    assert list_notification_titles(other_agent) == ["New course: Fair housing"]

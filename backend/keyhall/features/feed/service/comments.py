@@ -13,7 +13,12 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.feed.models import Comment, Post
 from keyhall.features.feed.service.lookup import can_manage_post, get_headline, get_post
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import NotificationContent, notify_profiles
+from keyhall.features.notifications.service import (
+    NotificationContent,
+    notify_profiles,
+    replace_content_body,
+    withdraw_content,
+)
 
 COMMENT_PAGER = RowPager(
     select(
@@ -38,6 +43,16 @@ def list_comments(post_id: UUID, query: PageQuery) -> Page[Row[*tuple[Any, ...]]
     return COMMENT_PAGER.fetch_page(query, post_id=post_id)
 
 
+def build_notification(comment: Comment, post: Post) -> NotificationContent:
+    return NotificationContent(
+        kind=NotificationKind.COMMENT,
+        title=f"{comment.author.name} commented on your post",
+        body=comment.body,
+        path=post.path,
+        deduplication_key=f"comment:{comment.id}",
+    )
+
+
 def create_comment(comment_id: UUID, post_id: UUID, author: Profile, body: str) -> Comment:
     if comment := find_repeated_create(Comment, comment_id, Comment.author_id, author.id):
         return comment
@@ -45,10 +60,7 @@ def create_comment(comment_id: UUID, post_id: UUID, author: Profile, body: str) 
     post.comment_count += 1
     comment = add_record(Comment(id=comment_id, post_id=post_id, author=author, body=body))
     if author.id != post.author_id:
-        content = NotificationContent(
-            NotificationKind.COMMENT, f"{author.name} commented on your post", body, post.path
-        )
-        notify_profiles([post.author_id], content)
+        notify_profiles([post.author_id], build_notification(comment, post))
     return comment
 
 
@@ -77,6 +89,7 @@ def edit_comment(comment_id: UUID, editor: Profile, body: str) -> Comment:
     if body != comment.body:
         comment.body = body
         comment.edited_at = get_current_time()
+        replace_content_body(build_notification(comment, post))
         audit_moderation(comment, post, editor, "updated")
     return comment
 
@@ -87,4 +100,5 @@ def delete_comment(comment_id: UUID, actor: Profile) -> None:
         raise ForbiddenError(f"profile_id={actor.id} cannot delete comment_id={comment_id}")
     comment.deleted_at = get_current_time()
     post.comment_count -= 1
+    withdraw_content(build_notification(comment, post))
     audit_moderation(comment, post, actor, "deleted")

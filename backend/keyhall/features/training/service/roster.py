@@ -15,6 +15,7 @@ from keyhall.core.errors import InvalidInputError
 from keyhall.core.pagination import Page, fetch_page
 from keyhall.features.accounts.groups import get_selected_group
 from keyhall.features.accounts.models import Profile, Team
+from keyhall.features.notifications.service import withdraw_profile_notifications
 from keyhall.features.training import schemas
 from keyhall.features.training.errors import AssignmentCompletedError, CourseNotPublishedError
 from keyhall.features.training.models import (
@@ -168,6 +169,9 @@ def extend_assignment(assignment_id: UUID, actor: Profile, due_date: date) -> As
 def withdraw_assignment(assignment_id: UUID, actor: Profile) -> None:
     assignment = lock_open_assignment(assignment_id)
     assignment.is_current = False
+    withdraw_profile_notifications(
+        assignment.user_id, notices.get_course_path(assignment.course_id)
+    )
     audit_due_date(actor, "withdrawn", assignment, None)
 
 
