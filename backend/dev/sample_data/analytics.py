@@ -14,7 +14,7 @@ WEEKEND_FACTOR = 0.4
 
 
 def seed_analytics(brokerage: Brokerage) -> None:
-    """Give each active person a habit of their own, which grows over the period."""
+    """Give each active person a usage probability, which increases over the period."""
     random = Random(8)
     rows = []
     for profile in brokerage.people.values():

@@ -3,9 +3,9 @@ from typing import Any
 
 from dev.sample_data.brokerage import Brokerage, read_seed_data
 from keyhall.core.database import get_session
-from keyhall.features.knowledge.excerpts import build_excerpt
 from keyhall.features.knowledge.models import Article, GlossaryEntry, Phrasing
-from keyhall.features.knowledge.service import add_revision
+from keyhall.features.knowledge.service.articles import add_revision
+from keyhall.features.knowledge.service.excerpts import build_excerpt
 
 UNPUBLISHED_ARTICLES: list[dict[str, Any]] = [
     {

@@ -14,6 +14,8 @@ from icalendar import Calendar, Event
 from keyhall.core.clock import get_current_time
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+# The `yield_per` of an export's query.
+CSV_BATCH_SIZE = 500
 CSV_CHUNK_CHARACTERS = 64 * 1024
 # Excel reads a CSV file as UTF-8 only when it starts with this.
 BYTE_ORDER_MARK = "\ufeff"

@@ -1,6 +1,6 @@
 """SQL expressions for matching user text without regard to case or accents."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, func, select, true
 
 MAX_QUERY_WORD_COUNT = 12
 
@@ -20,12 +20,12 @@ def contains_words(normalized_text: SQLColumnExpression[str], query: str) -> Col
     return and_(true(), *(normalized_text.like(pattern) for pattern in patterns))
 
 
-def build_prefix_query(query: str) -> ColumnElement[str]:
-    """Return a tsquery that needs every word of `query` as a prefix; no word matches nothing."""
-    words = query.split()[:MAX_QUERY_WORD_COUNT]
-    return func.build_prefix_query(" ".join(words))
-
-
 def matches_prefixes(search_vector: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
-    """Match a `SEARCH_VECTOR_SQL` column against `query`. A GIN index serves it."""
-    return search_vector.bool_op("@@")(build_prefix_query(query))
+    """Match a `SEARCH_VECTOR_SQL` column that has every word of `query` as a prefix.
+
+    A GIN index serves it. A `query` without a word matches nothing.
+    """
+    words = query.split()[:MAX_QUERY_WORD_COUNT]
+    # As a subquery the tsquery is built once, not for each row that a prepared plan filters.
+    text_query = select(func.build_prefix_query(" ".join(words))).scalar_subquery()
+    return search_vector.bool_op("@@")(text_query)

@@ -37,7 +37,7 @@ def get_profile_key() -> str:
     return str(get_current_profile().id)
 
 
-def is_refused(response: Response) -> bool:
+def is_unauthorized(response: Response) -> bool:
     return response.status_code == UnauthorizedError.status_code
 
 
@@ -46,10 +46,10 @@ def limit_sign_in(view: Callable[Parameters, Result]) -> Callable[Parameters, Re
         # Failures count only once answered, so this bounds a burst of concurrent guesses.
         limiter.limit("30/minute", key_func=get_sign_in_email),
         limiter.limit(
-            "10 per 15 minutes", key_func=get_sign_in_email_and_address, deduct_when=is_refused
+            "10 per 15 minutes", key_func=get_sign_in_email_and_address, deduct_when=is_unauthorized
         ),
-        limiter.limit("50/hour", key_func=get_sign_in_email, deduct_when=is_refused),
-        limiter.limit("300 per 5 minutes", deduct_when=is_refused),
+        limiter.limit("50/hour", key_func=get_sign_in_email, deduct_when=is_unauthorized),
+        limiter.limit("300 per 5 minutes", deduct_when=is_unauthorized),
     ):
         view = limit(view)
     return view

@@ -10,7 +10,7 @@ from keyhall.features.accounts.models import EmailCode, SsoAttempt
 from keyhall.features.accounts.sessions import delete_expired_sessions
 
 
-def delete_expired_proofs() -> None:
+def delete_expired_challenges() -> None:
     now = get_current_time()
     get_session().execute(delete(EmailCode).where(EmailCode.expires_at <= now))
     get_session().execute(delete(SsoAttempt).where(SsoAttempt.expires_at <= now))
@@ -18,6 +18,8 @@ def delete_expired_proofs() -> None:
 
 TASKS = [
     BackgroundTask(DELIVER_MAIL_TASK, deliver_mail, timedelta(seconds=15)),
-    BackgroundTask("accounts.delete_expired_proofs", delete_expired_proofs, timedelta(hours=1)),
+    BackgroundTask(
+        "accounts.delete_expired_challenges", delete_expired_challenges, timedelta(hours=1)
+    ),
     BackgroundTask("accounts.delete_expired_sessions", delete_expired_sessions, time(3, 0)),
 ]

@@ -9,15 +9,8 @@ from keyhall.core.pagination import PageQuery
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.accounts.models import Office, Team
 from keyhall.features.accounts.schemas import Profile
-from keyhall.features.directory import (
-    counts,
-    groups,
-    profiles,
-    roster,
-    roster_file,
-    schemas,
-    search,
-)
+from keyhall.features.directory import schemas
+from keyhall.features.directory.service import counts, groups, profiles, roster, roster_file, search
 
 blueprint = APIBlueprint("directory", __name__)
 

@@ -18,7 +18,7 @@ from keyhall.features.escalations.assignment import (
 from keyhall.features.escalations.models import Escalation, EscalationRoute, EscalationStatus
 from keyhall.features.escalations.schemas import EscalationEvent
 from keyhall.features.escalations.service import lock_handled_escalation
-from keyhall.features.messages.service import send_direct_message
+from keyhall.features.messages.service.sending import send_direct_message
 from keyhall.features.notifications.service import notify_profiles, shorten_text
 
 

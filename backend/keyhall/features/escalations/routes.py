@@ -15,7 +15,7 @@ from keyhall.features.escalations import (
     teaching,
 )
 from keyhall.features.escalations.models import Escalation, EscalationRoute
-from keyhall.features.knowledge.service import get_readable_article
+from keyhall.features.knowledge.service.articles import get_readable_article
 
 blueprint = APIBlueprint("escalations", __name__)
 

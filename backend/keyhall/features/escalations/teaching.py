@@ -15,8 +15,8 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.escalations.models import Escalation
 from keyhall.features.escalations.schemas import DraftArticleRequest
 from keyhall.features.knowledge.models import Article, Phrasing
-from keyhall.features.knowledge.phrasings import add_phrasing, lock_phrasings
-from keyhall.features.knowledge.service import create_article
+from keyhall.features.knowledge.service.articles import create_article
+from keyhall.features.knowledge.service.phrasings import add_phrasing, lock_phrasings
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service import NotificationContent, notify_matching_profiles
 

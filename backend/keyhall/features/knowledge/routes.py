@@ -7,8 +7,9 @@ from keyhall.core.pagination import PageQuery
 from keyhall.core.records import get_record
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.confirmations.service import find_state
-from keyhall.features.knowledge import glossary, phrasings, schemas, service
+from keyhall.features.knowledge import schemas
 from keyhall.features.knowledge.models import Article, ArticleRevision, GlossaryEntry
+from keyhall.features.knowledge.service import articles, glossary, phrasings
 
 blueprint = APIBlueprint("knowledge", __name__)
 
@@ -23,14 +24,14 @@ def serialize_article(article: Article) -> schemas.Article:
 @blueprint.input(schemas.ArticleQuery, location="query", arg_name="query")
 @blueprint.output(schemas.ArticlePage)
 def list_articles(query: schemas.ArticleQuery) -> schemas.ArticlePage:
-    return schemas.ArticlePage.model_validate(service.list_articles(get_current_profile(), query))
+    return schemas.ArticlePage.model_validate(articles.list_articles(get_current_profile(), query))
 
 
 @blueprint.get("/article-topics")
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(schemas.ArticleTopicPage)
 def list_topics(query: PageQuery) -> schemas.ArticleTopicPage:
-    return schemas.ArticleTopicPage.model_validate(service.list_topics(query))
+    return schemas.ArticleTopicPage.model_validate(articles.list_topics(query))
 
 
 @blueprint.post("/articles")
@@ -38,7 +39,7 @@ def list_topics(query: PageQuery) -> schemas.ArticleTopicPage:
 @blueprint.input(schemas.CreateArticleRequest, arg_name="body")
 @blueprint.output(schemas.Article, status_code=201)
 def create_article(body: schemas.CreateArticleRequest) -> schemas.Article:
-    article = service.create_article(
+    article = articles.create_article(
         body.id,
         get_current_profile(),
         title=body.title,
@@ -53,7 +54,7 @@ def create_article(body: schemas.CreateArticleRequest) -> schemas.Article:
 @blueprint.get("/articles/<uuid:id>")
 @blueprint.output(schemas.Article)
 def get_article(id: UUID) -> schemas.Article:
-    return serialize_article(service.get_readable_article(id, get_current_profile()))
+    return serialize_article(articles.get_readable_article(id, get_current_profile()))
 
 
 @blueprint.patch("/articles/<uuid:id>")
@@ -63,7 +64,7 @@ def get_article(id: UUID) -> schemas.Article:
 def update_article(id: UUID, body: schemas.UpdateArticleRequest) -> schemas.Article:
     values = body.get_changes()
     base_revision = values.pop("base_revision", None)
-    article = service.update_article(id, get_current_profile(), values, base_revision)
+    article = articles.update_article(id, get_current_profile(), values, base_revision)
     return serialize_article(article)
 
 
@@ -72,7 +73,7 @@ def update_article(id: UUID, body: schemas.UpdateArticleRequest) -> schemas.Arti
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(schemas.ArticleRevisionPage)
 def list_revisions(id: UUID, query: PageQuery) -> schemas.ArticleRevisionPage:
-    page = service.list_revisions(get_record(Article, id), query)
+    page = articles.list_revisions(get_record(Article, id), query)
     return schemas.ArticleRevisionPage.model_validate(page)
 
 
@@ -87,7 +88,7 @@ def get_revision(id: UUID) -> schemas.ArticleRevision:
 @require_admin
 @blueprint.output(schemas.Article)
 def restore_revision(id: UUID) -> schemas.Article:
-    article = service.restore_revision(get_record(ArticleRevision, id), get_current_profile())
+    article = articles.restore_revision(get_record(ArticleRevision, id), get_current_profile())
     return serialize_article(article)
 
 

@@ -73,7 +73,7 @@ def lock_own_license(license_id: UUID, actor: Profile) -> License:
     return entry
 
 
-def audit_license(
+def record_license_event(
     entry: License, actor: Profile, action: str, changes: Mapping[str, FieldChange]
 ) -> None:
     record_audit_event(
@@ -129,7 +129,7 @@ def create_license(
     proof_kind = attach_proof(values["proof_url"], holder)
     entry = License(id=license_id, profile=holder, kind=kind, proof_kind=proof_kind)
     changes = apply_changes(entry, values)
-    audit_license(add_record(entry), holder, "added", changes)
+    record_license_event(add_record(entry), holder, "added", changes)
     return entry
 
 
@@ -156,7 +156,7 @@ def update_license(license_id: UUID, holder: Profile, values: Mapping[str, Any])
     if "expires_on" in changes:
         entry.reminded_day_count = None
     entry.revision += 1
-    audit_license(entry, holder, "updated", changes | set_verifier(entry, None))
+    record_license_event(entry, holder, "updated", changes | set_verifier(entry, None))
     return entry
 
 
@@ -167,7 +167,7 @@ def remove_license(license_id: UUID, holder: Profile) -> None:
         "number": FieldChange(before=entry.number, after=None),
         "expires_on": FieldChange(before=entry.expires_on, after=None),
     }
-    audit_license(entry, holder, "removed", changes)
+    record_license_event(entry, holder, "removed", changes)
 
 
 def verify_license(license_id: UUID, verifier: Profile, revision: int) -> License:
@@ -178,12 +178,12 @@ def verify_license(license_id: UUID, verifier: Profile, revision: int) -> Licens
     if revision != entry.revision:
         raise LicenseChangedError(f"revision={revision}, expected {entry.revision}")
     if changes := set_verifier(entry, verifier):
-        audit_license(entry, verifier, "verified", changes)
+        record_license_event(entry, verifier, "verified", changes)
     return entry
 
 
 def clear_verification(license_id: UUID, actor: Profile) -> License:
     entry = get_readable_license(license_id, actor, lock=True)
     if changes := set_verifier(entry, None):
-        audit_license(entry, actor, "verification_cleared", changes)
+        record_license_event(entry, actor, "verification_cleared", changes)
     return entry

@@ -29,7 +29,7 @@ def delete_device_tokens(tokens: Sequence[str]) -> None:
 
 
 def save_device_token(token: DeviceToken) -> None:
-    """Move `token` to its session, so that a phone rings only for its latest user."""
+    """Move `token` to its session, so that a device gets only its latest user's pushes."""
     acquire_transaction_lock(f"push_token:{token.value}")
     delete_device_tokens([token.value])
     get_session().execute(

@@ -63,7 +63,9 @@ def lock_next_pushes() -> Sequence[PendingPush]:
     ).all()
 
 
-def settle_pushes(pushes: Sequence[PendingPush], unreached_profile_ids: set[UUID]) -> None:
+def reschedule_or_delete_pushes(
+    pushes: Sequence[PendingPush], unreached_profile_ids: set[UUID]
+) -> None:
     """Schedule a retry for `unreached_profile_ids` and delete the other pushes."""
     now = get_current_time()
     for push in pushes:
@@ -85,12 +87,12 @@ def deliver_pushes() -> None:
             gateway.send(profile_ids, content.title, content.body, {"path": content.path})
         except PushDeliveryError as error:
             logger.warning("Push delivery failed: %s", error)
-            settle_pushes(pushes, set(error.user_ids))
+            reschedule_or_delete_pushes(pushes, set(error.user_ids))
             # Trying the rest would cost one timeout each. They stay due for the next run.
             if isinstance(error, PushGatewayUnavailableError):
                 return
         else:
-            settle_pushes(pushes, set())
+            reschedule_or_delete_pushes(pushes, set())
         commit_transaction()
 
 

@@ -5,7 +5,7 @@ from keyhall.features.training.service.completion import mark_overdue
 from keyhall.features.training.service.enrollment import renew_yearly_assignments
 from keyhall.features.training.service.notices import send_reminders
 
-# The two that notify run in the morning, so that no push wakes anyone.
+# The two that notify run in the morning, so that no push is sent at night.
 TASKS = [
     BackgroundTask("training.mark_overdue", mark_overdue, time(3, 5)),
     BackgroundTask("training.renew_assignments", renew_yearly_assignments, time(9, 50)),

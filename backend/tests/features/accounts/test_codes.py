@@ -126,7 +126,7 @@ def test_new_code_replaces_previous_code(invitation, request_code, set_password)
     assert set_password(EMAIL, first_code).json["code"] == "invalid_code"
 
 
-def test_five_wrong_attempts_void_code(anonymous_client, invitation, request_code, set_password):
+def test_five_failures_invalidate_code(anonymous_client, invitation, request_code, set_password):
     code = request_code(EMAIL)
     for _ in range(5):
         anonymous_client.post("/auth/verify-code", json={"email": EMAIL, "code": WRONG_CODE})

@@ -14,7 +14,7 @@ from tests.support.database import assert_max_queries, list_records
 EMAIL = "new.hire@brokerage.example"
 
 
-def invite(client, email=EMAIL, **fields):
+def post_invitation(client, email=EMAIL, **fields):
     return client.post("/invitations", json={"email": email, **fields})
 
 
@@ -23,7 +23,7 @@ def list_recipients(services):
 
 
 def test_invitation_is_mailed_by_task(admin_client, services, run_tasks):
-    invite(admin_client, EMAIL.upper())
+    post_invitation(admin_client, EMAIL.upper())
     assert list_recipients(services) == []
 
     run_tasks()
@@ -32,7 +32,7 @@ def test_invitation_is_mailed_by_task(admin_client, services, run_tasks):
 
 
 def test_invitation_is_audited_with_role(admin_client):
-    invite(admin_client, role="staff")
+    post_invitation(admin_client, role="staff")
 
     [event] = list_records(AuditEvent)
     assert (event.subject_label, event.changes["role"]["after"]) == (EMAIL, "staff")
@@ -41,24 +41,24 @@ def test_invitation_is_audited_with_role(admin_client):
 def test_repeated_request_mails_once(admin_client, services, run_tasks):
     invitation_id = uuid4()
 
-    statuses = [invite(admin_client, id=invitation_id).status_code for _ in range(2)]
+    statuses = [post_invitation(admin_client, id=invitation_id).status_code for _ in range(2)]
     run_tasks()
 
     assert (statuses, list_recipients(services)) == ([201, 201], [EMAIL])
 
 
 def test_concurrent_invitations_of_one_address_make_one(create_client, admin):
-    responses = run_concurrently([partial(invite, create_client(admin)) for _ in range(3)])
+    responses = run_concurrently([partial(post_invitation, create_client(admin)) for _ in range(3)])
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
 
 def test_existing_account_cannot_be_invited(admin_client, agent):
-    assert invite(admin_client, agent.email).json["code"] == "email_in_use"
+    assert post_invitation(admin_client, agent.email).json["code"] == "email_in_use"
 
 
 def test_address_with_line_break_is_refused(admin_client):
-    assert invite(admin_client, f"{EMAIL}\nBcc: b@other.example").status_code == 422
+    assert post_invitation(admin_client, f"{EMAIL}\nBcc: b@other.example").status_code == 422
 
 
 def test_resend_mails_again(admin_client, services, run_tasks):
@@ -69,7 +69,7 @@ def test_resend_mails_again(admin_client, services, run_tasks):
 
 
 def test_revocation_cancels_undelivered_mail(admin_client, services, run_tasks):
-    admin_client.delete(f"/invitations/{invite(admin_client).json['id']}")
+    admin_client.delete(f"/invitations/{post_invitation(admin_client).json['id']}")
     run_tasks()
 
     assert list_recipients(services) == []
@@ -86,7 +86,7 @@ def test_search_matches_name_without_accents(admin_client):
 
 
 def test_failed_mail_is_retried_later(admin_client, services, run_tasks, clock):
-    invite(admin_client)
+    post_invitation(admin_client)
     with patch.object(services.mailer, "send", side_effect=MailDeliveryError):
         run_tasks()
 
@@ -107,7 +107,7 @@ def test_undelivered_code_is_deleted_at_expiry(anonymous_client, agent, services
 
 def test_code_is_delivered_before_queued_invitations(admin_client, agent, services, run_tasks):
     for index in range(DELIVERY_BATCH_SIZE + 1):
-        invite(admin_client, f"hire{index}@brokerage.example")
+        post_invitation(admin_client, f"hire{index}@brokerage.example")
     admin_client.post("/auth/codes", json={"email": agent.email})
 
     run_tasks()

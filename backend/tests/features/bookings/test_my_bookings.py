@@ -56,7 +56,7 @@ def test_staff_cannot_cancel_another_persons_booking(staff_client, booking):
     assert staff_client.post(f"/bookings/{booking.id}/cancel").status_code == 403
 
 
-def test_admin_cancellation_tells_the_owner(admin_client, agent, booking):
+def test_admin_cancellation_notifies_the_owner(admin_client, agent, booking):
     admin_client.post(f"/bookings/{booking.id}/cancel")
 
     (notification,) = list_records(Notification, Notification.profile_id == agent.id)

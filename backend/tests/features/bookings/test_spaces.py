@@ -180,7 +180,7 @@ def test_shorter_hours_cancel_only_affected_bookings(admin_client, agent, space,
     assert statuses == ["confirmed", "cancelled"]
 
 
-def test_archiving_tells_the_owner(admin_client, agent, space, late_booking):
+def test_archiving_notifies_the_owner(admin_client, agent, space, late_booking):
     patch_space(admin_client, space, active=False, affectedBookingCount=1)
 
     (notification,) = list_records(Notification, Notification.profile_id == agent.id)

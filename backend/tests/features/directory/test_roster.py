@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from keyhall.features.accounts.models import Invitation, OutgoingMail, Team
-from keyhall.features.directory.roster_file import InvalidRosterError, parse_roster_file
+from keyhall.features.directory.service.roster_file import InvalidRosterError, parse_roster_file
 from tests.features.accounts.factories import create_invitation, create_profile, create_team
 from tests.support.database import list_records
 

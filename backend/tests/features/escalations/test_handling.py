@@ -15,7 +15,7 @@ def send_reply(client, escalation, text="Send it to me."):
     return client.post(f"/escalations/{escalation.id}/reply", json={"text": text})
 
 
-def reassign(client, escalation, **target):
+def post_reassignment(client, escalation, **target):
     return client.post(f"/escalations/{escalation.id}/reassign", json=target)
 
 
@@ -84,7 +84,7 @@ def test_resolving_without_reply_notifies_requester(staff_client, escalation, ag
 
 
 def test_reassign_notifies_new_assignee(staff_client, escalation, teammate):
-    response = reassign(staff_client, escalation, assigneeId=str(teammate.id))
+    response = post_reassignment(staff_client, escalation, assigneeId=str(teammate.id))
 
     assert response.json["assigneeId"] == str(teammate.id)
     assert [notification.profile_id for notification in list_records(Notification)] == [teammate.id]
@@ -94,13 +94,13 @@ def test_reassign_to_route_changes_team(staff_client, escalation):
     accountant = create_staff()
     route = create_route([accountant], topic="commissions", team_name="Accounting")
 
-    detail = reassign(staff_client, escalation, routeId=str(route.id)).json
+    detail = post_reassignment(staff_client, escalation, routeId=str(route.id)).json
 
     assert (detail["teamName"], detail["assigneeId"]) == ("Accounting", str(accountant.id))
 
 
 def test_reassign_to_agent_is_refused(staff_client, escalation, other_agent):
-    response = reassign(staff_client, escalation, assigneeId=str(other_agent.id))
+    response = post_reassignment(staff_client, escalation, assigneeId=str(other_agent.id))
 
     assert response.json["code"] == "assignee_unavailable"
 
@@ -108,7 +108,7 @@ def test_reassign_to_agent_is_refused(staff_client, escalation, other_agent):
 def test_answered_escalation_cannot_be_reassigned(staff_client, escalation, teammate):
     send_reply(staff_client, escalation)
 
-    response = reassign(staff_client, escalation, assigneeId=str(teammate.id))
+    response = post_reassignment(staff_client, escalation, assigneeId=str(teammate.id))
 
     assert response.json["code"] == "escalation_not_open"
 

@@ -56,7 +56,7 @@ def test_invalid_comment_is_rejected(agent_client, post, body):
     assert add_comment(agent_client, post, body).status_code == 422
 
 
-def test_author_hears_of_others_comments_only(agent_client, staff_client, post):
+def test_author_is_notified_of_others_comments_only(agent_client, staff_client, post):
     add_comment(agent_client, post)
     add_comment(staff_client, post)
 

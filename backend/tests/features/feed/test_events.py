@@ -87,7 +87,7 @@ def test_postponed_event_reminds_again(agent_client, staff_client, event, clock,
     assert list_notification_titles(agent_client).count("Starting soon: Sales meeting") == 2
 
 
-def test_attendees_hear_once_of_move(agent_client, other_agent_client, staff_client, event):
+def test_attendees_are_notified_once_of_move(agent_client, other_agent_client, staff_client, event):
     changes = {"eventEnd": format_future_time(days=2), "location": "Rooftop"}
 
     staff_client.patch(event.path, json=changes)

@@ -1,7 +1,7 @@
 import pytest
 
 from keyhall.core.database import open_transaction
-from keyhall.features.knowledge import corpus
+from keyhall.features.knowledge.service import corpus
 from tests.features.knowledge.factories import create_article, create_phrasing
 
 

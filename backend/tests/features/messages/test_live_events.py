@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from sqlalchemy import text
 
 from keyhall.core.database import open_transaction
-from keyhall.features.messages.service import send_direct_message
+from keyhall.features.messages.service.sending import send_direct_message
 from tests.features.messages.factories import list_messages, mark_read, send_message
 from tests.support.database import open_session
 from tests.support.sockets import wait_until
@@ -53,7 +53,7 @@ def test_admin_receives_no_event_of_others(
     assert not admin_socket.has_received("message:read")
 
 
-def test_message_cannot_overtake_one_that_commits_late(
+def test_message_cannot_precede_one_that_commits_late(
     app, agent, other_agent, other_agent_client, conversation_path
 ):
     with ThreadPoolExecutor(1) as executor, open_transaction(app):

@@ -6,7 +6,7 @@ import pytest
 
 from keyhall.core.database import open_transaction
 from keyhall.features.messages.schemas import MAX_TEXT_LENGTH
-from keyhall.features.messages.service import send_direct_message
+from keyhall.features.messages.service.sending import send_direct_message
 from tests.features.media.factories import PDF_CONTENT, upload_file, upload_image
 from tests.features.messages.factories import (
     get_unread_count,

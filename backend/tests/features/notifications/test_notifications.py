@@ -63,12 +63,12 @@ def test_marking_read_leaves_other_notifications_unread(notify_profile, agent, a
 def test_notification_reaches_only_its_recipients_socket(
     notify_profile, agent, agent_client, other_agent_client, connect_socket
 ):
-    recipient, bystander = connect_socket(agent_client), connect_socket(other_agent_client)
+    recipient, other_socket = connect_socket(agent_client), connect_socket(other_agent_client)
 
     notify_profile(agent)
 
     assert recipient.receive("notifications:changed") == {}
-    assert not bystander.has_received("notifications:changed")
+    assert not other_socket.has_received("notifications:changed")
 
 
 def test_push_reaches_every_signed_in_device(
@@ -85,7 +85,7 @@ def test_push_reaches_every_signed_in_device(
     assert sorted(services.push_gateway.pushes[0].device_tokens) == ["phone", "tablet"]
 
 
-def test_device_rings_only_for_its_latest_user(
+def test_device_token_belongs_to_its_latest_user(
     notify_profile, agent, agent_client, other_agent_client, run_tasks, services
 ):
     register_device(agent_client, "shared-phone")

@@ -183,3 +183,9 @@ def test_course_list_query_count(admin_client, admin, assignment):
 
     with assert_max_queries(4):
         assert len(admin_client.get("/courses").json["items"]) == 5
+
+
+def test_creation_is_audited_with_pass_mark(admin_client):
+    admin_client.post("/courses", json={"title": "Ethics", "passMark": 70})
+
+    assert list_records(AuditEvent)[0].changes["pass_mark"] == {"before": None, "after": 70}

@@ -16,7 +16,7 @@ from keyhall.features.escalations.models import Escalation, EscalationRoute
 from keyhall.features.escalations.teaching import select_unanswered_questions
 from keyhall.features.knowledge.models import Article
 from keyhall.features.knowledge.schemas import ArticleStatus
-from keyhall.features.knowledge.service import STATUS_CONDITIONS
+from keyhall.features.knowledge.service.articles import STATUS_CONDITIONS
 from keyhall.features.streams.models import Stream, StreamStatus
 from keyhall.features.streams.schemas import StreamSummary
 from keyhall.features.streams.service.listing import LATE_START_PERIOD, SELECT_SUMMARIES

@@ -7,7 +7,7 @@ from uuid import UUID
 from keyhall.core.database import release_connection
 from keyhall.core.threads import run_in_thread
 from keyhall.features.assistant.retrieval import ArticleDocument, PolicyIndex
-from keyhall.features.knowledge.corpus import (
+from keyhall.features.knowledge.service.corpus import (
     get_knowledge_version,
     load_glossary_groups,
     load_published_articles,

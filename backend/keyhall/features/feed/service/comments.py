@@ -9,7 +9,7 @@ from keyhall.core.clock import get_current_time
 from keyhall.core.errors import ForbiddenError, NotFoundError
 from keyhall.core.pagination import Page, PageQuery, RowPager
 from keyhall.core.records import add_record, find_repeated_create, get_record
-from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.feed.models import Comment, Post
 from keyhall.features.feed.service.lookup import can_manage_post, get_headline, get_post
 from keyhall.features.notifications.models import NotificationKind
@@ -25,9 +25,7 @@ COMMENT_PAGER = RowPager(
         Comment.id,
         Comment.post_id,
         Comment.author_id,
-        Bundle[Any](
-            "author", Profile.id, Profile.name, Profile.title, Profile.photo_url, Profile.active
-        ),
+        Bundle[Any]("author", *PERSON_SUMMARY_COLUMNS),
         Comment.body,
         Comment.created_at,
         Comment.edited_at,
@@ -71,7 +69,7 @@ def lock_comment(comment_id: UUID) -> tuple[Comment, Post]:
     return comment, get_post(comment.post_id, lock=True)
 
 
-def audit_moderation(comment: Comment, post: Post, actor: Profile, action: str) -> None:
+def record_moderation_event(comment: Comment, post: Post, actor: Profile, action: str) -> None:
     if actor.id != comment.author_id:
         record_audit_event(
             actor.id,
@@ -90,7 +88,7 @@ def edit_comment(comment_id: UUID, editor: Profile, body: str) -> Comment:
         comment.body = body
         comment.edited_at = get_current_time()
         replace_content_body(build_notification(comment, post))
-        audit_moderation(comment, post, editor, "updated")
+        record_moderation_event(comment, post, editor, "updated")
     return comment
 
 
@@ -101,4 +99,4 @@ def delete_comment(comment_id: UUID, actor: Profile) -> None:
     comment.deleted_at = get_current_time()
     post.comment_count -= 1
     withdraw_content(build_notification(comment, post))
-    audit_moderation(comment, post, actor, "deleted")
+    record_moderation_event(comment, post, actor, "deleted")

@@ -36,7 +36,7 @@ from keyhall.features.notifications.service import (
 )
 
 
-def audit_post(
+def record_post_event(
     post: Post, actor: Profile, action: str, changes: Mapping[str, FieldChange] | None = None
 ) -> None:
     record_audit_event(
@@ -63,7 +63,7 @@ def set_pinned(post: Post, actor: Profile, *, pinned: bool) -> None:
     if not actor.is_admin:
         raise ForbiddenError(f"role={actor.role} cannot pin or unpin a post")
     changes = apply_changes(post, {"pinned": pinned})
-    audit_post(post, actor, "pinned" if pinned else "unpinned", changes)
+    record_post_event(post, actor, "pinned" if pinned else "unpinned", changes)
 
 
 def update_must_read(post: Post, actor: Profile, *, is_required: bool | None = None) -> None:
@@ -113,7 +113,7 @@ def create_post(
     add_record(build_revision(post, author.id))
     set_pinned(post, author, pinned=pinned)
     if requires_confirmation:
-        # The request to confirm takes the place of the announcement's notification.
+        # The request to confirm replaces the announcement's notification.
         update_must_read(post, author, is_required=True)
     elif post_type == PostType.ANNOUNCEMENT:
         notify_everyone(build_announcement(post), excluded_profile_id=author.id)
@@ -158,7 +158,7 @@ def edit_post(
     if editor.id != post.author_id:
         # The revisions hold the text, which stays out of the audit log.
         revision_change = FieldChange(before=post.revision - 1, after=post.revision)
-        audit_post(post, editor, "updated", {"revision": revision_change})
+        record_post_event(post, editor, "updated", {"revision": revision_change})
     if post.type == PostType.POLL:
         polls.publish_poll_update(post)
     if post.type == PostType.ANNOUNCEMENT:
@@ -175,5 +175,5 @@ def delete_post(post: Post, actor: Profile) -> None:
     if post.type == PostType.EVENT:
         events.notify_event_cancelled(post, actor)
     if actor.id != post.author_id:
-        audit_post(post, actor, "deleted")
+        record_post_event(post, actor, "deleted")
     emit_to_everyone("post:deleted", PostEvent(post_id=post.id))

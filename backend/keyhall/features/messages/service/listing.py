@@ -9,8 +9,8 @@ from sqlalchemy.orm import Bundle, aliased
 
 from keyhall.core.database import get_session
 from keyhall.core.pagination import Page, PageQuery, RowPager, fetch_row_page
-from keyhall.core.text_search import build_prefix_query, contains_words, normalize_text
-from keyhall.features.accounts.models import Profile
+from keyhall.core.text_search import contains_words, matches_prefixes, normalize_text
+from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.accounts.schemas import PersonSummary
 from keyhall.features.messages import schemas
 from keyhall.features.messages.errors import ConversationNotFoundError
@@ -20,9 +20,7 @@ from keyhall.features.messages.service.membership import IS_OWN_MEMBERSHIP
 ResultRow = Row[*tuple[Any, ...]]
 
 PeerMember = aliased(ConversationMember)
-PEER = Bundle[Any](
-    "peer", Profile.id, Profile.name, Profile.title, Profile.photo_url, Profile.active
-)
+PEER = Bundle[Any]("peer", *PERSON_SUMMARY_COLUMNS)
 MESSAGE_COLUMNS = (
     Message.id,
     Message.conversation_id,
@@ -145,15 +143,13 @@ def list_messages(
 
 
 def search_messages(profile: Profile, query: schemas.MessageSearchQuery) -> Page[ResultRow]:
-    # As a subquery the tsquery is built once, not for each row that a prepared plan filters.
-    text_query = select(build_prefix_query(query.query)).scalar_subquery()
     statement = (
         select(*MESSAGE_COLUMNS, PEER)
         .join(ConversationMember, ConversationMember.conversation_id == Message.conversation_id)
         .join(Profile, Profile.id == ConversationMember.peer_id)
         .where(
             ConversationMember.profile_id == profile.id,
-            Message.search_vector.bool_op("@@")(text_query),
+            matches_prefixes(Message.search_vector, query.query),
         )
     )
     return fetch_row_page(statement, [Message.created_at, Message.id], query, descending=True)

@@ -3,7 +3,7 @@
 import re
 import unicodedata
 
-from keyhall.features.knowledge.excerpts import build_excerpt
+from keyhall.features.knowledge.service.excerpts import build_excerpt
 
 MAX_SNIPPET_LENGTH = 160
 LEADING_LENGTH = 30

@@ -7,13 +7,13 @@ from operator import add
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Row, SQLColumnExpression, cast, select, true
+from sqlalchemy import ColumnElement, Integer, Row, cast, select, true
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.errors import ForbiddenError
 from keyhall.core.pagination import Page, PageQuery, SortColumn, fetch_row_page
-from keyhall.core.text_search import MAX_QUERY_WORD_COUNT, build_prefix_query
+from keyhall.core.text_search import MAX_QUERY_WORD_COUNT, matches_prefixes
 from keyhall.features.accounts.models import Profile
 from keyhall.features.streams import schemas
 from keyhall.features.streams.models import IS_PUBLISHED, Stream, StreamStatus, TranscriptLine
@@ -34,11 +34,6 @@ def find_live_stream() -> Stream | None:
     return get_session().scalar(select(Stream).where(Stream.status == StreamStatus.LIVE))
 
 
-def matches_query(vector: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
-    """As `matches_prefixes`. The subquery parses `text` once, not for each row."""
-    return vector.bool_op("@@")(select(build_prefix_query(text)).scalar_subquery())
-
-
 def find_transcript_hits(
     stream_ids: Sequence[UUID], text: str
 ) -> dict[UUID, schemas.TranscriptLine]:
@@ -46,7 +41,7 @@ def find_transcript_hits(
     matched_word_count = reduce(
         add,
         (
-            cast(matches_query(TranscriptLine.search_vector, word).is_(true()), Integer)
+            cast(matches_prefixes(TranscriptLine.search_vector, word).is_(true()), Integer)
             for word in text.split()[:MAX_QUERY_WORD_COUNT]
         ),
     )
@@ -71,8 +66,8 @@ def search_archive(text: str, query: PageQuery) -> Page[schemas.StreamListItem]:
 
     Every role may open each result. It runs two queries, and only the page's lines are read.
     """
-    statement = SELECT_SUMMARIES.where(IS_PUBLISHED, matches_query(Stream.search_vector, text))
-    is_title_match = matches_query(Stream.title_vector, text).is_(true())
+    statement = SELECT_SUMMARIES.where(IS_PUBLISHED, matches_prefixes(Stream.search_vector, text))
+    is_title_match = matches_prefixes(Stream.title_vector, text).is_(true())
     page = build_page(
         fetch_row_page(statement, [is_title_match, *DATE_ORDER], query, descending=True)
     )

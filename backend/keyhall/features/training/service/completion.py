@@ -89,7 +89,7 @@ def refresh_assignment(assignment: Assignment, states: Sequence[ModuleState]) ->
 
 def build_overdue_update(*conditions: ColumnElement[bool]) -> Update:
     # A locked row belongs to a write that derives the status itself, or is marked on the next load.
-    lapsed_ids = (
+    overdue_ids = (
         select(Assignment.id)
         .where(
             Assignment.is_current,
@@ -102,7 +102,7 @@ def build_overdue_update(*conditions: ColumnElement[bool]) -> Update:
     )
     return (
         update(Assignment)
-        .where(Assignment.id.in_(lapsed_ids))
+        .where(Assignment.id.in_(overdue_ids))
         .values(status=AssignmentStatus.OVERDUE)
     )
 

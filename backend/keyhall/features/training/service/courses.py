@@ -20,7 +20,7 @@ from keyhall.features.training.service import completion, enrollment
 Ordered = TypeVar("Ordered", Course, Module)
 
 
-def audit_course(
+def record_course_event(
     actor: Profile, action: str, course: Course, changes: Mapping[str, FieldChange] | None = None
 ) -> None:
     record_audit_event(
@@ -129,10 +129,9 @@ def create_course(course_id: UUID, author: Profile, values: Mapping[str, Any]) -
     if course := find_repeated_create(Course, course_id, Course.author_id, author.id):
         return course
     first_position = get_session().scalar(select(func.min(Course.position))) or 0
-    course = add_record(
-        Course(id=course_id, author_id=author.id, position=first_position - 1, **values)
-    )
-    audit_course(author, "created", course)
+    course = Course(id=course_id, author_id=author.id, position=first_position - 1)
+    changes = apply_changes(course, values)
+    record_course_event(author, "created", add_record(course), changes)
     return course
 
 
@@ -156,7 +155,7 @@ def update_course(course_id: UUID, actor: Profile, values: Mapping[str, Any]) ->
     finish_edit(course)
     if "published" in changes and course.published:
         enrollment.enroll_profiles(course, enrollment.is_in_audience(course))
-    audit_course(actor, get_audit_action(course, changes), course, changes)
+    record_course_event(actor, get_audit_action(course, changes), course, changes)
     return course
 
 

@@ -123,7 +123,7 @@ def save_module(
     if content_changes or previous_title != module.title:
         changes = {"module": FieldChange(before=previous_title, after=module.title)}
         action = "module_updated" if existing_module else "module_added"
-        courses.audit_course(actor, action, course, changes | content_changes)
+        courses.record_course_event(actor, action, course, changes | content_changes)
     courses.finish_edit(course)
     return module
 
@@ -134,7 +134,7 @@ def archive_module(course_id: UUID, module_id: UUID, actor: Profile) -> None:
     module.archived = True
     courses.finish_edit(course)
     change = FieldChange(before=module.title, after=None)
-    courses.audit_course(actor, "module_removed", course, {"module": change})
+    courses.record_course_event(actor, "module_removed", course, {"module": change})
 
 
 def move_module(course_id: UUID, module_id: UUID, actor: Profile, index: int) -> None:
@@ -145,4 +145,4 @@ def move_module(course_id: UUID, module_id: UUID, actor: Profile, index: int) ->
     titles = [module.title for module in sorted(modules, key=lambda module: module.position)]
     if titles != previous_titles:
         change = FieldChange(before=previous_titles, after=titles)
-        courses.audit_course(actor, "modules_reordered", course, {"modules": change})
+        courses.record_course_event(actor, "modules_reordered", course, {"modules": change})

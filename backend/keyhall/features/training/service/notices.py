@@ -68,7 +68,7 @@ def send_stage_reminders(
 
 def send_reminders() -> None:
     now = get_current_time()
-    # Overdue comes first, so that a lapsed assignment is not also announced as due soon.
+    # OVERDUE comes first, so that a past-due assignment is not also announced as due soon.
     send_stage_reminders(ReminderStage.OVERDUE, Assignment.due_at < now, "Overdue", "It was due")
     # `due_at` is at the end of the due date, hence the extra day.
     is_due_soon = Assignment.due_at < now + timedelta(days=DUE_SOON_DAY_COUNT + 1)

@@ -8,9 +8,9 @@ from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.orm import contains_eager
 
 from keyhall.core.audit import FieldChange, record_audit_event
-from keyhall.core.clock import format_day, get_current_time
+from keyhall.core.clock import format_day
 from keyhall.core.database import get_session
-from keyhall.core.downloads import CsvCell
+from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.errors import InvalidInputError
 from keyhall.core.pagination import Page, fetch_page
 from keyhall.features.accounts.groups import get_selected_group
@@ -43,7 +43,6 @@ CSV_HEADER = [
     *("Name", "Email", "Team", "Office", "Account", "Course", "Status", "Assigned", "Due"),
     *("Completed", "Late", "Modules done", "Modules", "Score", "Pass mark", "Quiz attempts"),
 ]
-CSV_BATCH_SIZE = 1000
 
 
 def require_published(course: Course) -> None:
@@ -72,7 +71,7 @@ def assign_course(course_id: UUID, actor: Profile, request: schemas.AssignCourse
     audience = [*describe_audience(course), *sorted(names)]
     if learner_count or describe_audience(course) != previous_audience:
         change = FieldChange(before=previous_audience, after=audience)
-        courses.audit_course(actor, "assigned", course, {"audience": change})
+        courses.record_course_event(actor, "assigned", course, {"audience": change})
     return learner_count
 
 
@@ -86,11 +85,11 @@ def remove_audience(course_id: UUID, actor: Profile, team_id: UUID | None) -> No
         course.assigned_to_everyone = False
     if describe_audience(course) != previous_audience:
         change = FieldChange(before=previous_audience, after=describe_audience(course))
-        courses.audit_course(actor, "updated", course, {"audience": change})
+        courses.record_course_event(actor, "updated", course, {"audience": change})
 
 
 def match_roster(course: Course, status: AssignmentStatus | None) -> ColumnElement[bool]:
-    """Mark the lapsed assignments of `course` and return the condition for `status`."""
+    """Mark the overdue assignments of `course` and return the condition for `status`."""
     is_in_course = Assignment.course_id == course.id
     completion.mark_overdue(is_in_course)
     return is_in_course & (Assignment.status == status) if status else is_in_course
@@ -117,11 +116,11 @@ def remind_learners(course: Course, actor: Profile, request: schemas.RemindLearn
         get_session().scalars(statement).all(),
         f"Reminder: {course.title}",
         f"{actor.name} asks you to finish this course.",
-        key=f"reminder:{get_current_time().astimezone(actor.time_zone).date()}",
+        key=f"reminder:{actor.current_date}",
     )
     if learner_count:
         change = FieldChange(before=None, after=learner_count)
-        courses.audit_course(actor, "reminded", course, {"learner_count": change})
+        courses.record_course_event(actor, "reminded", course, {"learner_count": change})
     return learner_count
 
 
@@ -132,7 +131,9 @@ def lock_open_assignment(assignment_id: UUID) -> Assignment:
     return assignment
 
 
-def audit_due_date(actor: Profile, action: str, assignment: Assignment, day: date | None) -> None:
+def record_due_date_event(
+    actor: Profile, action: str, assignment: Assignment, day: date | None
+) -> None:
     record_audit_event(
         actor.id,
         action,
@@ -147,14 +148,13 @@ def extend_assignment(assignment_id: UUID, actor: Profile, due_date: date) -> As
     assignment = lock_open_assignment(assignment_id)
     if due_date == assignment.due_date:
         return assignment
-    time_zone = assignment.user.time_zone
-    if due_date < max(assignment.due_date, get_current_time().astimezone(time_zone).date()):
+    if due_date < max(assignment.due_date, assignment.user.current_date):
         raise InvalidInputError(
             f"dueDate={due_date} is in the past or before {assignment.due_date}",
             fields={"dueDate": "Choose a date after the current due date, and not in the past."},
         )
-    audit_due_date(actor, "due_date_extended", assignment, due_date)
-    for name, value in enrollment.build_deadline(due_date, time_zone).items():
+    record_due_date_event(actor, "due_date_extended", assignment, due_date)
+    for name, value in enrollment.build_deadline(due_date, assignment.user.time_zone).items():
         setattr(assignment, name, value)
     completion.refresh_assignment(assignment, completion.load_module_states(assignment))
     notices.notify_learners(
@@ -172,7 +172,7 @@ def withdraw_assignment(assignment_id: UUID, actor: Profile) -> None:
     withdraw_profile_notifications(
         assignment.user_id, notices.get_course_path(assignment.course_id)
     )
-    audit_due_date(actor, "withdrawn", assignment, None)
+    record_due_date_event(actor, "withdrawn", assignment, None)
 
 
 def generate_csv_rows(is_selected: ColumnElement[bool]) -> Iterator[list[CsvCell]]:

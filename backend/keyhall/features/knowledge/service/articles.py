@@ -16,9 +16,9 @@ from keyhall.core.text_search import contains_words, matches_prefixes, normalize
 from keyhall.features.accounts.models import Profile
 from keyhall.features.confirmations.models import MustReadKind
 from keyhall.features.confirmations.service import Subject, synchronize_must_read
-from keyhall.features.knowledge.excerpts import build_excerpt
 from keyhall.features.knowledge.models import Article, ArticleRevision
 from keyhall.features.knowledge.schemas import ArticleQuery, ArticleStatus
+from keyhall.features.knowledge.service.excerpts import build_excerpt
 
 REVISED_FIELDS = ("title", "body", "topic")
 

@@ -10,7 +10,7 @@ from keyhall.core.pagination import Page, PageQuery, fetch_page
 from keyhall.core.records import acquire_transaction_lock, add_record, get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.knowledge.models import Article, Phrasing
-from keyhall.features.knowledge.service import record_article_event
+from keyhall.features.knowledge.service.articles import record_article_event
 
 
 def lock_phrasings() -> None:

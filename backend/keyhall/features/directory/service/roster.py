@@ -14,9 +14,9 @@ from keyhall.features.accounts.groups import Group
 from keyhall.features.accounts.invitations import send_invitations
 from keyhall.features.accounts.models import Invitation, Office, Profile, Team
 from keyhall.features.accounts.schemas import MAX_NAME_LENGTH, normalize_email, validate_phone
-from keyhall.features.directory.groups import create_group
-from keyhall.features.directory.roster_file import FileRow, parse_roster_file
 from keyhall.features.directory.schemas import RosterInvitee, RosterRemark, RosterReport
+from keyhall.features.directory.service.groups import create_group
+from keyhall.features.directory.service.roster_file import FileRow, parse_roster_file
 
 MAX_EMAIL_LENGTH = 254
 ROLES_BY_SPELLING = {role.value: role for role in Role} | {"administrator": Role.ADMIN}

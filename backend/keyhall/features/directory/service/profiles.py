@@ -52,7 +52,7 @@ def require_remaining_admin() -> None:
         raise LastAdminError("The last active admin cannot be demoted or deactivated")
 
 
-def claim_email(profile: Profile, email: str) -> None:
+def prepare_email_change(profile: Profile, email: str) -> None:
     """The caller holds the lock of `lock_email_assignments`."""
     require_unused_email(email)
     # The company account that was linked belongs to the previous address.
@@ -127,7 +127,7 @@ def update_profile(profile_id: UUID, values: Mapping[str, Any], actor: Profile) 
         lock_email_assignments()
     profile = get_record(Profile, profile_id, lock=True)
     if values.get("email", profile.email) != profile.email:
-        claim_email(profile, values["email"])
+        prepare_email_change(profile, values["email"])
     if values.get("photo_url", profile.photo_url) != profile.photo_url:
         replace_photo(profile, values["photo_url"], actor)
 

@@ -10,9 +10,8 @@ from keyhall.core.access import STAFF_ROLES
 from keyhall.core.database import get_session
 from keyhall.core.errors import ForbiddenError
 from keyhall.core.pagination import Page, fetch_row_page
-from keyhall.core.services import get_settings
 from keyhall.core.text_search import MAX_QUERY_WORD_COUNT, contains_words, normalize_text
-from keyhall.features.accounts.models import Office, Profile, Team
+from keyhall.features.accounts.models import PROFILE_TIME_ZONE, Office, Profile, Team
 from keyhall.features.directory.schemas import ProfileQuery
 
 TRIGRAM_LENGTH = 3
@@ -73,9 +72,8 @@ def matches_search(text: str) -> ColumnElement[bool]:
 def list_profiles(query: ProfileQuery, actor: Profile) -> Page[Row[*tuple[Any, ...]]]:
     if not query.active and not actor.is_staff:
         raise ForbiddenError(f"role={actor.role} cannot list deactivated profiles")
-    time_zone = func.coalesce(Office.time_zone, get_settings().default_time_zone)
     statement = SELECT_CONTACTS.add_columns(
-        Profile.active, Profile.created_at, time_zone.label("time_zone")
+        Profile.active, Profile.created_at, PROFILE_TIME_ZONE.label("time_zone")
     ).where(Profile.active if query.active else ~Profile.active, matches_search(query.query))
     if query.office_id:
         statement = statement.where(Profile.office_id == query.office_id)

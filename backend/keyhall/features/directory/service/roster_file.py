@@ -109,7 +109,7 @@ def require_unique_headings(header: Header) -> None:
             )
 
 
-def holds_rows(cell: str, header: Header) -> bool:
+def contains_rows(cell: str, header: Header) -> bool:
     """An unclosed quote makes one cell of the rows after it, which would go unreported."""
     delimiter_count = len(header.cells) - 1
     return any(
@@ -123,7 +123,7 @@ def read_data_rows(text: str, header: Header) -> Iterator[FileRow]:
         cells = list(map(clean_cell, raw_cells))
         if not any(cells) or cells == header.cells:
             continue
-        if any(holds_rows(cell, header) for cell in raw_cells):
+        if any(contains_rows(cell, header) for cell in raw_cells):
             raise InvalidRosterError(f"Row {row_number} opens a quote that it never closes.")
         values = {
             field: cells[index]
