@@ -8,7 +8,7 @@ from dev.sample_data.analytics import seed_analytics
 from dev.sample_data.assistant import seed_assistant
 from dev.sample_data.bookings import seed_bookings
 from dev.sample_data.brokerage import Brokerage
-from dev.sample_data.compliance import seed_compliance
+from dev.sample_data.compliance import backdate_audit_events, seed_compliance
 from dev.sample_data.escalations import seed_escalations
 from dev.sample_data.feed import seed_feed
 from dev.sample_data.knowledge import seed_knowledge
@@ -44,6 +44,7 @@ def seed_database(*, with_sample_data: bool) -> None:
         return
     brokerage = seed_people(with_sample_data=with_sample_data)
     if with_sample_data:
-        for seed_feature in FEATURE_SEEDERS:
-            seed_feature(brokerage)
-            get_session().flush()
+        with backdate_audit_events(brokerage):
+            for seed_feature in FEATURE_SEEDERS:
+                seed_feature(brokerage)
+                get_session().flush()

@@ -1,11 +1,14 @@
 import io
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
+from itertools import count
 from random import Random
 from uuid import uuid4
 
 from PIL import Image
 from PIL.ImageDraw import ImageDraw
-from sqlalchemy import select
+from sqlalchemy import event, select
 
 from dev.sample_data.brokerage import Brokerage
 from keyhall.core.audit import AuditEvent
@@ -40,13 +43,34 @@ MUST_READ_ARTICLES = {"Fair housing": 1.0, "Record retention": 0.85}
 # Age in hours, subject type, action, subject label and (before, after) by field.
 AUDIT_HISTORY: list[tuple[int, str, str, str, dict[str, tuple[object, object]]]] = [
     (3, "profile", "role_changed", "Rosa Delgado", {"role": ("agent", "staff")}),
-    (5, "course", "updated", "Fair housing", {"pass_mark": (70, 80), "due_days": (30, 14)}),
+    (
+        5,
+        "course",
+        "updated",
+        "Fair housing essentials",
+        {"pass_mark": (70, 80), "due_days": (30, 14)},
+    ),
     (28, "profile", "updated", "Andre Baptiste", {"office": ("Downtown", "Foothills")}),
     (52, "article", "updated", "Commission splits", {"published": (False, True)}),
     (75, "escalation_route", "updated", "compliance", {"team_name": ("Legal", "Compliance")}),
     (170, "profile", "reactivated", "Tom Brennan", {"active": (False, True)}),
     (900, "profile", "deactivated", "Tom Brennan", {"active": (True, False)}),
 ]
+
+
+@contextmanager
+def backdate_audit_events(brokerage: Brokerage) -> Iterator[None]:
+    """Date the events that seeding itself causes before the sample history."""
+    times = (brokerage.now - timedelta(days=120, minutes=-index) for index in count())
+
+    def set_creation_time(_mapper: object, _connection: object, record: AuditEvent) -> None:
+        record.created_at = record.created_at or next(times)
+
+    event.listen(AuditEvent, "before_insert", set_creation_time)
+    try:
+        yield
+    finally:
+        event.remove(AuditEvent, "before_insert", set_creation_time)
 
 
 def draw_proof(holder_name: str, number: str) -> io.BytesIO:

@@ -41,7 +41,7 @@ test('a must-read is confirmed from Today, and again after an edit', async ({
   await page.reload();
   await expect(getButton(page, 'I have read this')).toBeVisible();
 
-  await secondPage.getByText('Who read it').click();
+  await getButton(secondPage, 'Who read it').click();
   await getButton(secondPage, /^Remind \d+ people/).click();
   await getButton(secondPage, /^Remind$/).click();
   await expect(secondPage.getByText(/^Reminded \d+ people/)).toBeVisible();
@@ -60,7 +60,7 @@ test('a confirmed article appears in the exported record', async ({ page }) => {
   await signInAs(page, 'agent', `/articles/${id}`);
 
   await getButton(page, 'I have read this').click();
-  await expect(page.getByText(/^You confirmed on/)).toBeVisible();
+  await expect(page.getByText(/^You confirmed on/).filter({ visible: true })).toBeVisible();
   await admin.patch(`/articles/${id}`, { archived: true });
   await page.goto('/records/me');
   await getButton(page, 'Export record').click();

@@ -25,7 +25,7 @@ test('acceptance 8: a vote changes, percentages update live, and voting ends at 
   const staff = await signInAs(staffPage, 'staff');
   await getButton(staffPage, 'New post').click();
   await getRadio(staffPage, 'Poll').click();
-  await staffPage.getByLabel('Question').fill(question);
+  await staffPage.getByLabel('Question', { exact: true }).fill(question);
   await getButton(staffPage, 'Add an option').click();
   for (const [index, label] of ['Tacos', 'Pizza', 'Salads'].entries()) {
     await staffPage.getByLabel(`Option ${index + 1}`, { exact: true }).fill(label);

@@ -84,7 +84,9 @@ test('composer', async ({ page }) => {
   await signInAs(page, 'admin', '/posts/new');
   await captureScreen(page, 'composer', 'Pin to top');
   await page.getByRole('radio', { name: 'Poll' }).click();
-  await page.getByLabel('Question').fill('Where should we hold the spring retreat?');
+  await page
+    .getByLabel('Question', { exact: true })
+    .fill('Where should we hold the spring retreat?');
   await page.getByLabel('Option 1', { exact: true }).fill('Lake Travis');
   await page.getByRole('button', { name: 'Add an option' }).click();
   await captureScreen(page, 'composer-poll');

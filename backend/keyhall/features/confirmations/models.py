@@ -26,7 +26,6 @@ class MustRead(Entity):
 
     kind: Mapped[MustReadKind]
     author_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
-    # These two follow the subject.
     title: Mapped[str]
     revision: Mapped[int]
     is_required: Mapped[bool]

@@ -131,7 +131,9 @@ def synchronize_must_read(
         raise IdInUseError(f"id={subject.id} belongs to a {must_read.kind}")
 
     was_active = must_read.is_active
-    must_read.title = subject.title
+    # Staff read this title, and must not learn that of an unpublished edit.
+    if subject.is_published or must_read.requested_at is None:
+        must_read.title = subject.title
     must_read.revision = subject.revision
     if is_required is not None:
         must_read.is_required = is_required

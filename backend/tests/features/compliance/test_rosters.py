@@ -94,6 +94,14 @@ def test_draft_article_is_hidden_from_staff(staff_client, admin_client):
     assert staff_client.get(f"/must-reads/{article_id}").status_code == 404
 
 
+def test_unpublished_title_is_hidden_from_staff(staff_client, admin_client):
+    article_id = create_must_read_article(admin_client)
+
+    admin_client.patch(f"/articles/{article_id}", json={"published": False, "title": "Draft"})
+
+    assert staff_client.get(f"/must-reads/{article_id}").json["title"] == "Fair housing"
+
+
 def test_outstanding_readers_are_reminded_once_a_day(clock, staff_client, post_id):
     responses = [staff_client.post(f"/must-reads/{post_id}/reminders", json={}) for _ in range(2)]
 

@@ -67,7 +67,7 @@ def summarize_event(event: AuditEvent) -> str:
 
 
 def format_text(field_name: str, text: str, time_zone: ZoneInfo) -> str:
-    if field_name in ENUM_FIELDS:
+    if field_name in ENUM_FIELDS and text.isidentifier() and text.islower():
         return spell_identifier(text)
     if field_name == "number":
         return format_number(text)
@@ -102,4 +102,9 @@ def describe_change(field_name: str, change: FieldChange, time_zone: ZoneInfo) -
 
 def describe_changes(event: AuditEvent, time_zone: ZoneInfo) -> list[AuditChange]:
     changes = (describe_change(name, change, time_zone) for name, change in event.changes.items())
-    return [change for change in changes if change.before or change.after]
+    # A first value that is empty, or that is the subject's name, tells the reader nothing.
+    return [
+        change
+        for change in changes
+        if change.before or change.after not in (None, event.subject_label)
+    ]

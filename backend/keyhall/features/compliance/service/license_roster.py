@@ -1,7 +1,7 @@
 """Whose licenses and insurance are expired, expiring, missing or unverified."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, exists, func, or_, select
@@ -37,37 +37,47 @@ def match_holder(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
     return exists().where(License.profile_id == Profile.id, IS_CURRENT, *conditions)
 
 
-def build_problem_conditions() -> dict[LicenseProblem, ColumnElement[bool]]:
+def build_problem_conditions(
+    match_any_entry: Callable[[ColumnElement[bool]], ColumnElement[bool]],
+) -> dict[LicenseProblem, ColumnElement[bool]]:
     """The conditions need an outer join to Office, whose zone decides the date."""
     today = PROFILE_CURRENT_DATE
-    lacks_kind = or_(*(~match_holder(License.kind == kind) for kind in LicenseKind))
+    lacks_kind = or_(*(~match_any_entry(License.kind == kind) for kind in LicenseKind))
     return {
-        LicenseProblem.EXPIRED: match_holder(License.expires_on < today),
-        LicenseProblem.EXPIRING: match_holder(
+        LicenseProblem.EXPIRED: match_any_entry(License.expires_on < today),
+        LicenseProblem.EXPIRING: match_any_entry(
             License.expires_on.between(today, today + EXPIRING_PERIOD)
         ),
         LicenseProblem.MISSING: IS_AGENT & lacks_kind,
-        LicenseProblem.UNVERIFIED: match_holder(License.verified_at.is_(None)),
+        LicenseProblem.UNVERIFIED: match_any_entry(License.verified_at.is_(None)),
     }
 
 
+def match_grouped_holder(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """`match_holder` for a join that is grouped by profile, which reads each table once."""
+    return func.bool_or(License.id.is_not(None) & condition)
+
+
 def count_problems(groups: schemas.GroupFilter) -> schemas.LicenseRosterCounts:
-    counts = [
-        func.count().filter(condition).label(problem)
-        for problem, condition in build_problem_conditions().items()
-    ]
-    statement = (
-        select(*counts)
+    conditions = build_problem_conditions(match_grouped_holder)
+    flags = (
+        select(*(condition.label(problem) for problem, condition in conditions.items()))
         .outerjoin_from(Profile, Office)
+        .outerjoin(License, (License.profile_id == Profile.id) & IS_CURRENT)
         .where(Profile.active, *people.match_groups(groups))
+        .group_by(Profile.id)
+        .subquery()
     )
+    statement = select(*(func.count().filter(flag).label(flag.name) for flag in flags.c))
     return schemas.LicenseRosterCounts.model_validate(get_session().execute(statement).one())
 
 
 def select_holders(roster_filter: schemas.LicenseRosterFilter) -> Select[Profile]:
     """Staff and admins need no license, so they appear only with an entry."""
     problem = roster_filter.problem
-    condition = build_problem_conditions()[problem] if problem else IS_AGENT | match_holder()
+    condition = (
+        build_problem_conditions(match_holder)[problem] if problem else IS_AGENT | match_holder()
+    )
     return (
         select(Profile)
         .outerjoin(Office)

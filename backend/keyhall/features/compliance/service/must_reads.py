@@ -55,8 +55,13 @@ def list_must_reads(query: PageQuery) -> schemas.MustReadPage:
     active_count = select(func.count()).where(Profile.active).scalar_subquery()
     confirmed_count = (
         select(func.count())
-        .join_from(Profile, Confirmation, match_valid_confirmation(Profile.id))
-        .where(IS_ASKED)
+        .where(
+            Confirmation.must_read_id == MustRead.id,
+            Confirmation.revision >= MustRead.required_revision,
+            Confirmation.profile_id != MustRead.requester_id,
+            # One hashed set for the whole page; a join would read every profile for each row.
+            Confirmation.profile_id.not_in(select(Profile.id).where(~Profile.active)),
+        )
         .correlate(MustRead)
         .scalar_subquery()
     )

@@ -28,6 +28,7 @@ if TYPE_CHECKING:
 TABLE_HEADER = ("Item", "Status", "Date", "Details")
 CSV_HEADER = [*people.PERSON_CSV_HEADER, "Section", *TABLE_HEADER]
 KIND_LABELS = {MustReadKind.POST: "Announcement", MustReadKind.ARTICLE: "Article"}
+DETAIL_SEPARATOR = " · "
 RULE_COLOR = "#D5DAE1"
 HEADING_FILL = "#EEF1F5"
 PAGE_MARGIN = 44
@@ -44,7 +45,7 @@ class RecordLine(NamedTuple):
 
 
 def join_details(*details: str | None) -> str:
-    return " · ".join(filter(None, details))
+    return DETAIL_SEPARATOR.join(filter(None, details))
 
 
 def generate_license_lines(owner: Profile) -> Iterator[RecordLine]:
@@ -165,7 +166,8 @@ def draw_section(document: "FPDF", title: str, lines: Iterator[RecordLine]) -> N
     ) as table:
         table.row(TABLE_HEADER)
         for line in lines:
-            table.row((line.item, line.status, line.date, line.details))
+            details = line.details.replace(DETAIL_SEPARATOR, "\n")
+            table.row((line.item, line.status, line.date, details))
 
 
 def render_record(owner: Profile, reader: Profile) -> bytes:

@@ -16,8 +16,11 @@ export function CourseRow({ course, timeZone }: CourseRowProps) {
   const badge = getStandingBadge(course, timeZone);
   const earlierCount = course.attemptCount - course.latestAttempts.length;
   const progressText = describeProgress(course, timeZone);
+  const isPastOrDone = course.status === 'overdue' || course.status === 'completed';
   const lines = [
-    `Assigned ${formatShortDate(course.assignedAt, timeZone)} · due ${formatShortDate(course.dueDate)}`,
+    `Assigned ${formatShortDate(course.assignedAt, timeZone)}`,
+    // The badge of a course that is still on time shows its due date.
+    ...(isPastOrDone ? [`Due ${formatShortDate(course.dueDate)}`] : []),
     ...course.latestAttempts.map(
       ({ createdAt, score, passed }) =>
         `Quiz ${formatShortDate(createdAt, timeZone)}: ${score}%, ${passed ? 'passed' : 'not passed'}`,

@@ -9,7 +9,8 @@ import { FormSelectField } from '@/components/FormSelectField';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { navigateBack } from '@/components/PageHeader';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { Row } from '@/components/Row';
+import { TextLink } from '@/components/TextLink';
 import { showToast } from '@/components/ToastHost';
 import { FormFileField } from '@/features/media/components/FormFileField';
 import { FormImageField } from '@/features/media/components/FormImageField';
@@ -18,11 +19,6 @@ import { LICENSE_ERROR_MESSAGES, LICENSE_KINDS, type LicenseKind } from '../labe
 import { createLicenseSchema, MAX_INSURER_LENGTH, MAX_NUMBER_LENGTH } from '../licenseForm';
 import { useSaveLicense, type License } from '../queries';
 import { STATE_OPTIONS } from '../states';
-
-const PROOF_OPTIONS = [
-  { value: 'image', label: 'Photo' },
-  { value: 'pdf', label: 'PDF' },
-] as const;
 
 function closeForm() {
   showToast({ type: 'success', message: 'Saved' });
@@ -88,12 +84,13 @@ export function LicenseForm({ kind, license }: { kind: LicenseKind; license?: Li
         <FormImageField {...proofProps} />
       )}
       {proofUrl === null && (
-        <SegmentedControl
-          accessibilityLabel="Kind of proof"
-          options={PROOF_OPTIONS}
-          value={proofKind}
-          onChange={setProofKind}
-        />
+        <Row>
+          <TextLink
+            label={proofKind === 'pdf' ? 'Add a photo instead' : 'Attach a PDF instead'}
+            icon={proofKind === 'pdf' ? 'camera' : 'file-text'}
+            onPress={() => setProofKind(proofKind === 'pdf' ? 'image' : 'pdf')}
+          />
+        </Row>
       )}
     </FormScreen>
   );
