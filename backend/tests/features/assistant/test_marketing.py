@@ -50,6 +50,7 @@ def test_facts_are_read_from_the_form():
         ("was 425k, now 399k", "$399,000"),
         ("2400/mo", "$2,400 per month"),
         ("new roof 2022", None),
+        ("now 389,000 was 405,000", "$389,000"),
         ("10,000 sq ft lot", None),
         ("Austin TX 78704", None),
     ],
@@ -71,6 +72,43 @@ def test_only_the_asking_price_is_the_price(text, expected_price):
 )
 def test_noun_phrase_gets_the_right_article(feature, expected):
     assert format_noun_phrase(feature) == expected
+
+
+@pytest.mark.parametrize(
+    "note",
+    [
+        "lockbox 4432",
+        "gate code: 1234",
+        "sellers are divorcing",
+        "she's a widow and wants out fast",
+        "owner will take 380k",
+        "3% to buyer's agent",
+        "I think the roof is new",
+        "don't mention the highway",
+        "ask for Dana Smith",
+    ],
+)
+def test_private_note_is_not_a_fact(note):
+    assert extract_facts(f"Write listing copy for {FACTS_TEXT}, {note}") == FACTS
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_features"),
+    [
+        ("hdwd flrs, fin bsmt", ["hardwood floors", "finished basement"]),
+        ("lg deck, LG appliances", ["large deck", "LG appliances"]),
+        ("🏡 pool 🔥 huge lot", ["pool", "huge lot"]),
+        ("owner's suite, seller financing", ["owner's suite", "seller financing"]),
+        ("well and septic needed", ["well and septic needed"]),
+    ],
+)
+def test_features_are_read_from_messy_notes(text, expected_features):
+    assert extract_facts(text).features == expected_features
+
+
+@pytest.mark.parametrize("text", ["two and a half baths", "2 full baths, 1 half bath"])
+def test_half_bath_is_counted(text):
+    assert extract_facts(text).bathrooms == "2.5"
 
 
 @given(
@@ -162,6 +200,8 @@ def test_every_suggested_revision_changes_the_copy_and_keeps_the_facts(chat):
     [
         ("change the price to 500k", "$500,000", "$485,000"),
         ("remove the yard", "$485,000", "yard"),
+        ("it doesn't have a yard", "$485,000", "yard"),
+        ("4 beds, 3 baths", "4-bedroom, 3-bath", "2-bath"),
         ("don't mention the price", "yard", "$"),
         ("add a screened porch", "a fenced yard and a screened porch", "add"),
         ("make it shorter", "yard", "Come see"),

@@ -41,7 +41,13 @@ def is_revision(text: str, facts: PropertyFacts, earlier: CopyBrief) -> bool:
         return False
     if not earlier.facts.is_sufficient:
         return "?" not in text and (facts.is_sufficient or facts.property_type is not None)
-    return revisions.is_edit(text) or revisions.has_only_choices(text, facts)
+    adds_figures = (
+        facts.has_figures
+        and not (facts.address and earlier.facts.address)
+        and "?" not in text
+        and not intent.is_copy_request(text, has_property_facts=True)
+    )
+    return adds_figures or revisions.is_edit(text) or revisions.has_only_choices(text, facts)
 
 
 def suggest_revisions(brief: CopyBrief) -> list[SuggestedReply]:
@@ -59,8 +65,8 @@ def suggest_revisions(brief: CopyBrief) -> list[SuggestedReply]:
 def ask_for_facts(omitted_wording: list[WordingFlag]) -> AssistantAnswer:
     warning = "I’ll leave out wording that is a Fair Housing risk. " if omitted_wording else ""
     return AssistantAnswer(
-        text=f"{warning}Tell me about the property: its address, beds and baths, and the features "
-        "that stand out. I only use the facts you give me.",
+        text=f"{warning}I write copy about properties. Tell me the address, beds and baths, and "
+        "the features that stand out. I only use the facts you give me.",
         intent=Intent.MARKETING,
         link=ScreenLink(label="Use the short form", path="/assistant/listing"),
     )

@@ -6,6 +6,7 @@ from decimal import Decimal
 from keyhall.features.assistant.marketing.brief import PropertyFacts
 from keyhall.features.assistant.marketing.features import names_amenity
 from keyhall.features.assistant.marketing.instructions import remove_instructions
+from keyhall.features.assistant.marketing.notes import clean_notes
 from keyhall.features.drafts.wording import replace_risky_wording
 
 MAX_FEATURE_COUNT = 16
@@ -29,7 +30,9 @@ CONTACT_DETAILS = re.compile(
     r"|(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]?\d{4}\b|\b\d{3}[.-]\d{4}\b|(?<!\w)@[a-z]\w+",
     re.I,
 )
-CONTACT_CLAUSE = re.compile(r"\b(?:call|text|contact|e-?mail|dm|reach|visit) .*", re.I)
+CONTACT_CLAUSE = re.compile(
+    r"\b(?:call|text|contact|e-?mail|dm|reach|visit|ask for|follow|message) .*", re.I
+)
 LABELLED_LINE = re.compile(r"^(address|neighborhood|property type|open house): *(.+)$", re.I | re.M)
 LABELLED_FIELDS = {"property type": "property_type", "open house": "open_house_time"}
 ADDRESS_PATTERNS = [
@@ -64,6 +67,7 @@ FIELD_PATTERNS = {
         r"(?:(?:brick|modern|historic|mid-century|craftsman"
         r"|victorian|colonial|ranch|single[ -](?:family|story|level)|two[ -]story|corner|waterfront"
         r"|lakefront|renovated|remodeled|updated|charming|cozy|spacious|top[ -]floor"
+        r"|cute|lovely|beautiful|stunning|gorgeous"
         r"|luxury|studio) ){0,3}"
         r"(?:condo(?:minium)?|town ?(?:house|home)|bungalow|ranch|colonial|craftsman|cottage|duplex"
         r"|farmhouse|penthouse|apartment|cabin|victorian|tudor|villa|split-level|loft|house|home))\b"
@@ -86,7 +90,7 @@ PRICE = re.compile(
 # An amount in the same clause as one of these words is not the asking price.
 OTHER_AMOUNT = re.compile(
     r"\b(?:hoa|dues|tax(?:es)?|fees?|credit|deposit|upgrades|renovations?|improvements|allowance"
-    r"|closing|over|under|off|by|was|from|income|worth)\b",
+    r"|closing|over|under|off|by|was|previously|from|income|worth)\b",
     re.I,
 )
 PRICE_SCALES = {"k": 1_000, "m": 1_000_000, "million": 1_000_000}
@@ -107,14 +111,22 @@ OPEN_HOUSE_TIME = re.compile(
     re.I,
 )
 WEEKDAY_NAMES = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"]
-CLAUSE_BREAK = re.compile(r"[;\n•|!?]|,(?!\d{3})|(?<!\bSt)(?<!\bMt)\.(?!\d)| [-–—+] |:(?!\d)")
+CLAUSE_BREAK = re.compile(
+    r"[;\n•|!?]|,(?!\d{3})|(?<!\bSt)(?<!\bMt)\.(?!\d)| [-–—+] |:(?!\d)| and (?=there |it(?:'s)? )"
+)
 CONJUNCTION = re.compile(
     r"(?<!washer)(?<!shops)(?<!front)(?<!heating)(?<!black) (?:and|plus|&) (?!dryer|half|a half)",
     re.I,
 )
 # "And" joins the parts of one fact here: "close to shops and trails", "kitchen with x and y".
 COMPOUND_CLAUSE = re.compile(
-    r"\w (?:with|of|to|from|is|are|was|were|includes?|covers?) |^near ", re.I
+    r"\w (?:with|of|to|from|is|are|was|were|includes?|covers?) |^near "
+    r"| (?:needed|required|included|replaced|available)\s*$|(?-i:^[A-Z]\S+ and [A-Z]\S+ [a-z])",
+    re.I,
+)
+# Praise that is left over once the property type is gone, as in "a really nice house".
+EMPTY_PRAISE = re.compile(
+    r"(?:(?:really|very|super|so) )*(?:nice|great|good|amazing|awesome)", re.I
 )
 LEADING_FILLER = re.compile(
     r"^(?:[\s*/()\"“”-]|(?:and|with|w/|plus|also|it has|it's|its|it is|has|have|that has|features?"
@@ -192,13 +204,14 @@ def split_features(text: str) -> list[str]:
             )
             if re.search(r"[^\W\d_]/?[^\W\d_]", feature) and (not marker or names_amenity(feature)):
                 features.append(feature)
+    features = [feature for feature in features if not EMPTY_PRAISE.fullmatch(feature)]
     return list(dict.fromkeys(features))[:MAX_FEATURE_COUNT]
 
 
 def extract_facts(text: str) -> PropertyFacts:
     """Return the facts of `text`, without Fair Housing risks and contact details."""
     text = CONTACT_DETAILS.sub("", replace_risky_wording(text, OMISSION_MARKER))
-    text = RESTRICTION_LIST.sub(OMISSION_MARKER, text)
+    text = clean_notes(RESTRICTION_LIST.sub(OMISSION_MARKER, text))
     values = {
         LABELLED_FIELDS.get(label.lower(), label.lower()): value.strip()
         for label, value in LABELLED_LINE.findall(text)
@@ -226,6 +239,6 @@ def extract_facts(text: str) -> PropertyFacts:
         if name not in values and (match := pattern.search(text)):
             values[name] = format_field(name, next(filter(None, match.groups())))
             text = replace_with_break(text, match)
-    price, text = extract_price(text)
     text = PREVIOUS_PRICE.sub(format_previous_price, LOT_BEFORE_FEATURES.sub(r"\1;", text))
+    price, text = extract_price(text)
     return PropertyFacts(**values, price=price, features=split_features(text))

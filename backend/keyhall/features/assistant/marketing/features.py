@@ -24,7 +24,7 @@ GROUP_PATTERNS = [
         (
             FeatureGroup.STATEMENT,
             r"^(?:no|not|previously|walk to|needs?|sold|seller|available|down|reduced|from|by|was"
-            r"|over|under)\b"
+            r"|over|under|hits|built|showings|tenant|we|i|you)\b|\b(?:only|needed|required|occupied|until)\b"
             r"|\b(?:is|are|was|were|has|have|will|can|pays?|includes?|included|allowed|covers?|backs"
             r"|faces|overlooks|opens|comes|stays?|conveys?|welcome|ok|hoa|asking|offers)\b"
             r"|\w (?:replaced|updated|redone|installed|remodeled|renovated)(?: in| last|$| \d)",
@@ -42,7 +42,8 @@ GROUP_PATTERNS = [
             r"|renovated|remodeled"
             r"|updated|painted|furnished|maintained|pet[ -]friendly|bright|sunny|spacious"
             r"|cozy|quiet"
-            r"|charming|gated|wheelchair[ -]accessible|energy[ -]efficient|beautiful|vacant|airy)"
+            r"|charming|gated|wheelchair[ -]accessible|energy[ -]efficient|beautiful|vacant|airy"
+            r"|cute|lovely|stunning|gorgeous|adorable|immaculate|modern|private|peaceful|clean)"
             r"(?: throughout| in \d{4})?$",
         ),
         (
@@ -58,7 +59,8 @@ GROUP_PATTERNS = [
             FeatureGroup.INTERIOR,
             r"\b(?:kitchen|w/d|washer|range|theater|counter(?:top)?s|island|appliances|pantry|cabinet\w*|floor\w*|hardwoods?"
             r"|ceilings?|fireplace|closets?|suite|basement|office|rooms?|windows|laundry|layout|light"
-            r"|bath\w*|bedrooms?|den|built-ins|tub|shower|carpet|paint|brick|beams|cellar|sunroom)\b",
+            r"|bath\w*|bedrooms?|den|built-ins|tub|shower|carpet|paint|brick|beams|cellar|sunroom"
+            r"|granite|quartz|marble|tile|loft|mudroom|skylights?)\b",
         ),
     ]
 ]
@@ -76,7 +78,7 @@ QUANTIFIER = re.compile(
 )
 COUNTED_NOUN = re.compile(r"\d[\d,.]* (?!car|acre|sq|stor|foot|ft)", re.I)
 POSTMODIFIER = re.compile(
-    r" (?:with|in|on|of|for|off|from|to|and|throughout|upstairs|downstairs)\b| ?\("
+    r" (?:with|in|on|of|for|off|from|to|and(?! [A-Z])|throughout|upstairs|downstairs)\b| ?\("
 )
 TRAILING_YEAR = re.compile(r"(?<!in)(?<!from) ((?:19|20)\d\d)$")
 VOWEL_SOUND = re.compile(r"(?!one|uni|uti|eu)[aeiou]|8|1[18]\b|hvac|hoa|rv\b", re.I)
@@ -85,7 +87,6 @@ ABBREVIATIONS = {
     r"\bw/d\b": "washer and dryer",
     r"\bw/ ?": "with ",
     r"\bok\b": "OK",
-    r"\bss(?= appl)": "stainless steel",
     r"\b(\d|one|two|three) car\b": r"\1-car",
     r"(\d) acre\b": r"\1-acre",
     r"\bmin(?:ute)?s? (?:to|from)\b": "minutes from",
@@ -109,7 +110,7 @@ def format_noun_phrase(feature: str) -> str:
     head, separator, detail = feature.partition(" with ")
     if separator:
         feature = f"{head} with {' and '.join(map(format_noun_phrase, detail.split(' and ')))}"
-    head_noun = POSTMODIFIER.split(feature.lower())[0].rpartition(" ")[2]
+    head_noun = POSTMODIFIER.split(feature)[0].lower().rpartition(" ")[2]
     is_plural = head_noun.endswith("s") and not head_noun.endswith("ss")
     is_quantified = QUANTIFIER.match(feature) or COUNTED_NOUN.match(feature)
     if is_plural or is_quantified or head_noun in UNCOUNTABLE_NOUNS:

@@ -16,7 +16,7 @@ KIND_WORDS = {
     CopyKind.LISTING: r"(?:new )?listing|mls|remarks|description",
 }
 TONE_WORDS = {
-    CopyTone.PROFESSIONAL: r"professional|formal|factual|straightforward",
+    CopyTone.PROFESSIONAL: r"professional|formal|factual|straightforward|less salesy",
     CopyTone.ELEGANT: r"elegant|luxury|luxurious|upscale|sophisticated|high-end",
     CopyTone.UPBEAT: r"upbeat|fun|playful|casual|exciting|energetic|catchy|punchy",
     CopyTone.WARM: r"warm(?:er)?|friendly|friendlier|welcoming|inviting",

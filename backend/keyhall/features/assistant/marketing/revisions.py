@@ -9,14 +9,16 @@ from keyhall.features.assistant.marketing.facts import MAX_FEATURE_COUNT
 _OPENING = r"(?:(?:ok|okay|now|also|please|can you|could you),? )*"
 ADDITION = re.compile(rf"{_OPENING}(?:add|mention|include|it (?:also )?has) (?!my )", re.I)
 REMOVAL = re.compile(
-    rf"{_OPENING}(?:remove|drop|delete|(?:take|leave) out|(?:don['’]?t|do not) mention) "
+    rf"{_OPENING}(?:remove|drop|delete|(?:take|leave) out|(?:don['’]?t|do not) mention"
+    r"|(?:actually,? )?(?:it (?:doesn['’]?t|does not) have|it has no|there(?:['’]?s| is) no)) "
     r"(?:the |an? )?(?P<subject>.+?)\W*$",
     re.I,
 )
 # These change the draft's figures or style, and add no feature.
 CORRECTION = re.compile(
     rf"{_OPENING}(?:(?:change|set|update) (?:the )?(?:price|rent|address|beds|baths|tone|it|to)"
-    r"|make it|actually it|shorten|shorter|longer)\b",
+    r"|make it|actually it|shorten|shorter|longer|less \w+$|translate|in (?:spanish|french|chinese)"
+    r"|(?:add|use|with|no|more) (?:some )?(?:emojis?|hashtags))\b",
     re.I,
 )
 SHORTER = re.compile(r"\b(?:shorter|shorten|(?:make|keep) it (?:short|brief))\b", re.I)
