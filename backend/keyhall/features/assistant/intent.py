@@ -44,7 +44,19 @@ BOOKING_FILLER = re.compile(
     rf"\b(?:{_BOOKING_VERB}|an?|the|for|from|on|at|in|to|of|between|please|pls|thanks|me|us|i|we|id"
     r"|it|is|this|that|lets|make|do|try|how|what|about|instead|actually|rather|ok|okay|no|yes|and"
     r"|then|change|move|switch|can|could|you|rooms?|slot|works|same|time|just|only|meeting|would"
-    r"|conference|will|ill|hi|hey|any|some|small|big|large|quiet|space|somewhere|sorry|meant)\b"
+    r"|conference|will|ill|hi|hey|any|some|small|big|large|quiet|space|somewhere|sorry|meant"
+    r"|wait|oh|oops|hmm|um|well|maybe|say|around|better|fine|good|great|perfect|go|with|be|so|but"
+    r"|next|week|earlier|sooner|later|longer|shorter|extend|shorten|push|back|up|by|more|less"
+    r"|extra|another|add|set)\b"
+)
+# With a named space and a start time, one of these makes a request of a longer message.
+EMBEDDED_REQUEST = re.compile(
+    r"\b(?:(?:can|could) (?:i|we|you|u)|i|we|please) (?:need to |want to )?"
+    r"(?:book|reserve|hold|grab|get|use|need(?! (?:it|to|help|someone)\b))\b"
+)
+NOT_A_NEW_BOOKING = re.compile(
+    r"\b(?:dont|do not|no longer) (?:book|reserve|need|want)\b"
+    r"|\b(?:move|change|reschedule) (?:my|our)\b"
 )
 # A booking request holds little besides its verb, space, time and purpose.
 MAX_UNKNOWN_WORD_COUNT = 1
@@ -56,7 +68,7 @@ _COPY_NOUN = (
 COPY_COMMAND = re.compile(
     rf"{_COURTESY}(?:(?:can|could|would|will) (?:you|u) |help me |i(?:d like| want| need) "
     rf"(?:you )?to )?"
-    rf"(?:please )?(?:(?:write|draft|compose|generate)\b.{{0,50}}?\b{_COPY_NOUN}\b"
+    rf"(?:please )?(?:(?:write|draft|compose|generate)\b.{{0,50}}?\b(?:{_COPY_NOUN}|bio)\b"
     r"|(?:write|draft) (?:me )?(?:something|up)\b)"
 )
 COPY_MENTION = re.compile(
@@ -72,6 +84,10 @@ COPY_PHRASE = re.compile(
 
 def simplify_text(text: str) -> str:
     return " ".join(re.sub("['’]", "", text.lower()).split())
+
+
+def join_words(text: str) -> str:
+    return " ".join(re.findall(r"\w+", simplify_text(text)))
 
 
 def is_question(text: str) -> bool:
@@ -94,8 +110,11 @@ def count_unknown_words(booking: ParsedBooking) -> int:
 
 def is_booking_request(booking: ParsedBooking) -> bool:
     text = PURPOSE.sub(" ", booking.remainder) if booking.has_day_or_time else booking.remainder
-    if RULE_WORDS.search(text):
+    if RULE_WORDS.search(text) or NOT_A_NEW_BOOKING.search(text):
         return False
+    has_space_and_start = booking.has_space and booking.request.start_minute is not None
+    if has_space_and_start and not is_question(text) and EMBEDDED_REQUEST.search(booking.remainder):
+        return True
     names_space = booking.has_space or ANY_SPACE.search(text) is not None
     unknown_count = count_unknown_words(booking)
     is_concise = unknown_count <= (0 if is_question(text) else MAX_UNKNOWN_WORD_COUNT)

@@ -122,6 +122,12 @@ def test_taken_slot_gets_alternatives_that_can_be_booked(chat, room_a, room_b, o
         ("make it 4pm", ("Room A", "16:00", "17:00")),
         ("until 4", ("Room A", "14:00", "16:00")),
         ("for 90 minutes", ("Room A", "14:00", "15:30")),
+        ("no wait, 3ish", ("Room A", "15:00", "16:00")),
+        ("an hour earlier", ("Room A", "13:00", "14:00")),
+        ("push it back half an hour", ("Room A", "14:30", "15:30")),
+        ("30 minutes longer", ("Room A", "14:00", "15:30")),
+        ("back to Room B for 2 hours", ("Room B", "14:00", "16:00")),
+        ("not Room A, Room B", ("Room B", "14:00", "15:00")),
         ("Room B instead", ("Room B", "14:00", "15:00")),
     ],
 )
@@ -159,3 +165,57 @@ def test_policy_question_interrupts_the_dialogue(chat, room_a):
     chat.ask("book Room A tomorrow")
 
     assert chat.ask("is food allowed in Room A?")["intent"] == "policy"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Clients are coming tomorrow at 2pm to sign, could you grab me Room A?",
+        "resrve room a tuseday 2pm",
+    ],
+)
+def test_chatty_or_mistyped_request_is_proposed(chat, room_a, text):
+    assert get_proposed_values(chat.ask(text))[:2] == ("Room A", get_instant("14:00"))
+
+
+def test_delay_is_read_as_a_start_time(chat, room_a, time_machine):
+    time_machine.shift(timedelta(hours=12, minutes=10))
+
+    assert get_proposed_values(chat.ask("book Room A in 2 hours"))[1] == get_instant("11:00")
+
+
+def test_ordinal_picks_a_suggested_reply(chat, room_a, room_b):
+    chat.ask("book a room tomorrow 2-3pm")
+
+    assert get_proposed_values(chat.ask("the second one"))[0] == "Room B"
+
+
+def test_booking_continues_after_one_question(chat, room_a):
+    chat.ask(REQUEST)
+    chat.ask("is food allowed?")
+
+    assert get_proposed_values(chat.ask("make it 4pm"))[1] == get_instant("16:00")
+
+
+@pytest.mark.parametrize("texts", [["never mind"], ["is food allowed?", "is parking free?"]])
+def test_dismissal_or_second_question_ends_the_booking(chat, room_a, texts):
+    for text in [REQUEST, *texts]:
+        chat.ask(text)
+
+    assert chat.ask("4pm")["bookingProposal"] is None
+
+
+def test_report_about_a_room_is_not_a_booking_request(chat, room_a):
+    assert chat.ask("we have a leak in Room A since 9am")["intent"] == "policy"
+
+
+def test_negated_request_is_not_proposed(chat, room_a):
+    assert chat.ask("don't book Room A tomorrow at 2")["bookingProposal"] is None
+
+
+def test_request_to_move_a_booking_links_to_my_bookings(chat, room_a):
+    assert chat.ask("move my Room A booking to 4pm")["link"]["path"] == "/bookings/mine"
+
+
+def test_recurring_request_is_told_that_one_date_is_booked(chat, room_a):
+    assert "one date at a time" in chat.ask("book Room A every Tuesday at 9")["text"]

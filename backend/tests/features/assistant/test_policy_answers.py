@@ -143,3 +143,12 @@ def test_small_talk_is_not_escalated(chat, text):
 
 def test_greeting_does_not_hide_a_question(chat, article):
     assert chat.ask("hi, how do splits work?")["citedArticleIds"] == [str(article.id)]
+
+
+@pytest.mark.parametrize(
+    "text", ["lol", "you're the best", "that didn't help", "tell me more", "are you a bot?", "next"]
+)
+def test_remark_about_the_conversation_is_not_escalated(chat, text):
+    answer = chat.ask(text)
+
+    assert (answer["intent"], answer["escalation"]) == ("other", None)

@@ -7,10 +7,11 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from pydantic import BaseModel
+from rapidfuzz.distance import OSA
 
 from keyhall.features.assistant.booking.days import extract_day, remove_match
 from keyhall.features.assistant.booking.space_names import extract_space
-from keyhall.features.assistant.booking.times import extract_times, resolve_duration
+from keyhall.features.assistant.booking.times import MIDNIGHT, extract_times, resolve_duration
 from keyhall.features.bookings.slots import SLOT_MINUTES
 
 NUMBER_WORDS = "one two three four five six seven eight nine ten eleven twelve".split()  # noqa: SIM905
@@ -27,8 +28,11 @@ REPLACEMENTS = [
         (r" +", " "),
         *((rf"\b{word}\b", str(number)) for number, word in enumerate(NUMBER_WORDS, start=1)),
         (r"\brm\b", "room"),
-        (r"\b(?:12 )?(?:noon|midday)\b", "12pm"),
+        (r"\b(?:12 )?(?:noon|midday|lunch ?time)\b", "12pm"),
         (r"\bmidnight\b", "12am"),
+        (r"\b(\d\d?(?::\d\d)?(?: ?[ap]m)?)[ -]?ish\b", r"at \1"),
+        (r"\bfirst thing(?: in the morning)?\b", "morning"),
+        (r"\bquarter (?:past|after) (\d\d?)\b", r"\1:15"),
         (r"\btonight\b", "this evening"),
         (r"\b(?:till?|thru|through)\b", "until"),
         (r"\b(\d\d?) ?oclock\b", r"\1:00"),
@@ -44,8 +48,19 @@ REPLACEMENTS = [
         (r"\b(\d\d?)\.([0-5]\d)(?! ?h|\d)", r"\1:\2"),
         (r"(?<!room )\b(\d\d?)([03]0)(?= ?[ap]m\b|-\d)", r"\1:\2"),
         (r"(?:(?<=-)|(?<=\bat ))(\d\d?)([03]0)\b", r"\1:\2"),
+        # In "Friday, not tomorrow" the rejected value must not be read.
+        (
+            r"\b(?:not|instead of|rather than) (?:at |on |the )?"
+            r"(?:room \w+|\w+day|tomorrow|\d\d?(?::\d\d)?(?: ?[ap]m)?)\b",
+            " ",
+        ),
     ]
 ]
+# A word that is one edit from one of these is a typo.
+KEYWORDS = (
+    *("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"),
+    *("tomorrow", "morning", "afternoon", "reserve", "available", "conference"),
+)
 HEAD_COUNT = re.compile(
     r"\b(\d{1,3}) (?:people|persons?|ppl|guests|clients|agents|attendees|seats|of us)\b"
     r"|\b(?:party of|group of|team of|seats|fits) (\d{1,3})\b"
@@ -53,6 +68,15 @@ HEAD_COUNT = re.compile(
 # Once the times are gone, the number in "a room for 6" counts people.
 BARE_HEAD_COUNT = re.compile(r"\bfor (\d{1,3})\b")
 NOW = re.compile(r"\b(?:right now|now|asap)\b")
+DELAY = re.compile(r"\bin (?=[\d.]+ ?(?:hours?|hrs?|min))")
+# A duration next to one of these changes a value: the factors apply to (start, duration).
+ADJUSTMENTS = [
+    (re.compile(r"\b(?:earlier|sooner|up)\b"), (-1, 0)),
+    (re.compile(r"\b(?:later|back)\b"), (1, 0)),
+    (re.compile(r"\b(?:longer|extend|extra|more|another|add)\b"), (0, 1)),
+    (re.compile(r"\b(?:shorter|shorten|less)\b"), (0, -1)),
+]
+DEFAULT_DURATION_MINUTES = 60
 
 
 class BookingRequest(BaseModel):
@@ -89,6 +113,10 @@ class ParsedBooking:
     def apply_to(self, earlier: BookingRequest) -> BookingRequest:
         """Return `earlier` with the values that this message gave."""
         merged = earlier.model_copy(update=self.request.model_dump(exclude_none=True))
+        # "For 2 hours" states a length, whatever else the message says.
+        is_difference = not self.has_day_or_time and "for" not in self.remainder.split()
+        if self.request.duration_minutes and is_difference:
+            merged = adjust_request(merged, earlier, self.remainder)
         if self.unknown_space_name:
             merged.space_id = None
         if self.request.day_part and self.request.start_minute is None:
@@ -98,8 +126,30 @@ class ParsedBooking:
         return merged
 
 
+def adjust_request(merged: BookingRequest, earlier: BookingRequest, text: str) -> BookingRequest:
+    """Read `merged.duration_minutes` as a difference if `text` says so, as in "an hour later"."""
+    factors = next((factors for pattern, factors in ADJUSTMENTS if pattern.search(text)), None)
+    if factors is None or earlier.start_minute is None or merged.duration_minutes is None:
+        return merged
+    start_change, duration_change = (factor * merged.duration_minutes for factor in factors)
+    duration = (earlier.duration_minutes or DEFAULT_DURATION_MINUTES) + duration_change
+    return merged.model_copy(
+        update={
+            "start_minute": min(max(earlier.start_minute + start_change, 0), MIDNIGHT),
+            "duration_minutes": max(duration, SLOT_MINUTES),
+        }
+    )
+
+
+def correct_keyword(match: re.Match[str]) -> str:
+    word = match[0]
+    # "Mondays" and "deserve" are other words, not typos.
+    candidates = (item for item in KEYWORDS if item[0] == word[0] and not word.startswith(item))
+    return next((item for item in candidates if OSA.distance(word, item) == 1), word)
+
+
 def normalize_text(text: str) -> str:
-    text = text.lower()
+    text = re.sub(r"[a-z]{5,}", correct_keyword, text.lower())
     for pattern, replacement in REPLACEMENTS:
         text = pattern.sub(replacement, text)
     return text.strip()
@@ -126,6 +176,10 @@ def parse_booking(text: str, space_names: Mapping[UUID, str], now: datetime) -> 
     if start_minute is None and day in (None, now.date()) and (match := NOW.search(remainder)):
         day, start_minute = now.date(), current_slot_minute
         remainder = remove_match(remainder, match)
+    duration = times.duration_minutes
+    if duration and day is None and start_minute is None and DELAY.search(day_match.remainder):
+        minute = now.hour * 60 + now.minute + duration
+        day, start_minute, duration = now.date(), minute // SLOT_MINUTES * SLOT_MINUTES, None
     has_passed = start_minute is not None and start_minute < current_slot_minute
     if day_match.is_weekday_name and day == now.date() and has_passed:
         day = now.date() + timedelta(weeks=1)
@@ -134,7 +188,7 @@ def parse_booking(text: str, space_names: Mapping[UUID, str], now: datetime) -> 
         space_id=space.space_id,
         day=day,
         start_minute=start_minute,
-        duration_minutes=times.duration_minutes,
+        duration_minutes=duration,
         day_part=times.day_part,
         head_count=head_count or bare_head_count,
     )

@@ -12,7 +12,7 @@ from keyhall.core.interfaces.assistant import (
     SuggestedReply,
 )
 from keyhall.features.assistant.booking import choices, formatting
-from keyhall.features.assistant.booking.parser import BookingRequest
+from keyhall.features.assistant.booking.parser import DEFAULT_DURATION_MINUTES, BookingRequest
 from keyhall.features.bookings import errors
 from keyhall.features.bookings.models import Space, SpaceKind
 from keyhall.features.bookings.service.availability import check_availability, list_free_spaces
@@ -24,7 +24,6 @@ from keyhall.features.bookings.slots import (
     has_slot_ended,
 )
 
-DEFAULT_DURATION_MINUTES = 60
 MAX_BOOKING_HOURS = MAX_BOOKING_DURATION // timedelta(hours=1)
 
 

@@ -7,7 +7,7 @@ from importlib.resources import files
 from pydantic import BaseModel
 
 from keyhall.core.interfaces.assistant import AssistantAnswer, Guide, Intent, ScreenLink
-from keyhall.features.assistant.intent import simplify_text
+from keyhall.features.assistant.intent import join_words, simplify_text
 
 OPENING = re.compile(
     r"^(?:(?:hi|hey|so|and|ok) )?(?:(?:how|where) (?:do|can|would|should) (?:i|we|you)|how to"
@@ -39,7 +39,7 @@ def mentions_app(text: str) -> bool:
 
 
 def answer_app_question(text: str) -> AssistantAnswer | None:
-    words = APP_MENTION.sub("", " ".join(re.findall(r"\w+", simplify_text(text))))
+    words = APP_MENTION.sub("", join_words(text))
     task = FILLER.sub("", OPENING.sub("", words)).strip()
     for guide in GUIDES:
         if guide.pattern.fullmatch(task):

@@ -17,10 +17,19 @@ from keyhall.features.bookings.service.availability import list_active_spaces
 
 MAX_BOOKING_TEXT_LENGTH = 300
 CHANGE_REQUEST = re.compile(
-    r"(?:no|change(?: (?:it|that|(?:this|the) (?:booking|time|room|day)))?)\W*"
+    r"(?:no|change(?: (?:it|that|(?:this|the) (?:booking|time|room|day)))?"
+    r"|(?:what|anything) else(?: is)?(?: free| available| open)?|(?:earlier|later)(?: that day)?"
+    r"|(?:any other|another|a different|other) (?:room|time|option|slot)s?)\W*"
 )
+ORDINALS = ("first", "second", "third", "fourth")
+CHOICE = re.compile(
+    rf"(?:the )?(?P<ordinal>{'|'.join(ORDINALS)})(?: one| option)?(?: please)?\W*"
+    r"|(?:any|either|whichever|whatever)(?: one| room| time)?(?: is (?:fine|free)| works)?\W*"
+)
+RECURRENCE = re.compile(r"\b(?:every|each|weekly|daily|recurring)\b", re.I)
 VERBAL_CONFIRMATION = re.compile(
-    r"(?:yes|yep|yeah|confirm|book it|do it)(?:,? (?:please|book it))?\W*"
+    r"(?:yes|yep|yeah|confirm|(?:ok,? )?book it|do it|go ahead|(?:sounds|looks) good|that works)"
+    r"(?:,? (?:please|book it))?\W*"
 )
 NO_SPACES_ANSWER = AssistantAnswer(
     text="I couldn’t find any rooms or equipment for your office. Bookings shows every office.",
@@ -43,11 +52,28 @@ def could_be_booking(text: str) -> bool:
     return parsed.has_day_or_time or intent.BOOKING_REQUEST.match(parsed.remainder) is not None
 
 
+def resolve_choice(text: str, choices: list[str]) -> str:
+    """Return the suggested reply that `text` picks ("the second one", "any"), or else `text`."""
+    match = CHOICE.fullmatch(text.lower())
+    if match is None:
+        return text
+    index = ORDINALS.index(match["ordinal"] or "first")
+    return choices[index] if index < len(choices) else text
+
+
 def answer_booking(text: str, user: Profile, state: DialogueState) -> AssistantAnswer | None:
+    answer = reply_to_message(resolve_choice(text, state.booking_choices), user, state)
+    state.booking_choices = [reply.text for reply in answer.suggested_replies] if answer else []
+    if answer and answer.booking_proposal and RECURRENCE.search(text):
+        answer.text = f"I can only book one date at a time. {answer.text}"
+    return answer
+
+
+def reply_to_message(text: str, user: Profile, state: DialogueState) -> AssistantAnswer | None:
     if len(text) > MAX_BOOKING_TEXT_LENGTH or not (state.booking or could_be_booking(text)):
         return None
     spaces = list_bookable_spaces(user)
-    if state.booking and spaces:
+    if state.booking and spaces and not state.is_booking_interrupted:
         if CHANGE_REQUEST.fullmatch(text.lower()):
             return replies.ask_for_change(state.booking, spaces)
         if VERBAL_CONFIRMATION.fullmatch(text.lower()):

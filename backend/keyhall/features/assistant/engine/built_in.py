@@ -14,7 +14,7 @@ from keyhall.features.assistant.engine.booking_dialogue import answer_booking
 from keyhall.features.assistant.engine.copy_dialogue import answer_copy_request
 from keyhall.features.assistant.engine.index_cache import PolicyIndexCache
 from keyhall.features.assistant.engine.policy import answer_policy_question
-from keyhall.features.assistant.engine.small_talk import answer_small_talk
+from keyhall.features.assistant.engine.small_talk import answer_small_talk, is_dismissal
 from keyhall.features.assistant.engine.state import DialogueState
 from keyhall.features.assistant.intent import is_elliptical
 from keyhall.features.assistant.models import AssistantSession
@@ -35,17 +35,21 @@ class BuiltInAssistantEngine:
         return answer
 
     def _dispatch_message(self, text: str, state: DialogueState) -> AssistantAnswer:
-        """A message of one kind ends the dialogues of the other kinds, except policy follow-ups."""
+        """A message ends the dialogues of other kinds, but a booking outlasts one question."""
         user = get_current_profile()
         if answer := answer_booking(text, user, state):
-            state.brief = None
+            state.brief, state.is_booking_interrupted = None, False
             return answer
         if answer := answer_small_talk(text):
+            if is_dismissal(text):
+                state.booking = state.brief = None
             return answer
         if answer := answer_copy_request(text, user, state, self._language_model):
             state.booking = None
             return answer
-        state.booking = state.brief = None
+        if state.is_booking_interrupted:
+            state.booking = None
+        state.brief, state.is_booking_interrupted = None, state.booking is not None
         return self._answer_question(text, state)
 
     def _answer_question(self, text: str, state: DialogueState) -> AssistantAnswer:

@@ -9,4 +9,8 @@ class DialogueState(BaseModel):
 
     previous_question: str | None = None
     booking: BookingRequest | None = None
+    # The texts of the replies that the last booking answer suggested.
+    booking_choices: list[str] = []
+    # A question came after the last booking message; a second one ends the booking dialogue.
+    is_booking_interrupted: bool = False
     brief: CopyBrief | None = None
