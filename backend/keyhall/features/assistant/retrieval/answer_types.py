@@ -14,7 +14,13 @@ class AnswerType(IntFlag):
     NAME = auto()
 
 
-_NUMBER = r"(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fifteen|thirty|sixty)"
+_NUMBER = (
+    r"(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen"
+    r"|twenty|thirty|forty|fifty|sixty|ninety)"
+)
+_PRICE_QUESTION_WORD = (
+    r"(?:is|are|am|do|does|did|will|would|can|should|must|may|for|to|of|money|commission)"
+)
 _TIME_UNIT = r"(?:minute|hour|day|night|week|month|year)"
 
 _STATEMENT_PATTERNS = {
@@ -29,10 +35,11 @@ _STATEMENT_PATTERNS = {
     ),
     AnswerType.TIME: re.compile(
         r"\d ?[ap]\.?m\b|\d(?:st|nd|rd|th)\b|\b(?:noon|midnight|sunset|dark|before|after|once"
-        r"|when|day of|(?:mon|tues|wednes|thurs|fri|satur|sun|week)days?|january|february|march"
-        r"|april|may \d+|june|july|august|september|october|november|december)\b"
+        r"|when|upon|as soon as|day of|anniversary|birthday|(?:first|last|end) of"
+        r"|(?:mon|tues|wednes|thurs|fri|satur|sun|week)days?|january|february|march|april"
+        r"|may \d+|june|july|august|september|october|november|december)\b"
     ),
-    AnswerType.NUMBER: re.compile(rf"\d|\b(?:{_NUMBER}|unlimited|once|twice)\b"),
+    AnswerType.NUMBER: re.compile(rf"\d|\b(?:{_NUMBER}|unlimited|half|once|twice)\b"),
 }
 
 _PROPER_NAME = re.compile(
@@ -54,6 +61,11 @@ _QUESTION_PATTERNS = [
             rf"|much (?:time|notice)|many (?:\w+ )?{_TIME_UNIT}s)\b|\bdeadline\b"
         ),
         AnswerType.DURATION | AnswerType.TIME,
+    ),
+    (
+        # "How much storage" asks for a quantity, which need not be money.
+        re.compile(rf"\bhow much (?!{_PRICE_QUESTION_WORD}\b)\w"),
+        AnswerType.AMOUNT | AnswerType.NUMBER,
     ),
     (
         re.compile(r"\bhow much\b|\bwhat percent|\bwhat (?:\w+ ){0,4}(?:cost|fee|rate|charge)s?\b"),

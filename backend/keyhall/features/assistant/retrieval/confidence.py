@@ -14,6 +14,9 @@ CONFIDENCE_THRESHOLD = 0.6
 _MAX_TYPE_SHORTFALL = 0.5
 _MAX_MARGIN = 0.4
 _MAX_UNKNOWN_WEIGHT = 1.5
+# The tuning sets have few shorter questions, and a keyword ("splits") must not be penalized.
+_MIN_WORD_COUNT = 6
+_MAX_WORD_COUNT = 15
 _MIN_KNOWN_SIMILARITY = 0.45
 _QUESTION_START = re.compile(
     r"(?:whats?|how|who|which|where|when|why|is|are|do|does|can|will|should|may)\b"
@@ -23,8 +26,8 @@ _QUESTION_START = re.compile(
 class Evidence(NamedTuple):
     """The inputs of the regression. Shares and flags run from 0 to 1."""
 
-    # The share of the question's weight that the best sentence and its context match.
-    sentence_coverage: float
+    # The share of the question's weight that the best sentence and its context match, squared.
+    squared_coverage: float
     # The share that the heading or title matches.
     heading_coverage: float
     # The matched weight on a log scale: three matched terms prove more than one.
@@ -39,19 +42,22 @@ class Evidence(NamedTuple):
     lacks_expected_steps: float
     # The text describes a situation, so some of its words are incidental.
     is_statement: float
+    # The word count on a log scale: a longer question has more incidental words.
+    question_length: float
 
 
 # Printed by `python -m benchmarks.assistant_calibration`; refit after a change to the ranking.
-_INTERCEPT = -6.96
+_INTERCEPT = -10.34
 _COEFFICIENTS = Evidence(
-    sentence_coverage=3.76,
-    heading_coverage=3.23,
-    matched_weight=3.44,
-    unknown_weight=-1.62,
-    margin=3.96,
-    lacks_expected_fact=-5.67,
-    lacks_expected_steps=-1.73,
-    is_statement=0.73,
+    squared_coverage=3.73,
+    heading_coverage=2.80,
+    matched_weight=3.10,
+    unknown_weight=-1.48,
+    margin=5.60,
+    lacks_expected_fact=-5.41,
+    lacks_expected_steps=-1.63,
+    is_statement=1.04,
+    question_length=1.90,
 )
 
 
@@ -71,7 +77,7 @@ def collect_evidence(ranking: Ranking, passage_index: int, margin: float) -> Evi
         type_shortfall = min((1 - typed_share) / _MAX_TYPE_SHORTFALL, 1)
     expects_steps = query.expected_types is AnswerType.PROCEDURE
     return Evidence(
-        sentence_coverage=coverage,
+        squared_coverage=coverage**2,
         heading_coverage=float(shares @ heading_matches),
         matched_weight=math.log1p(weights @ matches),
         unknown_weight=min(float(weights @ is_unknown), _MAX_UNKNOWN_WEIGHT),
@@ -79,6 +85,7 @@ def collect_evidence(ranking: Ranking, passage_index: int, margin: float) -> Evi
         lacks_expected_fact=0.0 if expects_steps else type_shortfall,
         lacks_expected_steps=type_shortfall if expects_steps else 0.0,
         is_statement=float(_QUESTION_START.match(query.text) is None),
+        question_length=math.log(min(max(len(query.stems), _MIN_WORD_COUNT), _MAX_WORD_COUNT)),
     )
 
 

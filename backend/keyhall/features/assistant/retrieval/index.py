@@ -24,7 +24,12 @@ from keyhall.features.assistant.retrieval.phrasings import (
 )
 from keyhall.features.assistant.retrieval.query import Query, QueryParser
 from keyhall.features.assistant.retrieval.ranking import PassageRanker, Ranking
-from keyhall.features.assistant.retrieval.segmentation import segment_article
+from keyhall.features.assistant.retrieval.segmentation import (
+    can_join_passages,
+    join_passages,
+    segment_article,
+    select_list_item,
+)
 from keyhall.features.assistant.retrieval.tokenization import split_words
 from keyhall.features.assistant.retrieval.types import ArticleDocument, Passage, SearchResult
 
@@ -36,6 +41,11 @@ _MIN_PREVIOUS_SCORE_SHARE = 0.7
 _PREVIOUS_SCORE_WEIGHT = 0.5
 # Below this, the articles do not cover the previous question's subject.
 _MIN_PREVIOUS_CONFIDENCE = 0.25
+# An adjacent passage that scores this share of the best score is quoted with the best.
+_MIN_ADJACENT_SCORE_SHARE = 0.8
+# A list item with this coverage, and this lead over the other items, is quoted alone.
+_MIN_ITEM_COVERAGE = 0.7
+_MIN_ITEM_LEAD = 0.15
 
 
 class PolicyIndex:
@@ -46,6 +56,7 @@ class PolicyIndex:
     ) -> None:
         segmented = [segments for segments in map(segment_article, articles) if segments]
         self._passages = [segment.passage for segments in segmented for segment in segments]
+        self._bodies = {article.id: article.body for article in articles}
         self._text_hashes = np.array([hash(passage.text) for passage in self._passages])
         self._passage_indexes: dict[UUID, list[int]] = defaultdict(list)
         for index, passage in enumerate(self._passages):
@@ -129,12 +140,19 @@ class PolicyIndex:
                 heading_coverage=max(evidence.heading_coverage, subject.heading_coverage),
                 matched_weight=max(evidence.matched_weight, subject.matched_weight),
             )
-        return SearchResult(self._select_passages(scores), estimate_confidence(evidence))
+        best, *others = self._select_passages(scores)
+        coverages = self._ranker.get_coverages(ranking, int(scores.argmax()))
+        contender_count = (coverages > coverages.max() - _MIN_ITEM_LEAD).sum()
+        if coverages.max() >= _MIN_ITEM_COVERAGE and contender_count == 1:
+            best = select_list_item(best, int(coverages.argmax()), len(coverages))
+        return SearchResult((best, *others), estimate_confidence(evidence))
 
     def _collect_evidence(self, ranking: Ranking, scores: FloatArray) -> Evidence:
         best = int(scores.argmax())
         # The same text in another article gives the same answer, so it does not compete.
         is_competitor = self._text_hashes != self._text_hashes[best]
+        if (adjacent := self._find_adjacent_index(scores)) is not None:
+            is_competitor[adjacent] = False
         if ranking.is_overview[best]:
             is_competitor[self._passage_indexes[self._passages[best].article_id]] = False
         margin = 1 - scores[is_competitor].max(initial=0) / scores[best]
@@ -142,4 +160,23 @@ class PolicyIndex:
 
     def _select_passages(self, scores: FloatArray) -> tuple[Passage, ...]:
         order = np.argsort(-scores, kind="stable")[:MAX_PASSAGE_COUNT]
-        return tuple(self._passages[index] for index in order if scores[index] > 0)
+        adjacent = self._find_adjacent_index(scores)
+        passages = [
+            self._passages[index] for index in order if scores[index] > 0 and index != adjacent
+        ]
+        if adjacent is not None:
+            body = self._bodies[passages[0].article_id]
+            passages[0] = join_passages(passages[0], self._passages[adjacent], body)
+        return tuple(passages)
+
+    def _find_adjacent_index(self, scores: FloatArray) -> int | None:
+        """Return the passage next to the best one that is about as likely to hold the answer."""
+        best = int(scores.argmax())
+        candidates = [
+            index
+            for index in (best - 1, best + 1)
+            if 0 <= index < len(scores)
+            and scores[index] > _MIN_ADJACENT_SCORE_SHARE * scores[best]
+            and can_join_passages(self._passages[best], self._passages[index])
+        ]
+        return max(candidates, key=scores.__getitem__, default=None)

@@ -14,7 +14,7 @@ from keyhall.features.assistant.retrieval.tokenization import (
     stem_word,
 )
 
-MAX_QUESTION_LENGTH = 500
+MAX_QUESTION_LENGTH = 300
 GENERIC_WORD_WEIGHT = 0.4
 MIN_PHRASE_WEIGHT = 0.9
 MAX_PHRASE_WEIGHT = 1.5
@@ -33,6 +33,8 @@ _FRAMING = re.compile(
     r"\b(?:polic(?:y|ies)|rules?|deal) (?:on|about|regarding)\b",
     re.IGNORECASE,
 )
+
+_SENTENCE_BREAK = re.compile(r"(?<=[.!?])\s+|\n")
 
 _GENERIC_WORDS = read_data_words("generic_words.txt")
 _GENERIC_STEMS = frozenset(map(stem_word, _GENERIC_WORDS))
@@ -68,7 +70,7 @@ class QueryParser:
         )
 
     def parse_question(self, question: str) -> Query:
-        subject = _FRAMING.sub(r"\g<subject>", question[:MAX_QUESTION_LENGTH])
+        subject = _FRAMING.sub(r"\g<subject>", _shorten_message(question))
         words = [self._corrector.correct_word(word) for word in split_words(subject)]
         terms = [self._build_term(word) for word in words]
         stems = tuple(term.stem for term in terms)
@@ -91,6 +93,14 @@ class QueryParser:
             alternatives = _scale_similarities(alternatives, KNOWN_WORD_SYNONYM_CREDIT)
             alternatives[stem] = 1.0
         return QueryTerm(stem, weight, is_generic=weight < 1, alternatives=alternatives)
+
+
+def _shorten_message(text: str) -> str:
+    """Reduce a text over `MAX_QUESTION_LENGTH` to its questions, which may follow a long story."""
+    if len(text) <= MAX_QUESTION_LENGTH:
+        return text
+    questions = [sentence for sentence in _SENTENCE_BREAK.split(text) if sentence.endswith("?")]
+    return (" ".join(questions) or text)[:MAX_QUESTION_LENGTH]
 
 
 def _get_word_weight(word: str) -> float:

@@ -7,7 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from keyhall.features.assistant.retrieval.answer_types import detect_stated_types
-from keyhall.features.assistant.retrieval.glossary import SYNONYM_SIMILARITY, Glossary
+from keyhall.features.assistant.retrieval.glossary import Glossary
 from keyhall.features.assistant.retrieval.inverted_index import FloatArray, InvertedIndex
 from keyhall.features.assistant.retrieval.query import Query
 from keyhall.features.assistant.retrieval.segmentation import Segment
@@ -23,6 +23,8 @@ TITLE_BONUS = 0.18
 ANSWER_TYPE_BONUS = 0.25
 # An article's first passage usually gives the overview that a broad question asks for.
 OVERVIEW_BONUS = 0.12
+# From this similarity a title word stands for a term of the question.
+MIN_TITLE_SIMILARITY = 0.7
 # Keeps term weights meaningful when the knowledge base has only a few passages.
 IDF_SMOOTHING = 20
 
@@ -36,6 +38,9 @@ class Ranking:
     term_matches: FloatArray
     heading_matches: FloatArray
     title_matches: FloatArray
+    # The coverage of every sentence; the only array whose last axis is not the passage.
+    coverages: FloatArray
+    # The coverage of each passage's best sentence.
     sentence_coverages: FloatArray
     # The same, among the sentences that state the expected type of fact.
     typed_coverages: FloatArray
@@ -92,20 +97,28 @@ class PassageRanker:
 
         scores = np.maximum(sentence_coverages, (1 + ANSWER_TYPE_BONUS) * typed_coverages)
         scores += shares @ (HEADING_BONUS * in_heading + TITLE_BONUS * in_title)
-        title_term_counts = (in_title >= SYNONYM_SIMILARITY).sum(axis=0)
-        is_overview = (title_term_counts == len(query.terms)) & (not query.expected_types)
-        scores[self._article_starts] += OVERVIEW_BONUS * is_overview[self._article_starts]
+        title_term_counts = (in_title >= MIN_TITLE_SIMILARITY).sum(axis=0)
+        names_article = title_term_counts == len(query.terms)
+        is_overview = names_article & (not query.expected_types)
+        has_bonus = is_overview | (names_article & (typed_coverages > 0))
+        scores[self._article_starts] += OVERVIEW_BONUS * has_bonus[self._article_starts]
         return Ranking(
             query=query,
             term_weights=term_weights,
             term_matches=term_matches,
             heading_matches=in_heading,
             title_matches=in_title,
+            coverages=coverages,
             sentence_coverages=sentence_coverages,
             typed_coverages=typed_coverages,
             is_overview=is_overview,
             scores=scores,
         )
+
+    def get_coverages(self, ranking: Ranking, passage_index: int) -> FloatArray:
+        """Return the coverage of each sentence or list item of one passage."""
+        start = self._passage_starts[passage_index]
+        return ranking.coverages[start : start + self._sentence_counts[passage_index]]
 
     def spread_article_maximum(self, values: FloatArray) -> FloatArray:
         """Replace each passage's value with the greatest value in its article."""

@@ -40,7 +40,8 @@ _UNSTEMMED_WORDS = read_data_words("unstemmed_words.txt")
 
 def split_words(text: str) -> list[str]:
     """Return the lowercase words of `text`, without determiners, accents and possessives."""
-    text = _LINK_TARGET.sub(" ", text).replace("%", " percent ")
+    # Articles often state a fee as a bare amount; the glossary links "fee" to "usd".
+    text = _LINK_TARGET.sub(" ", text).replace("%", " percent ").replace("$", " usd ")
     text = _RATIO.sub(_label_split, text)
     if not text.isupper():
         text = _IT_DEPARTMENT.sub("infotech", text)

@@ -67,6 +67,32 @@ class TestMatching:
     def test_question_is_not_answered(self, handbook, question):
         assert get_answer(PolicyIndex(handbook), question) == ""
 
+    def test_question_after_a_long_story_is_answered(self, handbook):
+        story = "We toured many houses with this couple and finally found the one. " * 10
+
+        assert "3 business days" in get_answer(
+            PolicyIndex(handbook), f"{story}When is earnest money due?"
+        )
+
+    def test_adjacent_passages_that_match_equally_are_quoted_together(
+        self, handbook, build_article
+    ):
+        body = "Lockers are in the basement.\n\nLockers are assigned by seniority."
+        index = PolicyIndex([*handbook, build_article(body, "Lockers")])
+
+        assert get_answer(index, "lockers") == body
+
+    def test_list_item_that_clearly_answers_is_quoted_alone(self, handbook):
+        answer = get_answer(PolicyIndex(handbook), "what's my split on a company lead?")
+
+        assert answer == "- Company leads are split 50/50."
+
+    def test_list_item_keeps_its_lead_in(self, handbook, build_article):
+        body = "Never store these in a locker:\n- Checks\n- Candles"
+        index = PolicyIndex([*handbook, build_article(body, "Lockers")])
+
+        assert index.search("candles").passages[0].text == body
+
     def test_table_row_is_matched_with_its_header(self, handbook, build_article):
         table = "| Room | Capacity |\n| --- | --- |\n| Aspen | 6 |\n| Birch | 12 |"
         index = PolicyIndex([*handbook, build_article(table, "Meeting spaces")])
