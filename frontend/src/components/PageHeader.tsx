@@ -49,7 +49,12 @@ export function PageHeader({ title, overline, subtitle, leading, actions }: Page
       <IconButton icon="arrow-left" accessibilityLabel="Back" onPress={navigateBack} />
       {leading}
       <Column flex>
-        <Text variant="heading" role="heading" numberOfLines={subtitle ? 1 : 2}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={1.2}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    // Segments share the spare width. More padding breaks words at 130% text size.
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: sizes.border,
     borderColor: colors.transparent,

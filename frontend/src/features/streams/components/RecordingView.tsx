@@ -46,6 +46,8 @@ export function RecordingView({
   const lines = useMemo(() => searchLines(indexedLines, searchText), [indexedLines, searchText]);
   const currentLine = findLineAt(transcript.data ?? [], currentSecond);
   const hasTranscript = indexedLines.length > 0;
+  // The details give way, so that the matches show above the keyboard.
+  const hasTypedSearch = searchText !== '' && searchText !== initialSearchText;
 
   function playFrom(second: number) {
     setCurrentSecond(second);
@@ -76,7 +78,7 @@ export function RecordingView({
       }
       header={
         <>
-          <StreamDetails stream={stream} />
+          {!hasTypedSearch && <StreamDetails stream={stream} />}
           {hasTranscript && <SectionHeader title="Transcript" />}
         </>
       }
