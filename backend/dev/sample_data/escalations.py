@@ -11,8 +11,8 @@ from keyhall.features.escalations.models import (
     EscalationStatus,
     TranscriptEntry,
 )
-from keyhall.features.escalations.reminders import schedule_reminders
-from keyhall.features.escalations.routing import ADMIN_TEAM_NAME, DEFAULT_TOPIC
+from keyhall.features.escalations.service.reminders import schedule_reminders
+from keyhall.features.escalations.service.routing import ADMIN_TEAM_NAME, DEFAULT_TOPIC
 
 NO_ANSWER_TEXT = "I couldn’t find this in our policies."
 

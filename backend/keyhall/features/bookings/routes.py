@@ -11,7 +11,13 @@ from keyhall.core.records import get_record
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.bookings import schemas
 from keyhall.features.bookings.models import BookingSource, Space
-from keyhall.features.bookings.service import availability, bookings, notices, schedule, spaces
+from keyhall.features.bookings.service import (
+    availability,
+    bookings,
+    notifications,
+    schedule,
+    spaces,
+)
 from keyhall.features.bookings.slots import TimeRange
 
 blueprint = APIBlueprint("bookings", __name__)
@@ -113,5 +119,5 @@ def download_booking_calendar(id: UUID) -> Response:
         summary=booking.space.name,
         start=booking.start,
         end=booking.end,
-        location=notices.format_location(booking.space),
+        location=notifications.format_location(booking.space),
     )

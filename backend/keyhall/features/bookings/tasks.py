@@ -1,6 +1,6 @@
 from datetime import timedelta
 
 from keyhall.core.tasks import BackgroundTask
-from keyhall.features.bookings.service.notices import send_reminders
+from keyhall.features.bookings.service.notifications import send_reminders
 
 TASKS = [BackgroundTask("bookings.send_reminders", send_reminders, timedelta(minutes=1))]

@@ -102,3 +102,6 @@ class Escalation(Entity):
     def path(self) -> str:
         """The app route that opens this escalation."""
         return f"/escalations/{self.id}"
+
+
+IS_OPEN = Escalation.status == EscalationStatus.OPEN

@@ -1,8 +1,8 @@
 from datetime import timedelta
 
 from keyhall.core.tasks import BackgroundTask
-from keyhall.features.escalations.assignment import assign_waiting_escalations
-from keyhall.features.escalations.reminders import send_reminders
+from keyhall.features.escalations.service.assignment import assign_waiting_escalations
+from keyhall.features.escalations.service.reminders import send_reminders
 
 INTERVAL = timedelta(minutes=10)
 

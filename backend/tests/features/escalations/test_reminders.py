@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from keyhall.features.escalations.reminders import add_business_days
+from keyhall.features.escalations.service.reminders import add_business_days
 from keyhall.features.notifications.models import Notification
 from tests.support.database import list_records
 

@@ -11,9 +11,8 @@ from keyhall.features.accounts.models import Invitation, Office, Profile
 from keyhall.features.analytics.schemas import AdminDashboard, SetupStep
 from keyhall.features.analytics.service.completion import select_overdue_assignments
 from keyhall.features.bookings.models import Space
-from keyhall.features.escalations.assignment import IS_OPEN
-from keyhall.features.escalations.models import Escalation, EscalationRoute
-from keyhall.features.escalations.teaching import select_unanswered_questions
+from keyhall.features.escalations.models import IS_OPEN, Escalation, EscalationRoute
+from keyhall.features.escalations.service.teaching import select_unanswered_questions
 from keyhall.features.knowledge.models import Article
 from keyhall.features.knowledge.schemas import ArticleStatus
 from keyhall.features.knowledge.service.articles import STATUS_CONDITIONS

@@ -23,8 +23,7 @@ from keyhall.features.assistant.models import (
     AssistantSession,
     AssistantTurn,
 )
-from keyhall.features.escalations.assignment import IS_OPEN
-from keyhall.features.escalations.models import Escalation
+from keyhall.features.escalations.models import IS_OPEN, Escalation
 from keyhall.features.training.models import Assignment
 
 PREVIEW_PAGE = PageQuery(limit=5)

@@ -25,9 +25,12 @@ from keyhall.features.assistant.models import AssistantSession, AssistantTurn, T
 from keyhall.features.assistant.retrieval import CONFIDENCE_THRESHOLD
 from keyhall.features.assistant.schemas import AssistantTrial
 from keyhall.features.escalations.models import Escalation, TranscriptEntry
-from keyhall.features.escalations.routing import ADMIN_TEAM_NAME, find_route
 from keyhall.features.escalations.schemas import EscalationRouteSummary
-from keyhall.features.escalations.service import MAX_TRANSCRIPT_ENTRY_COUNT, create_escalation
+from keyhall.features.escalations.service.escalations import (
+    MAX_TRANSCRIPT_ENTRY_COUNT,
+    create_escalation,
+)
+from keyhall.features.escalations.service.routing import ADMIN_TEAM_NAME, find_route
 
 MAX_TITLE_LENGTH = 200
 # An answer sorts directly after its question, however long the engine took.

@@ -28,7 +28,7 @@ from keyhall.features.bookings.service.availability import (
     IS_CONFIRMED_AFTER_START,
     validate_booking_rules,
 )
-from keyhall.features.bookings.service.notices import format_booking_time, notify_cancellation
+from keyhall.features.bookings.service.notifications import format_booking_time, notify_cancellation
 from keyhall.features.bookings.slots import TimeRange
 
 LOCK_PROFILE = (

@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import bindparam, select
 
-from keyhall.core.clock import get_current_time
+from keyhall.core.clock import get_current_date
 from keyhall.core.database import get_session
 from keyhall.core.records import get_record
 from keyhall.features.accounts.models import Office, Profile
@@ -52,7 +52,7 @@ def get_day_schedule(viewer: Profile, office_id: UUID, day: date | None) -> sche
     spaces = list_active_spaces(office_id)
     office = spaces[0].office if spaces else get_record(Office, office_id)
     time_zone = ZoneInfo(office.time_zone)
-    day = day or get_current_time().astimezone(time_zone).date()
+    day = day or get_current_date(time_zone)
     hours_by_space = {space: space.opening_hours for space in spaces}
     # Most spaces of an office share their hours.
     open_ranges_by_hours = {

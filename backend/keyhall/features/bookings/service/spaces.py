@@ -24,7 +24,7 @@ from keyhall.features.accounts.models import Office, Profile
 from keyhall.features.bookings import errors, schemas
 from keyhall.features.bookings.models import Booking, BookingStatus, Space
 from keyhall.features.bookings.service.bookings import lock_future_bookings, select_future_bookings
-from keyhall.features.bookings.service.notices import notify_cancellation
+from keyhall.features.bookings.service.notifications import notify_cancellation
 from keyhall.features.bookings.slots import OpeningHours, format_minute_of_day
 
 # One page, and one day's schedule, holds all active spaces of an office.

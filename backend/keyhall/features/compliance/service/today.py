@@ -27,8 +27,7 @@ from keyhall.features.bookings.slots import MAX_BOOKING_DURATION
 from keyhall.features.compliance.schemas import Today, TodayItem, TodayItemKind
 from keyhall.features.confirmations.models import MustRead, MustReadKind
 from keyhall.features.confirmations.service import select_confirmation_time
-from keyhall.features.escalations.assignment import IS_OPEN
-from keyhall.features.escalations.models import Escalation
+from keyhall.features.escalations.models import IS_OPEN, Escalation
 from keyhall.features.licenses.models import EXPIRING_PERIOD, IS_CURRENT, TITLE_SQL, License
 from keyhall.features.training.models import IS_OUTSTANDING, Assignment, Course
 

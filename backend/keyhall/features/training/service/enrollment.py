@@ -12,7 +12,7 @@ from keyhall.core.database import get_session
 from keyhall.core.records import acquire_transaction_lock
 from keyhall.features.accounts.models import PROFILE_TIME_ZONE, Office, Profile, Team
 from keyhall.features.training.models import Assignment, Course, ReminderStage
-from keyhall.features.training.service import notices
+from keyhall.features.training.service import notifications
 
 RENEWAL_PERIOD = timedelta(days=365)
 
@@ -25,7 +25,7 @@ def lock_catalog() -> None:
 def build_deadline(due_date: date, time_zone: ZoneInfo) -> dict[str, date | datetime | int]:
     """Return the deadline columns of an assignment whose learner is notified of `due_date` now."""
     today = get_current_date(time_zone)
-    is_due_soon = (due_date - today).days <= notices.DUE_SOON_DAY_COUNT
+    is_due_soon = (due_date - today).days <= notifications.DUE_SOON_DAY_COUNT
     return {
         "due_date": due_date,
         "due_at": get_day_end(due_date, time_zone) - timedelta(seconds=1),
@@ -53,7 +53,7 @@ def create_assignments(course: Course, profile_ids: Select[UUID], time_zone: Zon
     user_ids = get_session().scalars(statement).all()
     if user_ids:
         body = f"Finish it by {format_day(due_date)}."
-        notices.notify_learners(course.id, user_ids, f"New course: {course.title}", body)
+        notifications.notify_learners(course.id, user_ids, f"New course: {course.title}", body)
     return len(user_ids)
 
 

@@ -30,7 +30,7 @@ from keyhall.features.training.service import (
     completion,
     courses,
     enrollment,
-    notices,
+    notifications,
 )
 
 STATUS_LABELS = {
@@ -111,7 +111,7 @@ def remind_learners(course: Course, actor: Profile, request: schemas.RemindLearn
     statement = select(Assignment.user_id).where(match_roster(course, request.status), IS_OPEN)
     if request.assignment_id:
         statement = statement.where(Assignment.id == request.assignment_id)
-    learner_count = notices.notify_learners(
+    learner_count = notifications.notify_learners(
         course.id,
         get_session().scalars(statement).all(),
         f"Reminder: {course.title}",
@@ -157,7 +157,7 @@ def extend_assignment(assignment_id: UUID, actor: Profile, due_date: date) -> As
     for name, value in enrollment.build_deadline(due_date, assignment.user.time_zone).items():
         setattr(assignment, name, value)
     completion.refresh_assignment(assignment, completion.load_module_states(assignment))
-    notices.notify_learners(
+    notifications.notify_learners(
         assignment.course_id,
         [assignment.user_id],
         f"More time: {assignment.course_title}",
@@ -170,7 +170,7 @@ def withdraw_assignment(assignment_id: UUID, actor: Profile) -> None:
     assignment = lock_open_assignment(assignment_id)
     assignment.is_current = False
     withdraw_profile_notifications(
-        assignment.user_id, notices.get_course_path(assignment.course_id)
+        assignment.user_id, notifications.get_course_path(assignment.course_id)
     )
     record_due_date_event(actor, "withdrawn", assignment, None)
 

@@ -12,15 +12,15 @@ from keyhall.core.errors import ForbiddenError, NotFoundError
 from keyhall.core.pagination import Page, fetch_row_page
 from keyhall.core.text_search import contains_words, normalize_text
 from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
-from keyhall.features.escalations.assignment import (
+from keyhall.features.escalations.models import UnavailableAssignee
+from keyhall.features.escalations.schemas import AssigneeQuery
+from keyhall.features.escalations.service.assignment import (
     IS_ACTIVE_STAFF,
     IS_AVAILABLE,
     OPEN_COUNT,
     assign_waiting_escalations,
     lock_assignments,
 )
-from keyhall.features.escalations.models import UnavailableAssignee
-from keyhall.features.escalations.schemas import AssigneeQuery
 
 AssigneeRow = Row[*tuple[Any, ...]]
 

@@ -1,4 +1,4 @@
-"""Chooses who handles an escalation, and tells them."""
+"""Chooses and notifies the assignee of an escalation."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -11,14 +11,14 @@ from keyhall.core.realtime import emit_to_profiles
 from keyhall.core.records import acquire_transaction_lock, get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.escalations.models import (
+    IS_OPEN,
     Escalation,
     EscalationRoute,
-    EscalationStatus,
     UnavailableAssignee,
     route_members,
 )
-from keyhall.features.escalations.routing import ADMIN_TEAM_NAME
 from keyhall.features.escalations.schemas import EscalationEvent
+from keyhall.features.escalations.service.routing import ADMIN_TEAM_NAME
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service import (
     NotificationContent,
@@ -27,7 +27,6 @@ from keyhall.features.notifications.service import (
     withdraw_profile_notifications,
 )
 
-IS_OPEN = Escalation.status == EscalationStatus.OPEN
 IS_ACTIVE_STAFF = Profile.active & Profile.role.in_(sorted(STAFF_ROLES))
 IS_AVAILABLE = ~exists().where(UnavailableAssignee.profile_id == Profile.id)
 OPEN_COUNT = select(func.count()).where(Escalation.assignee_id == Profile.id, IS_OPEN)

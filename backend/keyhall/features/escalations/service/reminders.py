@@ -11,8 +11,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
-from keyhall.features.escalations.assignment import IS_OPEN, build_notification, notify_admins
-from keyhall.features.escalations.models import Escalation
+from keyhall.features.escalations.models import IS_OPEN, Escalation
+from keyhall.features.escalations.service.assignment import build_notification, notify_admins
 from keyhall.features.notifications.service import notify_profiles
 
 BUSINESS_DAY_START = time(9)

@@ -11,9 +11,9 @@ from keyhall.core.errors import ConflictError, InvalidInputError
 from keyhall.core.pagination import Page, PageQuery, fetch_page
 from keyhall.core.records import add_record, find_repeated_create, get_record
 from keyhall.features.accounts.models import Profile
-from keyhall.features.escalations.assignment import IS_ACTIVE_STAFF, lock_assignments
 from keyhall.features.escalations.models import EscalationRoute
 from keyhall.features.escalations.schemas import EscalationRouteValues
+from keyhall.features.escalations.service.assignment import IS_ACTIVE_STAFF, lock_assignments
 
 
 class TopicInUseError(ConflictError):

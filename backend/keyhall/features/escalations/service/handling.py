@@ -8,16 +8,16 @@ from keyhall.core.errors import ConflictError
 from keyhall.core.realtime import emit_to_profiles
 from keyhall.core.records import get_record
 from keyhall.features.accounts.models import Profile
-from keyhall.features.escalations.assignment import (
+from keyhall.features.escalations.models import Escalation, EscalationRoute, EscalationStatus
+from keyhall.features.escalations.schemas import EscalationEvent
+from keyhall.features.escalations.service.assignment import (
     assign_to_profile,
     build_notification,
     find_assignee,
     is_route_member,
     lock_assignments,
 )
-from keyhall.features.escalations.models import Escalation, EscalationRoute, EscalationStatus
-from keyhall.features.escalations.schemas import EscalationEvent
-from keyhall.features.escalations.service import lock_handled_escalation
+from keyhall.features.escalations.service.escalations import lock_handled_escalation
 from keyhall.features.messages.service.sending import send_direct_message
 from keyhall.features.notifications.service import notify_profiles, shorten_text
 

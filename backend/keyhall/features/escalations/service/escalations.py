@@ -12,16 +12,19 @@ from keyhall.core.errors import NotFoundError
 from keyhall.core.pagination import Page, PageQuery, fetch_page
 from keyhall.core.records import add_record, get_record
 from keyhall.features.accounts.models import Profile
-from keyhall.features.escalations.assignment import assign_or_notify_admins, lock_assignments
 from keyhall.features.escalations.models import (
     Escalation,
     EscalationStatus,
     TranscriptEntry,
     route_members,
 )
-from keyhall.features.escalations.reminders import schedule_reminders
-from keyhall.features.escalations.routing import ADMIN_TEAM_NAME, DEFAULT_TOPIC, find_route
 from keyhall.features.escalations.schemas import InboxQuery, InboxScope
+from keyhall.features.escalations.service.assignment import (
+    assign_or_notify_admins,
+    lock_assignments,
+)
+from keyhall.features.escalations.service.reminders import schedule_reminders
+from keyhall.features.escalations.service.routing import ADMIN_TEAM_NAME, DEFAULT_TOPIC, find_route
 
 MAX_TRANSCRIPT_ENTRY_COUNT = 40
 
