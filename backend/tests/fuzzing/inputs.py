@@ -22,7 +22,7 @@ VALID_BODIES = {
     "POST /invitations": {"email": "new@larkspur.example", "phone": "512 555 0100", "name": "N"},
     "POST /licenses": {
         "kind": "real_estate",
-        "state": "TX",
+        "state": "WY",
         "number": "1",
         "expiresOn": NEXT_WEEK[:10],
     },

@@ -11,7 +11,8 @@ from pathlib import Path
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, Phase, settings
+from hypothesis import HealthCheck, Phase, given, seed, settings
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -30,6 +31,7 @@ from tests.support.database import delete_all_rows
 
 pytestmark = pytest.mark.xdist_group("fuzzing")
 
+SEED = 1
 EXAMPLE_SETTINGS = settings(
     max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", "8")),
     phases=[Phase.generate],
@@ -44,13 +46,7 @@ CHECKS = [
 
 schema = schemathesis.openapi.from_path(
     Path(__file__).parents[2] / "openapi.json",
-    config=schemathesis.Config.from_dict(
-        {
-            "seed": 1,
-            "phases": {"coverage": {"enabled": False}},
-            "generation": {"mode": "all", "with-security-parameters": False},
-        }
-    ),
+    config=schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}}),
 )
 
 
@@ -72,10 +68,36 @@ def check_case(app, case):
     return response.status_code
 
 
-@schema.exclude(method="DELETE").parametrize()
-@EXAMPLE_SETTINGS
-def test_generated_requests_get_documented_responses(seeded_app, case):
-    check_case(seeded_app, case)
+def list_operations(*methods):
+    return [
+        f"{method} {path}"
+        for path, operations in schema.raw_schema["paths"].items()
+        for method in methods
+        if method.lower() in operations
+    ]
+
+
+def check_generated_cases(app, operation_name):
+    # Schemathesis's own parametrization gives every operation the same test ID, of which
+    # pytest-xdist then runs only one.
+    method, path = operation_name.split()
+    operation = schema[path][method]
+    cases = operation.as_strategy(generation_mode=GenerationMode.POSITIVE)
+    if operation.query or operation.body:
+        cases |= operation.as_strategy(generation_mode=GenerationMode.NEGATIVE)
+
+    @seed(SEED)
+    @EXAMPLE_SETTINGS
+    @given(cases)
+    def check_generated_case(case):
+        check_case(app, case)
+
+    check_generated_case()
+
+
+@pytest.mark.parametrize("operation", list_operations("GET", "POST", "PUT", "PATCH"))
+def test_generated_requests_get_documented_responses(seeded_app, operation):
+    check_generated_cases(seeded_app, operation)
 
 
 @pytest.mark.parametrize("operation", VALID_BODIES)
@@ -134,7 +156,6 @@ def test_tampered_cursors_cause_no_server_error(seeded_app):
 
 
 # Last, so that the other tests still find the rows.
-@schema.include(method="DELETE").parametrize()
-@EXAMPLE_SETTINGS
-def test_generated_deletions_get_documented_responses(seeded_app, case):
-    check_case(seeded_app, case)
+@pytest.mark.parametrize("operation", list_operations("DELETE"))
+def test_generated_deletions_get_documented_responses(seeded_app, operation):
+    check_generated_cases(seeded_app, operation)
