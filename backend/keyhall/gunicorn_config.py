@@ -4,12 +4,15 @@ The master process loads this module. It must import nothing that uses sockets, 
 worker applies gevent's patches only after the fork.
 """
 
+import gc
 import os
 import resource
 import shutil
 import tempfile
 
 MAX_OPEN_FILE_COUNT = 65536
+# Python's default of 700 starts a collection in nearly every request.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 wsgi_app = "keyhall.wsgi:app"
 bind = "127.0.0.1:8000"
@@ -34,6 +37,13 @@ def on_starting(_server: object) -> None:
     resource.setrlimit(resource.RLIMIT_NOFILE, (soft_limit, hard_limit))
     # Each worker writes its metrics here, and the one that answers a scrape adds them up.
     os.environ["PROMETHEUS_MULTIPROC_DIR"] = tempfile.mkdtemp(prefix="keyhall-metrics-")
+
+
+def post_worker_init(_worker: object) -> None:
+    # The loaded app lives as long as the worker, so no later collection needs to traverse it.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def on_exit(_server: object) -> None:

@@ -6,10 +6,10 @@ from celery import Celery
 from keyhall.adapters.celery_queue import CeleryTaskQueue, create_celery, register_tasks
 from keyhall.adapters.chat_completions import create_language_model
 from keyhall.adapters.directory_storage import DirectoryMediaStorage
-from keyhall.adapters.openid_connect import create_identity_verifier
 from keyhall.adapters.push_relay import RelayPushGateway
 from keyhall.adapters.smtp_mailer import SmtpMailer
 from keyhall.app import create_app
+from keyhall.core.interfaces.identity import IdentityVerifier
 from keyhall.core.interfaces.media import MediaStorage
 from keyhall.core.request_logging import configure_logging
 from keyhall.core.services import Services
@@ -27,6 +27,15 @@ def create_media_storage(settings: ProductionSettings) -> MediaStorage:
     return S3MediaStorage(str(settings.s3_bucket), settings.s3_endpoint_url)
 
 
+def load_identity_verifier(settings: ProductionSettings) -> IdentityVerifier | None:
+    if not settings.oidc_issuer:
+        return None
+    # Imported here because Authlib adds to the memory of every worker.
+    from keyhall.adapters.openid_connect import create_identity_verifier
+
+    return create_identity_verifier(settings)
+
+
 def create_production_apps() -> tuple[APIFlask, Celery]:
     settings = load_settings(ProductionSettings)
     configure_logging(settings.log_level)
@@ -34,7 +43,7 @@ def create_production_apps() -> tuple[APIFlask, Celery]:
     mailer = SmtpMailer(settings)
     services = Services(
         assistant_engine=BuiltInAssistantEngine(create_language_model(settings)),
-        identity_verifier=create_identity_verifier(settings),
+        identity_verifier=load_identity_verifier(settings),
         mailer=mailer,
         media_storage=create_media_storage(settings),
         push_gateway=RelayPushGateway(settings.push_relay_url, settings.push_ios_topic),
