@@ -10,7 +10,7 @@ from pydantic import SecretStr
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from keyhall.core.clock import get_current_time
-from keyhall.core.database import get_session
+from keyhall.core.database import commit_transaction, get_session
 from keyhall.core.errors import UnauthorizedError
 from keyhall.core.realtime import close_session_sockets
 from keyhall.core.records import add_record
@@ -88,6 +88,8 @@ def load_identity(session_id: UUID) -> Identity:
             update(AuthSession).where(AuthSession.id == session_id).values(last_seen_at=now)
         )
         profile_seen.send(profile)
+        # Holding the row's lock through the request would deadlock with a revocation.
+        commit_transaction()
     return Identity(profile, session_id)
 
 

@@ -7,6 +7,7 @@ from keyhall.core.access import Role
 from keyhall.core.audit import AuditEvent
 from keyhall.features.accounts import signals
 from keyhall.features.accounts.models import AuthSession, Profile
+from keyhall.features.accounts.sessions import LAST_SEEN_RESOLUTION
 from tests.features.accounts.factories import create_profile, create_team
 from tests.features.media.factories import PDF_CONTENT, upload_file, upload_image
 from tests.support.concurrency import run_concurrently
@@ -184,3 +185,16 @@ def test_concurrent_demotions_leave_one_admin(create_client):
     )
 
     assert len(list_records(Profile, Profile.role == Role.ADMIN)) == 1
+
+
+def test_deactivation_does_not_deadlock_with_session_extension(create_client, admin, clock):
+    other_admin = create_profile(role=Role.ADMIN)
+    requests = [
+        partial(create_client(actor).patch, f"/profiles/{target.id}", json={"active": False})
+        for actor, target in [(admin, other_admin), (other_admin, admin)]
+    ]
+    clock.shift(2 * LAST_SEEN_RESOLUTION)
+
+    status_codes = sorted(response.status_code for response in run_concurrently(requests))
+
+    assert status_codes in ([200, 403], [200, 409])
