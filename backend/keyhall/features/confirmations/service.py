@@ -77,7 +77,7 @@ def get_state(must_read: MustRead, reader: Profile) -> MustReadState:
     return MustReadState.model_validate(row)
 
 
-def audit_must_read(
+def record_must_read_event(
     must_read: MustRead, actor: Profile, action: str, **changes: FieldChange
 ) -> None:
     record_audit_event(
@@ -96,7 +96,7 @@ def request_confirmations(must_read: MustRead, requester: Profile) -> None:
     must_read.required_revision = must_read.revision
     must_read.requester_id = requester.id
     must_read.requested_at = get_current_time()
-    audit_must_read(
+    record_must_read_event(
         must_read,
         requester,
         "requested_again" if previous_revision else "requested",
@@ -142,7 +142,7 @@ def synchronize_must_read(
     if must_read.is_active and not was_active:
         request_confirmations(must_read, actor)
     elif was_active and not must_read.is_active:
-        audit_must_read(must_read, actor, "requirement_ended")
+        record_must_read_event(must_read, actor, "requirement_ended")
 
 
 def lock_active_must_read(must_read_id: UUID) -> MustRead:

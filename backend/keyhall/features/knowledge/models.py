@@ -36,6 +36,11 @@ class Article(Entity):
         deferred=True,
     )
 
+    @property
+    def path(self) -> str:
+        """The app route that opens this article."""
+        return f"/articles/{self.id}"
+
 
 class ArticleRevision(Entity):
     __tablename__ = "article_revisions"

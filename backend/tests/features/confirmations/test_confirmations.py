@@ -155,3 +155,12 @@ def test_confirmations_are_append_only(agent_client, post_id):
 
     with pytest.raises(DBAPIError, match="append-only"), open_session.begin() as session:
         session.execute(delete(Confirmation))
+
+
+def test_archiving_article_withdraws_its_notifications(admin_client, agent_client, run_tasks):
+    article_id = create_must_read_article(admin_client)
+    run_tasks()
+
+    admin_client.patch(f"/articles/{article_id}", json={"archived": True})
+
+    assert list_notification_titles(agent_client) == []

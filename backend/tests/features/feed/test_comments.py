@@ -99,7 +99,9 @@ def test_only_changes_by_others_are_audited(agent_client, admin_client, staff_cl
     assert sorted(event.action for event in list_records(AuditEvent)) == ["deleted", "updated"]
 
 
-def test_removed_comment_leaves_notifications(agent_client, staff_client, post, comment_path):
+def test_removing_comment_withdraws_its_notification(
+    agent_client, staff_client, post, comment_path
+):
     add_comment(agent_client, post, "Kept")
 
     agent_client.delete(comment_path)

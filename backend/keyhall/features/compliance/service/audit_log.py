@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Select, select
 from keyhall.core.audit import AuditEvent
 from keyhall.core.clock import get_day_end, get_day_start
 from keyhall.core.database import get_session
-from keyhall.core.downloads import CsvCell
+from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.pagination import fetch_row_page
 from keyhall.core.text_search import contains_words, normalize_text
 from keyhall.features.accounts.models import Profile
@@ -83,7 +83,7 @@ def generate_csv_rows(filters: schemas.AuditFilter, time_zone: ZoneInfo) -> Iter
     rows = get_session().execute(
         select_events(filters, time_zone)
         .order_by(AuditEvent.created_at.desc(), AuditEvent.id.desc())
-        .execution_options(yield_per=people.CSV_BATCH_SIZE)
+        .execution_options(yield_per=CSV_BATCH_SIZE)
     )
     for event, actor in rows:
         cells: list[CsvCell] = [

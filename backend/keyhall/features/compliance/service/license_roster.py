@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, exists, func, or_, select
 
 from keyhall.core.access import Role
 from keyhall.core.database import get_session
-from keyhall.core.downloads import CsvCell
+from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.pagination import fetch_page
 from keyhall.features.accounts.models import PROFILE_CURRENT_DATE, Office, Profile
 from keyhall.features.accounts.schemas import Profile as ProfileSchema
@@ -125,7 +125,7 @@ def generate_csv_rows(roster_filter: schemas.LicenseRosterFilter) -> Iterator[li
     result = get_session().scalars(
         select_holders(roster_filter)
         .order_by(*people.NAME_SORT_COLUMNS)
-        .execution_options(yield_per=people.CSV_BATCH_SIZE)
+        .execution_options(yield_per=CSV_BATCH_SIZE)
     )
     for profiles in result.partitions():
         for profile, holder in zip(profiles, load_holders(profiles), strict=True):

@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 
 from keyhall.core.audit import FieldChange
 from keyhall.core.database import get_session
-from keyhall.core.downloads import CsvCell
+from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.errors import NotFoundError
 from keyhall.core.pagination import PageQuery, fetch_row_page
 from keyhall.core.records import get_record
@@ -19,9 +19,9 @@ from keyhall.features.compliance import schemas
 from keyhall.features.compliance.service import people
 from keyhall.features.confirmations.models import Confirmation, MustRead
 from keyhall.features.confirmations.service import (
-    audit_must_read,
     lock_active_must_read,
     match_valid_confirmation,
+    record_must_read_event,
 )
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service import NotificationContent, notify_matching_profiles
@@ -136,7 +136,7 @@ def remind_readers(must_read_id: UUID, actor: Profile, groups: schemas.GroupFilt
     reader_count = notify_matching_profiles(Profile.id.in_(outstanding_ids), content)
     if reader_count:
         change = FieldChange(before=None, after=reader_count)
-        audit_must_read(must_read, actor, "reminded", reader_count=change)
+        record_must_read_event(must_read, actor, "reminded", reader_count=change)
     return reader_count
 
 
@@ -147,7 +147,7 @@ def generate_csv_rows(must_read: MustRead, groups: schemas.GroupFilter) -> Itera
         .where(IS_ASKED | IS_CONFIRMED, *people.match_groups(groups))
         .options(*people.LOAD_GROUPS)
         .order_by(*people.NAME_SORT_COLUMNS)
-        .execution_options(yield_per=people.CSV_BATCH_SIZE)
+        .execution_options(yield_per=CSV_BATCH_SIZE)
     )
     for profile, confirmation in rows:
         cells = people.list_person_cells(profile)

@@ -10,7 +10,6 @@ from keyhall.core.downloads import CsvCell
 from keyhall.features.accounts.models import Profile
 from keyhall.features.compliance.schemas import GroupFilter
 
-CSV_BATCH_SIZE = 500
 PERSON_CSV_HEADER = ("Name", "Email", "Office", "Team", "Account")
 LOAD_GROUPS = (joinedload(Profile.office), joinedload(Profile.team))
 NAME_SORT_COLUMNS = (Profile.sort_name, Profile.id)

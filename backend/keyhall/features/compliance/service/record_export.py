@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
-from keyhall.core.downloads import CsvCell
+from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.pdf import BODY_FONT_SIZE, GOLD, GRAY, NAVY, render_pdf
 from keyhall.core.records import get_record
 from keyhall.features.accounts.models import Profile
@@ -54,7 +54,7 @@ def generate_license_lines(owner: Profile) -> Iterator[RecordLine]:
         .where(License.profile_id == owner.id)
         .options(joinedload(License.verifier))
         .order_by(*SORT_COLUMNS, License.created_at)
-        .execution_options(yield_per=people.CSV_BATCH_SIZE)
+        .execution_options(yield_per=CSV_BATCH_SIZE)
     ):
         verification = "Not verified"
         if entry.verifier and entry.verified_at:
@@ -73,7 +73,7 @@ def generate_course_lines(owner: Profile) -> Iterator[RecordLine]:
     for assignment in get_session().scalars(
         records.select_assignments(owner)
         .order_by(Assignment.assigned_at)
-        .execution_options(yield_per=people.CSV_BATCH_SIZE)
+        .execution_options(yield_per=CSV_BATCH_SIZE)
     ):
         completed_at = assignment.completed_at
         yield RecordLine(
@@ -96,7 +96,7 @@ def generate_attempt_lines(owner: Profile) -> Iterator[RecordLine]:
         .join(Assignment)
         .where(Assignment.user_id == owner.id)
         .order_by(QuizAttempt.created_at)
-        .execution_options(yield_per=people.CSV_BATCH_SIZE)
+        .execution_options(yield_per=CSV_BATCH_SIZE)
     ):
         yield RecordLine(
             "Quiz attempts",
@@ -111,7 +111,7 @@ def generate_confirmation_lines(owner: Profile) -> Iterator[RecordLine]:
     for confirmation in get_session().scalars(
         records.select_confirmations(owner)
         .order_by(Confirmation.confirmed_at)
-        .execution_options(yield_per=people.CSV_BATCH_SIZE)
+        .execution_options(yield_per=CSV_BATCH_SIZE)
     ):
         yield RecordLine(
             "Confirmations",

@@ -52,7 +52,7 @@ def create_draft_article(
             NotificationKind.ESCALATION,
             f"{author.name} drafted an article for you to review",
             article.title,
-            f"/articles/{article.id}",
+            article.path,
         ),
     )
 

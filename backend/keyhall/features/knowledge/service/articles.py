@@ -19,6 +19,7 @@ from keyhall.features.confirmations.service import Subject, synchronize_must_rea
 from keyhall.features.knowledge.models import Article, ArticleRevision
 from keyhall.features.knowledge.schemas import ArticleQuery, ArticleStatus
 from keyhall.features.knowledge.service.excerpts import build_excerpt
+from keyhall.features.notifications.service import withdraw_notifications
 
 REVISED_FIELDS = ("title", "body", "topic")
 
@@ -156,6 +157,8 @@ def update_article(
     # The revision numbers identify both bodies, which are too long for the audit log.
     changes.pop("body", None)
     record_article_event(editor, "updated", article, changes)
+    if "archived" in changes and article.archived:
+        withdraw_notifications(article.path)
     update_must_read(article, editor, is_required=is_required)
     return article
 
