@@ -25,3 +25,11 @@ export function normalizeText(text: string): string {
 export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? noun : pluralNoun}`;
 }
+
+export function formatPeopleCount(count: number): string {
+  return formatCount(count, 'person', 'people');
+}
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

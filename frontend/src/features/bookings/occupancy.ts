@@ -1,7 +1,7 @@
 import { formatClockTime } from '@/lib/dates';
 import type { Accent } from '@/theme/tokens';
 
-import { formatDailyHours } from './format';
+import { formatDailyHours } from './labels';
 import type { Slot } from './slots';
 import type { Space } from './spaceQueries';
 

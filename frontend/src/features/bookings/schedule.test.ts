@@ -1,5 +1,5 @@
 import { arrangeInRows, listColumnIndexes, listFloors } from './floorPlan';
-import { formatForeignTimeZone, formatOpeningHours } from './format';
+import { formatForeignTimeZone, formatOpeningHours } from './labels';
 import { describeAvailability, getOccupancyLevel } from './occupancy';
 import type { ScheduledBooking, SlotRange } from './queries';
 import { buildSlots, selectSlot } from './slots';

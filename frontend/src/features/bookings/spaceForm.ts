@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { placementsOverlap } from './floorPlan';
-import { WEEKDAY_OPTIONS } from './format';
+import { WEEKDAY_OPTIONS } from './labels';
 import { useSpaces, type Space } from './spaceQueries';
 
 // The time picker has no 24:00; the API reads 00:00 as the midnight that ends the day.

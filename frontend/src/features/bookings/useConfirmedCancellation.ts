@@ -1,6 +1,5 @@
-import { getErrorMessage } from '@/api/errors';
 import { useConfirm } from '@/components/DialogProvider';
-import { showToast } from '@/components/ToastHost';
+import { showErrorToast, showToast } from '@/components/ToastHost';
 
 import { BOOKING_ERROR_MESSAGES } from './errorMessages';
 import { useCancelBooking } from './queries';
@@ -25,7 +24,7 @@ export function useConfirmedCancellation() {
       await cancelBooking.mutateAsync(bookingId);
       showToast({ type: 'success', message: 'Booking cancelled' });
     } catch (error) {
-      showToast({ type: 'error', message: getErrorMessage(error, BOOKING_ERROR_MESSAGES) });
+      showErrorToast(error, BOOKING_ERROR_MESSAGES);
     }
   }
 

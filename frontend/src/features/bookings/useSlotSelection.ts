@@ -2,12 +2,11 @@ import { useState } from 'react';
 
 import { createId } from '@/api/createId';
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
+import { finishForm } from '@/components/finishForm';
 import { playHaptic } from '@/components/haptics';
-import { navigateBack } from '@/components/PageHeader';
-import { showToast } from '@/components/ToastHost';
 
 import { BOOKING_ERROR_MESSAGES } from './errorMessages';
-import { formatDatedSlotRange } from './format';
+import { formatDatedSlotRange } from './labels';
 import { useCreateBooking, type ScheduledBooking, type SlotRange } from './queries';
 import { rangesOverlap } from './slots';
 
@@ -39,8 +38,7 @@ export function useSlotSelection(
       {
         onSuccess: (booking) => {
           const time = formatDatedSlotRange(booking, booking.space.office.timeZone);
-          showToast({ type: 'success', message: `${booking.space.name} booked: ${time}` });
-          navigateBack();
+          finishForm(`${booking.space.name} booked: ${time}`);
         },
         onError: () => playHaptic('error'),
       },

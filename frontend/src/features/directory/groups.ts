@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
+import { fetchAllItems } from '@/api/fetchAllItems';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import type { Option } from '@/components/option';
-
-import { fetchAllItems } from './fetchAllItems';
 
 export type Office = Schemas['Office'];
 export type Team = Schemas['Team'];

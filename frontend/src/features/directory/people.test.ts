@@ -1,8 +1,8 @@
 import { createProfile } from '@/testing/createProfile';
 
-import { buildTimeZoneOptions } from './admin/timeZones';
 import { getEmailUrl, getPhoneUrl, indexProfiles, searchProfiles } from './people';
 import { pickChangedValues } from './profileForm';
+import { buildTimeZoneOptions } from './timeZones';
 
 const index = indexProfiles([
   createProfile({ name: 'Søren Łukasz', role: 'admin', officeId: 'office-2' }),

@@ -4,9 +4,9 @@ import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-quer
 
 import { getAccountStorageKey } from '@/api/accountStorage';
 import { api, unwrapResponse } from '@/api/client';
+import { fetchAllItems } from '@/api/fetchAllItems';
 import { useCurrentProfile, type Profile } from '@/api/session';
 
-import { fetchAllItems } from './fetchAllItems';
 import { indexProfiles } from './people';
 
 // Android's AsyncStorage cannot read an entry above about 2 MB; a chunk is about 400 KB.

@@ -4,10 +4,10 @@ import { personSchema } from '@/features/directory/people';
 import {
   articleSchema,
   createTermListSchema,
-  createTextSchema,
   MAX_PHRASING_LENGTH,
   topicSchema,
 } from '@/features/knowledge/forms';
+import { createTextSchema } from '@/lib/textSchema';
 
 export const MAX_REPLY_LENGTH = 3500;
 

@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
+import { fetchAllItems } from '@/api/fetchAllItems';
 import { updatePagedItem, usePagedList } from '@/api/paging';
 import type { Schemas } from '@/api/types';
-import { fetchAllItems } from '@/features/directory/fetchAllItems';
 
 import { ESCALATIONS_QUERY_KEY } from './queries';
 

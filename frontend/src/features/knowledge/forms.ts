@@ -1,17 +1,11 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '@/lib/textSchema';
+
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_PHRASING_LENGTH = 2000;
 const MAX_BODY_LENGTH = 100_000;
 const MAX_TERM_LENGTH = 100;
-
-export function createTextSchema(emptyMessage: string, maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .min(1, emptyMessage)
-    .max(maxLength, `Keep it to ${maxLength.toLocaleString()} characters or fewer.`);
-}
 
 /** Reads terms that are separated by commas, semicolons or line breaks. */
 export function createTermListSchema(maxTermCount: number) {

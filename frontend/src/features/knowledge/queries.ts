@@ -1,10 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
+import { fetchAllItems } from '@/api/fetchAllItems';
 import { usePagedList } from '@/api/paging';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
-import { fetchAllItems } from '@/features/directory/fetchAllItems';
 
 export type Article = Schemas['Article'];
 export type ArticleSummary = Schemas['ArticleSummary'];

@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
+import { fetchAllItems } from '@/api/fetchAllItems';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
-import { fetchAllItems } from '@/features/directory/fetchAllItems';
 
 export type Resource = Schemas['Resource'];
 

@@ -22,19 +22,9 @@ export const MODULE_KINDS: Record<ModuleKind, { label: string; icon: IconName }>
   quiz: { label: 'Quiz', icon: 'help-circle' },
 };
 
-/** Reaches 100 only when `part` is all of `total`. */
-export function getPercent(part: number, total: number): number {
-  return total > 0 ? Math.min(Math.round((100 * part) / total), part < total ? 99 : 100) : 0;
-}
-
 /** Rounds down, so that a video shown at 90 is done. */
 export function getWatchedPercent({ watchedSec, durationSec }: Schemas['LearnerModule']): number {
   return durationSec ? Math.floor((100 * watchedSec) / durationSec) : 0;
-}
-
-/** "4:05" */
-export function formatPlaybackTime(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 }
 
 /** "4 min video", "3-page document" or "5-question quiz" */

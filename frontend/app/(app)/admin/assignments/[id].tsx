@@ -1,1 +1,1 @@
-export { ExtendAssignmentScreen as default } from '@/features/training/admin/ExtendAssignmentScreen';
+export { ExtendAssignmentScreen as default } from '@/features/training/screens/ExtendAssignmentScreen';

@@ -1,1 +1,1 @@
-export { CoursesScreen as default } from '@/features/training/admin/CoursesScreen';
+export { CoursesScreen as default } from '@/features/training/screens/CoursesScreen';

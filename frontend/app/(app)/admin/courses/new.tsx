@@ -1,1 +1,1 @@
-export { NewCourseScreen as default } from '@/features/training/admin/NewCourseScreen';
+export { NewCourseScreen as default } from '@/features/training/screens/NewCourseScreen';

@@ -1,1 +1,1 @@
-export { EditOfficeScreen as default } from '@/features/directory/admin/OfficeScreens';
+export { EditOfficeScreen as default } from '@/features/directory/screens/OfficeScreens';

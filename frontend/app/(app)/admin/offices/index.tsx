@@ -1,1 +1,1 @@
-export { GroupsScreen as default } from '@/features/directory/admin/GroupsScreen';
+export { GroupsScreen as default } from '@/features/directory/screens/GroupsScreen';

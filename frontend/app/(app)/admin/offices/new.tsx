@@ -1,1 +1,1 @@
-export { NewOfficeScreen as default } from '@/features/directory/admin/OfficeScreens';
+export { NewOfficeScreen as default } from '@/features/directory/screens/OfficeScreens';

@@ -1,1 +1,1 @@
-export { EditResourceScreen as default } from '@/features/toolbox/admin/EditResourceScreen';
+export { EditResourceScreen as default } from '@/features/toolbox/screens/EditResourceScreen';

@@ -1,1 +1,1 @@
-export { AdminResourcesScreen as default } from '@/features/toolbox/admin/AdminResourcesScreen';
+export { AdminResourcesScreen as default } from '@/features/toolbox/screens/AdminResourcesScreen';

@@ -1,1 +1,1 @@
-export { NewResourceScreen as default } from '@/features/toolbox/admin/NewResourceScreen';
+export { NewResourceScreen as default } from '@/features/toolbox/screens/NewResourceScreen';

@@ -1,1 +1,1 @@
-export { AdminStreamsScreen as default } from '@/features/streams/admin/AdminStreamsScreen';
+export { AdminStreamsScreen as default } from '@/features/streams/screens/AdminStreamsScreen';

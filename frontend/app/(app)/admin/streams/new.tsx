@@ -1,1 +1,1 @@
-export { NewStreamScreen as default } from '@/features/streams/admin/NewStreamScreen';
+export { NewStreamScreen as default } from '@/features/streams/screens/NewStreamScreen';

@@ -1,1 +1,1 @@
-export { EditTeamScreen as default } from '@/features/directory/admin/TeamScreens';
+export { EditTeamScreen as default } from '@/features/directory/screens/TeamScreens';

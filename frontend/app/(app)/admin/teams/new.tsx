@@ -1,1 +1,1 @@
-export { NewTeamScreen as default } from '@/features/directory/admin/TeamScreens';
+export { NewTeamScreen as default } from '@/features/directory/screens/TeamScreens';

@@ -1,1 +1,1 @@
-export { UserScreen as default } from '@/features/directory/admin/UserScreen';
+export { UserScreen as default } from '@/features/directory/screens/UserScreen';

@@ -1,1 +1,1 @@
-export { RosterImportScreen as default } from '@/features/directory/admin/RosterImportScreen';
+export { RosterImportScreen as default } from '@/features/directory/screens/RosterImportScreen';

@@ -1,1 +1,1 @@
-export { UsersScreen as default } from '@/features/directory/admin/UsersScreen';
+export { UsersScreen as default } from '@/features/directory/screens/UsersScreen';

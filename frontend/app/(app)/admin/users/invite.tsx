@@ -1,1 +1,1 @@
-export { InviteScreen as default } from '@/features/directory/admin/InviteScreen';
+export { InviteScreen as default } from '@/features/directory/screens/InviteScreen';

@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
-import { navigateBack } from '@/components/PageHeader';
-import { showToast } from '@/components/ToastHost';
 
 import { NEW_PASSWORD_INPUT_PROPS, newPasswordSchema } from '../fields';
 import { useChangePassword } from '../queries';
@@ -15,11 +14,6 @@ const changePasswordSchema = z.object({
   currentPassword: z.string().min(1, 'Enter your current password.'),
   newPassword: newPasswordSchema,
 });
-
-function finishChange() {
-  showToast({ type: 'success', message: 'Password changed' });
-  navigateBack();
-}
 
 export function ChangePasswordScreen() {
   const form = useForm({
@@ -34,7 +28,9 @@ export function ChangePasswordScreen() {
       form={form}
       mutation={changePassword}
       submitLabel="Save password"
-      onSubmit={(values) => changePassword.mutate(values, { onSuccess: finishChange })}
+      onSubmit={(values) =>
+        changePassword.mutate(values, { onSuccess: () => finishForm('Password changed') })
+      }
     >
       <FormTextField
         control={form.control}

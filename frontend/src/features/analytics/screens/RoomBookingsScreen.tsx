@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { Avatar } from '@/components/Avatar';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
-import { formatDuration, formatSlotRange } from '@/features/bookings/format';
+import { formatDuration, formatSlotRange } from '@/features/bookings/labels';
 import { formatDayLabel } from '@/lib/dates';
 
 import { useRoomBookings } from '../queries';

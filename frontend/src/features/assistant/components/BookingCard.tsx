@@ -13,7 +13,7 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { BOOKING_ERROR_MESSAGES } from '@/features/bookings/errorMessages';
-import { formatSlotRange } from '@/features/bookings/format';
+import { formatSlotRange } from '@/features/bookings/labels';
 import { formatShortDate, toZonedTime } from '@/lib/dates';
 
 import { useConfirmBooking, type Turn } from '../queries';

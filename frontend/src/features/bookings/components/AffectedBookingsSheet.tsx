@@ -9,7 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 
-import { formatDatedSlotRange } from '../format';
+import { formatDatedSlotRange } from '../labels';
 import type { AffectedBookings, SpaceDetail } from '../spaceQueries';
 
 // Keeps the confirm button in view.

@@ -11,7 +11,7 @@ import {
   formatSlotRange,
   joinDetails,
   SPACE_ICONS,
-} from '../format';
+} from '../labels';
 import { useAlternatives, type SlotRange } from '../queries';
 import type { Space } from '../spaceQueries';
 

@@ -1,4 +1,3 @@
-import { getErrorMessage } from '@/api/errors';
 import { useAddToCalendar } from '@/api/useAddToCalendar';
 import { useIsOffline } from '@/api/useIsOffline';
 import { Badge } from '@/components/Badge';
@@ -8,7 +7,7 @@ import { Column } from '@/components/Column';
 import { IconCircle } from '@/components/IconCircle';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/ToastHost';
+import { showErrorToast } from '@/components/ToastHost';
 
 import {
   formatDatedSlotRange,
@@ -16,7 +15,7 @@ import {
   formatSlotRange,
   joinDetails,
   SPACE_ICONS,
-} from '../format';
+} from '../labels';
 import type { Booking } from '../queries';
 import { useConfirmedCancellation } from '../useConfirmedCancellation';
 
@@ -41,7 +40,7 @@ export function BookingCard({ booking, now }: { booking: Booking; now: number })
           location: `${space.office.name}, ${formatFloor(space.floor)}`,
         },
       },
-      { onError: (error) => showToast({ type: 'error', message: getErrorMessage(error) }) },
+      { onError: (error) => showErrorToast(error) },
     );
   }
 

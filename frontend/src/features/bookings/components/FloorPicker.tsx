@@ -1,7 +1,7 @@
 import { Column } from '@/components/Column';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
-import { formatFloor } from '../format';
+import { formatFloor } from '../labels';
 import { SelectChip } from './SelectChip';
 
 const MAX_SEGMENT_COUNT = 2;

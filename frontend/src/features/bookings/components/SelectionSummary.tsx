@@ -6,7 +6,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 
 import { BOOKING_ERROR_MESSAGES } from '../errorMessages';
-import { formatDuration, formatSlotRange, joinDetails } from '../format';
+import { formatDuration, formatSlotRange, joinDetails } from '../labels';
 import type { SlotRange } from '../queries';
 import { hasMaxDuration } from '../slots';
 

@@ -13,7 +13,7 @@ import { Row } from '@/components/Row';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 
-import { WEEKDAY_OPTIONS } from '../format';
+import { WEEKDAY_OPTIONS } from '../labels';
 import { getGridWidth, type SpaceForm } from '../spaceForm';
 import { PositionGrid } from './PositionGrid';
 

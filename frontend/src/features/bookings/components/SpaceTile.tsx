@@ -5,7 +5,7 @@ import { Column } from '@/components/Column';
 import { Text } from '@/components/Text';
 import { colors, spacing } from '@/theme/tokens';
 
-import { formatCapacity, SPACE_ICONS } from '../format';
+import { formatCapacity, SPACE_ICONS } from '../labels';
 import { describeAvailability, getOccupancyLevel, OCCUPANCY_LEVELS } from '../occupancy';
 import type { Slot } from '../slots';
 import type { Space } from '../spaceQueries';

@@ -16,7 +16,7 @@ import {
   formatScheduleDay,
   formatSlotRange,
   joinDetails,
-} from '../format';
+} from '../labels';
 import type { ScheduledBooking, SlotRange, SpaceSchedule } from '../queries';
 import { buildSlots, selectSlot } from '../slots';
 import { useConfirmedCancellation } from '../useConfirmedCancellation';

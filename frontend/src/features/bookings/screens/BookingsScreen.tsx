@@ -15,7 +15,7 @@ import { FloorPicker } from '../components/FloorPicker';
 import { OccupancyLegend } from '../components/OccupancyLegend';
 import { OfficeScope, type Office } from '../components/OfficeScope';
 import { SpaceTile } from '../components/SpaceTile';
-import { formatScheduleDay } from '../format';
+import { formatScheduleDay } from '../labels';
 import { useDaySchedule, useMyBookings, type DaySchedule } from '../queries';
 import { buildSlots } from '../slots';
 import { useCurrentTime } from '../useCurrentTime';

@@ -2,13 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/Button';
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
-import { navigateBack } from '@/components/PageHeader';
 import { QueryScreen } from '@/components/QueryScreen';
-import { showToast } from '@/components/ToastHost';
+import { showErrorToast } from '@/components/ToastHost';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 
 import { AffectedBookingsSheet } from '../components/AffectedBookingsSheet';
@@ -37,7 +36,7 @@ export function EditSpaceScreen() {
 }
 
 function showError(error: Error) {
-  showToast({ type: 'error', message: getErrorMessage(error, SPACE_ERROR_MESSAGES) });
+  showErrorToast(error, SPACE_ERROR_MESSAGES);
 }
 
 function SpaceEditor({ space }: { space: SpaceDetail }) {
@@ -59,8 +58,7 @@ function SpaceEditor({ space }: { space: SpaceDetail }) {
       {
         onSuccess: ({ name, active }) => {
           isSavedRef.current = true;
-          showToast({ type: 'success', message: `${name} ${active ? 'saved' : 'archived'}` });
-          navigateBack();
+          finishForm(`${name} ${active ? 'saved' : 'archived'}`);
         },
         onError: changes.active ? undefined : showError,
       },

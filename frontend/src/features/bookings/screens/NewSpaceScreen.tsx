@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { createId } from '@/api/createId';
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
-import { navigateBack } from '@/components/PageHeader';
-import { showToast } from '@/components/ToastHost';
 import { useOffices } from '@/features/directory/groups';
 
 import { SpaceFields } from '../components/SpaceFields';
@@ -13,8 +12,7 @@ import { useSpaceForm } from '../spaceForm';
 import { useCreateSpace, type Space } from '../spaceQueries';
 
 function leaveCreatedSpace(space: Space) {
-  showToast({ type: 'success', message: `${space.name} added` });
-  navigateBack();
+  finishForm(`${space.name} added`);
 }
 
 export function NewSpaceScreen() {

@@ -15,7 +15,7 @@ import {
   formatOpeningHours,
   joinDetails,
   SPACE_ICONS,
-} from '../format';
+} from '../labels';
 import { useSpaces } from '../spaceQueries';
 
 const STATUS_OPTIONS = [

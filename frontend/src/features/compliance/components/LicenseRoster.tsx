@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ChipRow } from '@/components/ChipRow';
+import { ExportButton } from '@/components/ExportButton';
 import { FilterChips } from '@/components/FilterChips';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
@@ -21,7 +22,6 @@ import {
   type GroupFilter,
   type LicenseProblem,
 } from '../queries';
-import { ExportButton } from './ExportButton';
 
 type Holder = Schemas['LicenseHolder'];
 

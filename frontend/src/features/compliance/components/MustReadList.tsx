@@ -8,8 +8,8 @@ import { ListScreen } from '@/components/ListScreen';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { getPercent } from '@/features/training/labels';
 import { formatShortDate } from '@/lib/dates';
+import { getPercent } from '@/lib/percent';
 
 import { MUST_READ_KINDS } from '../labels';
 import { useMustReads } from '../queries';

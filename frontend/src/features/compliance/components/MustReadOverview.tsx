@@ -8,8 +8,8 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useOfficeOptions, useTeamOptions } from '@/features/directory/groups';
-import { getPercent } from '@/features/training/labels';
 import { formatShortDate } from '@/lib/dates';
+import { getPercent } from '@/lib/percent';
 
 import type { GroupFilter } from '../queries';
 import { countReaders } from '../readerCounts';

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { useCurrentProfile } from '@/api/session';
 import { DebouncedSearchField } from '@/components/DebouncedSearchField';
+import { ExportButton } from '@/components/ExportButton';
 import { ListScreen } from '@/components/ListScreen';
 import { formatDayLabel } from '@/lib/dates';
 
 import { AuditEntryRow } from '../components/AuditEntryRow';
 import { AuditFilters } from '../components/AuditFilters';
-import { ExportButton } from '../components/ExportButton';
 import { useAuditLog, type AuditFilter } from '../queries';
 
 export function AuditLogScreen() {

@@ -5,14 +5,14 @@ import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
+import { ExportButton } from '@/components/ExportButton';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { showErrorToast, showToast } from '@/components/ToastHost';
 import { formatDateTime } from '@/lib/dates';
-import { formatCount } from '@/lib/text';
+import { formatPeopleCount } from '@/lib/text';
 
-import { ExportButton } from '../components/ExportButton';
 import { GroupBreakdown, MustReadOverview } from '../components/MustReadOverview';
 import { describeGroups } from '../labels';
 import { useMustReadReport, useReaders, useRemindReaders, type GroupFilter } from '../queries';
@@ -36,7 +36,7 @@ function ReaderRow({ profile, confirmedAt, revision }: Schemas['MustReadReader']
 function RemindButton({ id, filter, count }: { id: string; filter: GroupFilter; count: number }) {
   const confirm = useConfirm();
   const remindReaders = useRemindReaders(id);
-  const label = `Remind ${formatCount(count, 'person', 'people')}`;
+  const label = `Remind ${formatPeopleCount(count)}`;
 
   async function confirmReminders() {
     const message = 'They are notified to read and confirm it, at most once a day.';
@@ -47,7 +47,7 @@ function RemindButton({ id, filter, count }: { id: string; filter: GroupFilter; 
             readerCount > 0
               ? {
                   type: 'success',
-                  message: `Reminded ${formatCount(readerCount, 'person', 'people')}`,
+                  message: `Reminded ${formatPeopleCount(readerCount)}`,
                 }
               : { type: 'info', message: 'Already reminded today' },
           ),

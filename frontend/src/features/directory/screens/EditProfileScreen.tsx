@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { useCurrentProfile } from '@/api/session';
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { KeyValueRow } from '@/components/KeyValueRow';
 import { ListGroup } from '@/components/ListGroup';
@@ -11,7 +12,6 @@ import { FormImageField } from '@/features/media/components/FormImageField';
 import { mediaUrlSchema } from '@/features/media/uploadField';
 
 import { ContactFields } from '../components/ContactFields';
-import { finishForm } from '../finishForm';
 import { contactSchema, pickChangedValues } from '../profileForm';
 import { PROFILE_ERROR_MESSAGES, useUpdateProfile } from '../queries';
 

@@ -7,13 +7,13 @@ import { useIsOffline } from '@/api/useIsOffline';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
-import { navigateBack } from '@/components/PageHeader';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
 import { Row } from '@/components/Row';
-import { showErrorToast, showToast } from '@/components/ToastHost';
+import { showErrorToast } from '@/components/ToastHost';
 
 import { WordingCheck } from '../components/WordingCheck';
 import { COPY_KINDS, DRAFT_LABEL, formatCharacterCount } from '../copyKinds';
@@ -40,11 +40,6 @@ function DraftForm({ draft }: { draft: Draft }) {
   const confirm = useConfirm();
   const isOffline = useIsOffline();
 
-  function leaveWithToast(message: string) {
-    showToast({ type: 'success', message });
-    navigateBack();
-  }
-
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: 'Delete this draft?',
@@ -54,7 +49,7 @@ function DraftForm({ draft }: { draft: Draft }) {
     });
     if (isConfirmed) {
       deleteDraft.mutate(undefined, {
-        onSuccess: () => leaveWithToast('Draft deleted'),
+        onSuccess: () => finishForm('Draft deleted'),
         onError: (error) => showErrorToast(error),
       });
     }
@@ -78,7 +73,7 @@ function DraftForm({ draft }: { draft: Draft }) {
       isSubmitDisabled={text === draft.text}
       hasDiscardGuard={deleteDraft.isIdle || deleteDraft.isError}
       onSubmit={(values) =>
-        updateDraft.mutate(values, { onSuccess: () => leaveWithToast('Draft saved') })
+        updateDraft.mutate(values, { onSuccess: () => finishForm('Draft saved') })
       }
     >
       <Row>

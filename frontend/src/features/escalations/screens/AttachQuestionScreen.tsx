@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
-import { navigateBack } from '@/components/PageHeader';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/ToastHost';
 import { FormArticleField } from '@/features/knowledge/components/FormArticleField';
 
 import { QuestionField } from '../components/QuestionField';
@@ -14,11 +13,6 @@ import { attachQuestionSchema } from '../forms';
 import { useAttachQuestion, useEscalation, type EscalationDetail } from '../queries';
 
 const TITLE = 'Attach to an article';
-
-function closeForm() {
-  showToast({ type: 'success', message: 'The assistant can answer this now' });
-  navigateBack();
-}
 
 function AttachQuestionForm({ escalation }: { escalation: EscalationDetail }) {
   const form = useForm({
@@ -35,7 +29,10 @@ function AttachQuestionForm({ escalation }: { escalation: EscalationDetail }) {
         mutation={attachQuestion}
         submitLabel="Attach question"
         onSubmit={({ question, article }) =>
-          attachQuestion.mutate({ question, articleId: article.id }, { onSuccess: closeForm })
+          attachQuestion.mutate(
+            { question, articleId: article.id },
+            { onSuccess: () => finishForm('The assistant can answer this now') },
+          )
         }
       >
         <Text variant="bodySmall" tone="muted">

@@ -4,10 +4,9 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { createId } from '@/api/createId';
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
-import { navigateBack } from '@/components/PageHeader';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
-import { showToast } from '@/components/ToastHost';
 import { ArticleFields } from '@/features/knowledge/components/ArticleFields';
 
 import { QuestionField } from '../components/QuestionField';
@@ -16,11 +15,6 @@ import { draftArticleSchema } from '../forms';
 import { useDraftArticle, useEscalation, type EscalationDetail } from '../queries';
 
 const TITLE = 'Draft an article';
-
-function closeForm() {
-  showToast({ type: 'success', message: 'Draft saved for an admin to publish' });
-  navigateBack();
-}
 
 function DraftArticleForm({ escalation }: { escalation: EscalationDetail }) {
   const [id] = useState(createId);
@@ -40,7 +34,12 @@ function DraftArticleForm({ escalation }: { escalation: EscalationDetail }) {
         mutation={draftArticle}
         errorMessages={ESCALATION_ERROR_MESSAGES}
         submitLabel="Save draft"
-        onSubmit={(values) => draftArticle.mutate({ id, ...values }, { onSuccess: closeForm })}
+        onSubmit={(values) =>
+          draftArticle.mutate(
+            { id, ...values },
+            { onSuccess: () => finishForm('Draft saved for an admin to publish') },
+          )
+        }
       >
         <ArticleFields />
         <QuestionField />

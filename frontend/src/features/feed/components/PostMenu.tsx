@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { isAdmin, isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { useConfirm } from '@/components/DialogProvider';
+import { finishForm } from '@/components/finishForm';
 import { IconButton } from '@/components/IconButton';
-import { navigateBack } from '@/components/PageHeader';
-import { showToast } from '@/components/ToastHost';
 
 import { showFeedError } from '../errorMessages';
 import { canManage } from '../permissions';
@@ -33,10 +32,7 @@ export function PostMenu({ post }: { post: Post }) {
     });
     if (isConfirmed) {
       deletePost.mutate(undefined, {
-        onSuccess: () => {
-          showToast({ type: 'success', message: 'Post deleted' });
-          navigateBack();
-        },
+        onSuccess: () => finishForm('Post deleted'),
       });
     }
   }

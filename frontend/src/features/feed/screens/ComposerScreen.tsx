@@ -4,13 +4,13 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { isAdmin, isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { useConfirm } from '@/components/DialogProvider';
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { FormSegmentedField } from '@/components/FormSegmentedField';
 import { FormSwitch } from '@/components/FormSwitch';
 import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
-import { showToast } from '@/components/ToastHost';
 
 import { PostFields } from '../components/PostFields';
 import { useDraftStorage, useSavedDraft, type Draft } from '../draft';
@@ -62,10 +62,7 @@ function ComposerForm({ savedDraft, canPin }: { savedDraft: Draft | null; canPin
     createPost.mutate(
       { id: getPostId(), type, pinned: canPin && values.pinned, ...getContentFields(values) },
       {
-        onSuccess: () => {
-          showToast({ type: 'success', message: 'Published' });
-          navigateBack();
-        },
+        onSuccess: () => finishForm('Published'),
       },
     );
   }

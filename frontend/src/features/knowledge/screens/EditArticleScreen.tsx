@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { FormSwitch } from '@/components/FormSwitch';
-import { navigateBack } from '@/components/PageHeader';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
-import { showToast } from '@/components/ToastHost';
 import { MUST_READ_SWITCH } from '@/features/confirmations/mustReadSwitch';
 
 import { ArticleFields } from '../components/ArticleFields';
@@ -20,11 +19,6 @@ const TITLE = 'Edit article';
 const ERROR_MESSAGES = { article_changed: 'Not saved. Review the other version first.' };
 
 const editedArticleSchema = articleSchema.extend({ requiresConfirmation: z.boolean() });
-
-function closeEditor() {
-  showToast({ type: 'success', message: 'Article saved' });
-  navigateBack();
-}
 
 function ArticleEditor({ latestArticle }: { latestArticle: Article }) {
   const [baseArticle, setBaseArticle] = useState(latestArticle);
@@ -42,7 +36,10 @@ function ArticleEditor({ latestArticle }: { latestArticle: Article }) {
   }
 
   function saveArticle(values: z.infer<typeof editedArticleSchema>, baseRevision: number) {
-    updateArticle.mutate({ ...values, baseRevision }, { onSuccess: closeEditor });
+    updateArticle.mutate(
+      { ...values, baseRevision },
+      { onSuccess: () => finishForm('Article saved') },
+    );
   }
 
   const saveOverLatest = form.handleSubmit((values) => saveArticle(values, latestArticle.revision));

@@ -4,10 +4,9 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createId } from '@/api/createId';
+import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { FormSwitch } from '@/components/FormSwitch';
-import { navigateBack } from '@/components/PageHeader';
-import { showToast } from '@/components/ToastHost';
 import { MUST_READ_SWITCH } from '@/features/confirmations/mustReadSwitch';
 
 import { ArticleFields } from '../components/ArticleFields';
@@ -35,8 +34,7 @@ export function NewArticleScreen() {
   const createArticle = useCreateArticle();
 
   function closeEditor() {
-    showToast({ type: 'success', message: isPublished ? 'Article published' : 'Saved to drafts' });
-    navigateBack();
+    finishForm(isPublished ? 'Article published' : 'Saved to drafts');
   }
 
   return (

@@ -4,10 +4,10 @@ import type { Schemas } from '@/api/types';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
 import { Divider } from '@/components/Divider';
+import { finishForm } from '@/components/finishForm';
 import { Markdown } from '@/components/Markdown';
-import { navigateBack } from '@/components/PageHeader';
 import { QueryScreen } from '@/components/QueryScreen';
-import { showErrorToast, showToast } from '@/components/ToastHost';
+import { showErrorToast } from '@/components/ToastHost';
 import { formatDate } from '@/lib/dates';
 
 import { ArticleHeading } from '../components/ArticleHeading';
@@ -27,10 +27,7 @@ function RestoreButton({ revision }: { revision: Schemas['ArticleRevision'] }) {
     });
     if (isConfirmed) {
       restoreRevision.mutate(revision.id, {
-        onSuccess: () => {
-          showToast({ type: 'success', message: `Revision ${revision.number} restored` });
-          navigateBack();
-        },
+        onSuccess: () => finishForm(`Revision ${revision.number} restored`),
         onError: (error) => showErrorToast(error),
       });
     }

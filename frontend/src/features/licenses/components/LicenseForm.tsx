@@ -3,15 +3,14 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { createId } from '@/api/createId';
+import { finishForm } from '@/components/finishForm';
 import { FormDateTimeField } from '@/components/FormDateTimeField';
 import { FormScreen } from '@/components/FormScreen';
 import { FormSelectField } from '@/components/FormSelectField';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
-import { navigateBack } from '@/components/PageHeader';
 import { Row } from '@/components/Row';
 import { TextLink } from '@/components/TextLink';
-import { showToast } from '@/components/ToastHost';
 import { FormFileField } from '@/features/media/components/FormFileField';
 import { FormImageField } from '@/features/media/components/FormImageField';
 
@@ -19,11 +18,6 @@ import { LICENSE_ERROR_MESSAGES, LICENSE_KINDS, type LicenseKind } from '../labe
 import { createLicenseSchema, MAX_INSURER_LENGTH, MAX_NUMBER_LENGTH } from '../licenseForm';
 import { useSaveLicense, type License } from '../queries';
 import { STATE_OPTIONS } from '../states';
-
-function closeForm() {
-  showToast({ type: 'success', message: 'Saved' });
-  navigateBack();
-}
 
 export function LicenseForm({ kind, license }: { kind: LicenseKind; license?: License }) {
   const [newId] = useState(createId);
@@ -55,7 +49,7 @@ export function LicenseForm({ kind, license }: { kind: LicenseKind; license?: Li
       mutation={saveLicense}
       errorMessages={LICENSE_ERROR_MESSAGES}
       submitLabel="Save"
-      onSubmit={(values) => saveLicense.mutate(values, { onSuccess: closeForm })}
+      onSubmit={(values) => saveLicense.mutate(values, { onSuccess: () => finishForm('Saved') })}
     >
       {license?.verifiedAt && <Notice message="After a change, staff need to verify it again." />}
       {kind === 'insurance' ? (

@@ -8,7 +8,7 @@ import { IconCircle } from '@/components/IconCircle';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatPlaybackTime } from '@/features/training/labels';
+import { formatPlaybackTime } from '@/features/media/playbackTime';
 import { formatShortDate } from '@/lib/dates';
 import { sizes, spacing } from '@/theme/tokens';
 

@@ -3,10 +3,10 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { resolveApiUrl } from '@/api/config';
-import { VideoFrame } from '@/features/training/components/VideoFrame';
+import { VideoFrame } from '@/features/media/components/VideoFrame';
+import { usePlayback } from '@/features/media/usePlayback';
 
 import type { Stream } from '../queries';
-import { usePlayback } from '../usePlayback';
 import { PlayerMessage } from './PlayerMessage';
 
 type LiveVideoProps = { url: string; title: string; isMuted?: boolean; onFailure: () => void };

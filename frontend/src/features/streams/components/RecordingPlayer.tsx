@@ -2,11 +2,11 @@ import { useEventListener } from 'expo';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 
+import { VideoFrame } from '@/features/media/components/VideoFrame';
+import { playFrom, usePlayback } from '@/features/media/usePlayback';
 import { useSignedUrl } from '@/features/media/useSignedUrl';
-import { VideoFrame } from '@/features/training/components/VideoFrame';
 
 import type { Stream } from '../queries';
-import { playFrom, usePlayback } from '../usePlayback';
 import { PlayerMessage } from './PlayerMessage';
 
 export type RecordingControls = { playFrom: (second: number) => void };

@@ -6,7 +6,7 @@ import { Column } from '@/components/Column';
 import { HighlightedText } from '@/components/HighlightedText';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { formatPlaybackTime } from '@/features/training/labels';
+import { formatPlaybackTime } from '@/features/media/playbackTime';
 
 import { formatStreamDate, formatTag } from '../labels';
 import type { StreamListItem, TranscriptLine } from '../queries';

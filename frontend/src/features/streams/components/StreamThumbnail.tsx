@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { formatPlaybackTime } from '@/features/training/labels';
+import { formatPlaybackTime } from '@/features/media/playbackTime';
 import { colors, radii, spacing } from '@/theme/tokens';
 
 import type { StreamListItem } from '../queries';

@@ -5,7 +5,7 @@ import { HighlightedText } from '@/components/HighlightedText';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatPlaybackTime } from '@/features/training/labels';
+import { formatPlaybackTime } from '@/features/media/playbackTime';
 import { accents, radii, sizes, spacing } from '@/theme/tokens';
 
 import type { TranscriptLine } from '../queries';

@@ -9,8 +9,9 @@ import { IconCircle } from '@/components/IconCircle';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { getPercent } from '@/lib/percent';
 
-import { CATEGORIES, describeProgress, getPercent, getStandingBadge } from '../labels';
+import { CATEGORIES, describeProgress, getStandingBadge } from '../labels';
 
 export function AssignmentCard({ assignment }: { assignment: Schemas['AssignmentSummary'] }) {
   const { timeZone } = useCurrentProfile();

@@ -5,8 +5,9 @@ import { Column } from '@/components/Column';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { getPercent } from '@/lib/percent';
 
-import { describeProgress, getPercent, getStandingBadge } from '../labels';
+import { describeProgress, getStandingBadge } from '../labels';
 import type { Assignment } from '../queries';
 
 export function AssignmentOverview({ assignment }: { assignment: Assignment }) {

@@ -13,9 +13,9 @@ import { Row } from '@/components/Row';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { getPercent } from '@/lib/percent';
 
 import { TRAINING_ERROR_MESSAGES } from '../errorMessages';
-import { getPercent } from '../labels';
 import { getLessonHeader, type LessonProps } from './NextModuleButton';
 
 type QuizQuestionsProps = LessonProps & {

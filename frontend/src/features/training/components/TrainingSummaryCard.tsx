@@ -6,9 +6,10 @@ import { Column } from '@/components/Column';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { getPercent } from '@/lib/percent';
 import { formatCount } from '@/lib/text';
 
-import { describeModule, getModulePath, getPercent } from '../labels';
+import { describeModule, getModulePath } from '../labels';
 
 export function TrainingSummaryCard({ summary }: { summary: Schemas['TrainingSummary'] }) {
   const { doneModuleCount, moduleCount, next } = summary;

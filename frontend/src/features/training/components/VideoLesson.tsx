@@ -8,13 +8,13 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { QueryScreen } from '@/components/QueryScreen';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { VideoFrame } from '@/features/media/components/VideoFrame';
+import { formatPlaybackTime } from '@/features/media/playbackTime';
 import { useSignedUrl } from '@/features/media/useSignedUrl';
 
-import { formatPlaybackTime } from '../labels';
 import { useModuleProgress } from '../progressOutbox';
 import { useWatchTracker } from '../useWatchTracker';
 import { getLessonHeader, NextModuleButton, type LessonProps } from './NextModuleButton';
-import { VideoFrame } from './VideoFrame';
 import { WatchProgressCard } from './WatchProgressCard';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.5;

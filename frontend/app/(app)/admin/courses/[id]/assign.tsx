@@ -1,1 +1,1 @@
-export { AssignCourseScreen as default } from '@/features/training/admin/AssignCourseScreen';
+export { AssignCourseScreen as default } from '@/features/training/screens/AssignCourseScreen';

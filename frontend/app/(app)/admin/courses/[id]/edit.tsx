@@ -1,1 +1,1 @@
-export { EditCourseScreen as default } from '@/features/training/admin/EditCourseScreen';
+export { EditCourseScreen as default } from '@/features/training/screens/EditCourseScreen';

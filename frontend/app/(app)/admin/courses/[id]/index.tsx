@@ -1,1 +1,1 @@
-export { CourseScreen as default } from '@/features/training/admin/CourseScreen';
+export { CourseScreen as default } from '@/features/training/screens/CourseScreen';

@@ -1,1 +1,1 @@
-export { RosterScreen as default } from '@/features/training/admin/RosterScreen';
+export { RosterScreen as default } from '@/features/training/screens/RosterScreen';

@@ -1,1 +1,1 @@
-export { EditStreamScreen as default } from '@/features/streams/admin/EditStreamScreen';
+export { EditStreamScreen as default } from '@/features/streams/screens/EditStreamScreen';

@@ -1,1 +1,1 @@
-export { ManageStreamScreen as default } from '@/features/streams/admin/ManageStreamScreen';
+export { ManageStreamScreen as default } from '@/features/streams/screens/ManageStreamScreen';

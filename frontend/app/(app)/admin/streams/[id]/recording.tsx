@@ -1,1 +1,1 @@
-export { RecordingFormScreen as default } from '@/features/streams/admin/RecordingFormScreen';
+export { RecordingFormScreen as default } from '@/features/streams/screens/RecordingFormScreen';

@@ -1,1 +1,1 @@
-export { TranscriptFormScreen as default } from '@/features/streams/admin/TranscriptFormScreen';
+export { TranscriptFormScreen as default } from '@/features/streams/screens/TranscriptFormScreen';

@@ -1,1 +1,1 @@
-export { EditModuleScreen as default } from '@/features/training/admin/EditModuleScreen';
+export { EditModuleScreen as default } from '@/features/training/screens/EditModuleScreen';

@@ -1,1 +1,1 @@
-export { NewModuleScreen as default } from '@/features/training/admin/NewModuleScreen';
+export { NewModuleScreen as default } from '@/features/training/screens/NewModuleScreen';

@@ -1,0 +1,108 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { api, unwrapResponse } from '@/api/client';
+import { uploadFile } from '@/api/files';
+import { usePagedList } from '@/api/paging';
+import type { Schemas } from '@/api/types';
+import { useServices } from '@/services/ServicesContext';
+import type { LocalFile } from '@/services/types';
+
+import { OFFICES_QUERY_KEY, TEAMS_QUERY_KEY } from './groups';
+import { PROFILES_QUERY_KEY } from './queries';
+
+export type Invitation = Schemas['Invitation'];
+export type RosterReport = Schemas['RosterReport'];
+
+const INVITATIONS_QUERY_KEY = ['invitations'] as const;
+
+/** A mutation after which the lists of people, invitations, offices and teams load again. */
+function useAdminMutation<Variables, Result>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSettled: () =>
+      [PROFILES_QUERY_KEY, INVITATIONS_QUERY_KEY, OFFICES_QUERY_KEY, TEAMS_QUERY_KEY].forEach(
+        (queryKey) => void queryClient.invalidateQueries({ queryKey }),
+      ),
+  });
+}
+
+export function usePeopleCounts() {
+  return useQuery({
+    queryKey: [...PROFILES_QUERY_KEY, 'counts'],
+    queryFn: ({ signal }) => unwrapResponse(api.GET('/people-counts', { signal })),
+  });
+}
+
+export function useInvitations(query: string) {
+  return usePagedList<Invitation>({
+    queryKey: [...INVITATIONS_QUERY_KEY, query],
+    fetchPage: ({ cursor, signal }) =>
+      unwrapResponse(api.GET('/invitations', { params: { query: { query, cursor } }, signal })),
+    keepsPreviousItems: true,
+  });
+}
+
+export function useCreateInvitation() {
+  return useAdminMutation((body: Schemas['CreateInvitationRequest']) =>
+    unwrapResponse(api.POST('/invitations', { body })),
+  );
+}
+
+export function useResendInvitation() {
+  return useAdminMutation((id: string) =>
+    unwrapResponse(api.POST('/invitations/{id}/resend', { params: { path: { id } } })),
+  );
+}
+
+export function useRevokeInvitation() {
+  return useAdminMutation((id: string) =>
+    unwrapResponse(api.DELETE('/invitations/{id}', { params: { path: { id } } })),
+  );
+}
+
+export function usePreviewRoster() {
+  const { fileUploader } = useServices();
+  return useMutation({
+    mutationFn: (file: LocalFile) =>
+      uploadFile<RosterReport>(fileUploader, '/roster/preview', { file }),
+  });
+}
+
+export function useImportRoster() {
+  const { fileUploader } = useServices();
+  return useAdminMutation((file: LocalFile) =>
+    uploadFile<RosterReport>(fileUploader, '/roster/import', { file }),
+  );
+}
+
+export function useTimeZoneNames() {
+  return useQuery({
+    queryKey: ['time-zones'],
+    queryFn: ({ signal }) => unwrapResponse(api.GET('/time-zones', { signal })),
+  }).data?.names;
+}
+
+export function useSaveOffice(id: string, isNew: boolean) {
+  return useAdminMutation((values: { name: string; timeZone: string }) =>
+    isNew
+      ? unwrapResponse(api.POST('/offices', { body: { ...values, id } }))
+      : unwrapResponse(api.PATCH('/offices/{id}', { params: { path: { id } }, body: values })),
+  );
+}
+
+export function useSaveTeam(id: string, isNew: boolean) {
+  return useAdminMutation((values: { name: string }) =>
+    isNew
+      ? unwrapResponse(api.POST('/teams', { body: { ...values, id } }))
+      : unwrapResponse(api.PATCH('/teams/{id}', { params: { path: { id } }, body: values })),
+  );
+}
+
+export function useDeleteGroup(kind: 'office' | 'team') {
+  return useAdminMutation((id: string) =>
+    unwrapResponse(api.DELETE(`/${kind}s/{id}`, { params: { path: { id } } })),
+  );
+}

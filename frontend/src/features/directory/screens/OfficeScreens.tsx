@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { createId } from '@/api/createId';
+import { useCurrentProfile } from '@/api/session';
+import { finishForm } from '@/components/finishForm';
+import { FormScreen } from '@/components/FormScreen';
+import { FormSelectField } from '@/components/FormSelectField';
+import { FormTextField } from '@/components/FormTextField';
+import { nameSchema } from '@/features/accounts/fields';
+
+import { useSaveOffice, useTimeZoneNames } from '../adminQueries';
+import { DeleteGroupButton } from '../components/DeleteGroupButton';
+import { GroupLoader } from '../components/GroupLoader';
+import { useOffices, type Office } from '../groups';
+import { buildTimeZoneOptions } from '../timeZones';
+
+const officeSchema = z.object({ name: nameSchema, timeZone: z.string() });
+
+function OfficeForm({ office }: { office?: Office }) {
+  const [id] = useState(office?.id ?? createId);
+  const ownTimeZone = useCurrentProfile().timeZone;
+  const timeZone = office?.timeZone ?? ownTimeZone;
+  const timeZoneNames = useTimeZoneNames();
+  const timeZoneOptions = useMemo(
+    () => buildTimeZoneOptions(timeZone, timeZoneNames),
+    [timeZone, timeZoneNames],
+  );
+  const form = useForm({
+    resolver: zodResolver(officeSchema),
+    defaultValues: { name: office?.name ?? '', timeZone },
+  });
+  const saveOffice = useSaveOffice(id, !office);
+
+  return (
+    <FormScreen
+      title={office ? 'Edit office' : 'New office'}
+      form={form}
+      mutation={saveOffice}
+      submitLabel="Save"
+      onSubmit={(values) =>
+        saveOffice.mutate(values, { onSuccess: () => finishForm('Office saved') })
+      }
+    >
+      <FormTextField control={form.control} name="name" label="Name" autoCapitalize="words" />
+      <FormSelectField
+        control={form.control}
+        name="timeZone"
+        label="Time zone"
+        hint="Decides this office’s opening hours and due dates."
+        options={timeZoneOptions}
+      />
+      {office && <DeleteGroupButton kind="office" group={office} onConfirm={form.reset} />}
+    </FormScreen>
+  );
+}
+
+export function NewOfficeScreen() {
+  return <OfficeForm />;
+}
+
+export function EditOfficeScreen() {
+  return (
+    <GroupLoader title="Edit office" query={useOffices()}>
+      {(office) => <OfficeForm office={office} />}
+    </GroupLoader>
+  );
+}

@@ -1,0 +1,169 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { useShareFile } from '@/api/files';
+import type { Schemas } from '@/api/types';
+import { ActionSheet } from '@/components/ActionSheet';
+import { Button } from '@/components/Button';
+import { useConfirm } from '@/components/DialogProvider';
+import { FilterChips } from '@/components/FilterChips';
+import { IconButton } from '@/components/IconButton';
+import { ListScreen } from '@/components/ListScreen';
+import { showToast } from '@/components/ToastHost';
+import { formatPeopleCount } from '@/lib/text';
+
+import {
+  showTrainingError,
+  useCourse,
+  useRemindLearners,
+  useRoster,
+  useWithdrawAssignment,
+} from '../adminQueries';
+import { RosterRow } from '../components/RosterRow';
+import { countRemindable, listFilterOptions, parseStatus } from '../rosterFilters';
+
+type RosterEntry = Schemas['RosterEntry'];
+
+export function RosterScreen() {
+  const params = useLocalSearchParams<{ id: string; status?: string }>();
+  const { id } = params;
+  const [status, setStatus] = useState(parseStatus(params.status));
+  const [selectedEntry, setSelectedEntry] = useState<RosterEntry>();
+  const { data: course, refetch: refetchCourse } = useCourse(id);
+  const roster = useRoster(id, status);
+  const remindLearners = useRemindLearners(id);
+  const withdrawAssignment = useWithdrawAssignment();
+  const shareFile = useShareFile();
+  const confirm = useConfirm();
+  const remindableCount = course?.published ? countRemindable(course.counts, status) : 0;
+  const remindLabel = `Remind ${formatPeopleCount(remindableCount)}`;
+
+  function sendReminders(request: Schemas['RemindLearnersRequest']) {
+    remindLearners.mutate(request, {
+      onSuccess: ({ learnerCount }) =>
+        showToast(
+          learnerCount > 0
+            ? {
+                type: 'success',
+                message: `Reminded ${formatPeopleCount(learnerCount)}`,
+              }
+            : { type: 'info', message: 'Already reminded today' },
+        ),
+    });
+  }
+
+  async function confirmReminders() {
+    const message = 'They get a notification. Anyone already reminded today is skipped.';
+    if (await confirm({ title: `${remindLabel}?`, message, confirmLabel: 'Remind' })) {
+      sendReminders({ status });
+    }
+  }
+
+  async function confirmWithdrawal(entry: RosterEntry) {
+    const isConfirmed = await confirm({
+      title: `Withdraw from ${entry.user.name}?`,
+      message: 'They won’t need to finish it. If it’s assigned again, they start over.',
+      confirmLabel: 'Withdraw',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      withdrawAssignment.mutate(entry.id);
+    }
+  }
+
+  function exportRoster() {
+    const path = `/courses/${id}/assignments/export${status ? `?status=${status}` : ''}`;
+    shareFile.mutate(
+      { path, fileName: 'Course roster.csv', mimeType: 'text/csv' },
+      { onError: showTrainingError },
+    );
+  }
+
+  function openEntry(entry: RosterEntry) {
+    if (entry.status === 'completed') {
+      router.push(`/assignments/${entry.id}`);
+    } else {
+      setSelectedEntry(entry);
+    }
+  }
+
+  return (
+    <>
+      <ListScreen
+        title="Roster"
+        subtitle={course?.title}
+        actions={
+          <IconButton
+            icon="download"
+            accessibilityLabel="Export as CSV"
+            isLoading={shareFile.isPending}
+            onPress={exportRoster}
+          />
+        }
+        toolbar={
+          <FilterChips
+            options={listFilterOptions(course?.counts)}
+            value={status ?? 'all'}
+            onChange={(value) => setStatus(parseStatus(value))}
+          />
+        }
+        footer={
+          remindableCount > 0 && (
+            <Button
+              label={remindLabel}
+              icon="bell"
+              isLoading={remindLearners.isPending}
+              requiresConnection
+              onPress={() => void confirmReminders()}
+            />
+          )
+        }
+        list={roster}
+        onRefresh={() => Promise.all([roster.refetch(), refetchCourse()])}
+        isGrouped
+        renderItem={(entry) => {
+          const canOpen = entry.status === 'completed' || course?.published;
+          return <RosterRow entry={entry} onPress={canOpen ? () => openEntry(entry) : undefined} />;
+        }}
+        empty={{
+          icon: 'users',
+          title: status ? 'Nobody has this status' : 'Not assigned to anyone yet',
+          message: status ? undefined : 'Publish the course, then assign it to people or teams.',
+        }}
+      />
+      {selectedEntry && (
+        <ActionSheet
+          isOpen
+          title={selectedEntry.user.name}
+          subtitle={selectedEntry.courseTitle}
+          onClose={() => setSelectedEntry(undefined)}
+          actions={[
+            {
+              label: 'View progress',
+              icon: 'bar-chart-2',
+              onPress: () => router.push(`/assignments/${selectedEntry.id}`),
+            },
+            {
+              label: 'Remind',
+              icon: 'bell',
+              requiresConnection: true,
+              onPress: () => sendReminders({ assignmentId: selectedEntry.id }),
+            },
+            {
+              label: 'Extend due date',
+              icon: 'calendar',
+              onPress: () => router.push(`/admin/assignments/${selectedEntry.id}`),
+            },
+            {
+              label: 'Withdraw course',
+              icon: 'user-minus',
+              isDestructive: true,
+              requiresConnection: true,
+              onPress: () => void confirmWithdrawal(selectedEntry),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
