@@ -5,7 +5,7 @@ from collections.abc import Mapping
 from datetime import datetime, timedelta
 from uuid import UUID, uuid5
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import set_committed_value
 
@@ -36,6 +36,21 @@ MAX_TITLE_LENGTH = 200
 # An answer sorts directly after its question, however long the engine took.
 ANSWER_SORT_OFFSET = timedelta(microseconds=1)
 INSERT_NEW_TURN = insert(AssistantTurn).on_conflict_do_nothing().returning(AssistantTurn)
+SELECT_LATEST_TURNS = (
+    select(AssistantTurn.role, AssistantTurn.text)
+    .where(
+        AssistantTurn.session_id == bindparam("session_id"),
+        AssistantTurn.created_at <= bindparam("end_time"),
+    )
+    .order_by(AssistantTurn.created_at.desc())
+    .limit(MAX_TRANSCRIPT_ENTRY_COUNT)
+)
+MARK_SESSION_ESCALATED = (
+    update(AssistantSession)
+    .where(AssistantSession.id == bindparam("session_id"))
+    .values(is_escalated=True)
+    .execution_options(synchronize_session=False)
+)
 FAILED_ANSWER = AssistantAnswer(
     text="I couldn't answer that. Tap Escalate and I’ll send your question to the right team.",
     intent=Intent.OTHER,
@@ -145,25 +160,15 @@ def describe_escalation(escalation: Escalation) -> str:
 
 
 def list_transcript(turn: AssistantTurn) -> list[TranscriptEntry]:
-    rows = get_session().execute(
-        select(AssistantTurn.role, AssistantTurn.text)
-        .where(
-            AssistantTurn.session_id == turn.session_id, AssistantTurn.created_at <= turn.created_at
-        )
-        .order_by(AssistantTurn.created_at.desc())
-        .limit(MAX_TRANSCRIPT_ENTRY_COUNT)
-    )
+    parameters = {"session_id": turn.session_id, "end_time": turn.created_at}
+    rows = get_session().execute(SELECT_LATEST_TURNS, parameters)
     return [TranscriptEntry(role=role.value, text=text) for role, text in reversed(rows.all())]
 
 
 def escalate_turn(turn: AssistantTurn, user: Profile, *, is_automatic: bool) -> Escalation:
     """Return the turn's escalation, which is created if it has none."""
     # The session row is locked before the assignment lock, in the same order as in `create_turn`.
-    get_session().execute(
-        update(AssistantSession)
-        .where(AssistantSession.id == turn.session_id)
-        .values(is_escalated=True)
-    )
+    get_session().execute(MARK_SESSION_ESCALATED, {"session_id": turn.session_id})
     escalation = create_escalation(
         user,
         session_id=turn.session_id,

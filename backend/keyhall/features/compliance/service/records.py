@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select
 from sqlalchemy.orm import aliased, joinedload
 
 from keyhall.core.database import get_session
@@ -17,6 +17,23 @@ from keyhall.features.training.schemas import QuizAttempt as QuizAttemptSchema
 from keyhall.features.training.service.completion import mark_learner_overdue
 
 MAX_LISTED_ATTEMPTS = 5
+
+RANKED_ATTEMPTS = (
+    select(
+        QuizAttempt,
+        func.count().over(partition_by=QuizAttempt.assignment_id).label("attempt_count"),
+        func.row_number()
+        .over(partition_by=QuizAttempt.assignment_id, order_by=QuizAttempt.created_at.desc())
+        .label("rank"),
+    )
+    .where(QuizAttempt.assignment_id == any_(bindparam("assignment_ids", type_=ARRAY(Uuid))))
+    .subquery()
+)
+SELECT_LATEST_ATTEMPTS = (
+    select(aliased(QuizAttempt, RANKED_ATTEMPTS), RANKED_ATTEMPTS.c.attempt_count)
+    .where(RANKED_ATTEMPTS.c.rank <= MAX_LISTED_ATTEMPTS)
+    .order_by(RANKED_ATTEMPTS.c.rank)
+)
 
 
 def get_record_owner(profile_id: UUID, reader: Profile) -> Profile:
@@ -43,22 +60,7 @@ def select_confirmations(owner: Profile) -> Select[Confirmation]:
 
 def add_latest_attempts(courses: list[schemas.RecordedCourse]) -> None:
     courses_by_id = {course.id: course for course in courses}
-    ranked = (
-        select(
-            QuizAttempt,
-            func.count().over(partition_by=QuizAttempt.assignment_id).label("attempt_count"),
-            func.row_number()
-            .over(partition_by=QuizAttempt.assignment_id, order_by=QuizAttempt.created_at.desc())
-            .label("rank"),
-        )
-        .where(QuizAttempt.assignment_id.in_(courses_by_id))
-        .subquery()
-    )
-    rows = get_session().execute(
-        select(aliased(QuizAttempt, ranked), ranked.c.attempt_count)
-        .where(ranked.c.rank <= MAX_LISTED_ATTEMPTS)
-        .order_by(ranked.c.rank)
-    )
+    rows = get_session().execute(SELECT_LATEST_ATTEMPTS, {"assignment_ids": list(courses_by_id)})
     for attempt, attempt_count in rows:
         course = courses_by_id[attempt.assignment_id]
         course.attempt_count = attempt_count

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, exists, func, select
 
 from keyhall.core.access import STAFF_ROLES, Role
 from keyhall.core.database import get_session
@@ -53,20 +53,25 @@ def notify_admins(escalation: Escalation, title: str) -> None:
     )
 
 
-def find_assignee(condition: ColumnElement[bool], requester_id: UUID) -> Profile | None:
-    """Return the eligible profile under `condition` that has the fewest open escalations."""
-    return get_session().scalar(
-        select(Profile)
-        .where(condition, IS_ACTIVE_STAFF, IS_AVAILABLE, Profile.id != requester_id)
-        .order_by(OPEN_COUNT.scalar_subquery(), Profile.created_at, Profile.id)
-        .limit(1)
-    )
-
-
-def is_route_member(route_id: UUID) -> ColumnElement[bool]:
+def is_route_member(route_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     return Profile.id.in_(
         select(route_members.c.profile_id).where(route_members.c.route_id == route_id)
     )
+
+
+SELECT_ASSIGNEE = (
+    select(Profile)
+    .where(IS_ACTIVE_STAFF, IS_AVAILABLE, Profile.id != bindparam("requester_id"))
+    .order_by(OPEN_COUNT.scalar_subquery(), Profile.created_at, Profile.id)
+    .limit(1)
+)
+SELECT_ADMIN_ASSIGNEE = SELECT_ASSIGNEE.where(Profile.role == Role.ADMIN)
+SELECT_ROUTE_ASSIGNEE = SELECT_ASSIGNEE.where(is_route_member(bindparam("route_id")))
+
+
+def find_assignee(condition: ColumnElement[bool], requester_id: UUID) -> Profile | None:
+    """Return the eligible profile under `condition` that has the fewest open escalations."""
+    return get_session().scalar(SELECT_ASSIGNEE.where(condition), {"requester_id": requester_id})
 
 
 def replace_assignee(escalation: Escalation, assignee: Profile | None) -> None:
@@ -87,14 +92,16 @@ def assign_to_profile(escalation: Escalation, assignee: Profile) -> None:
 
 def assign_automatically(escalation: Escalation) -> None:
     """Assign within the route, else to an admin, else to nobody. Needs `lock_assignments`."""
+    session = get_session()
+    parameters = {"route_id": escalation.route_id, "requester_id": escalation.requester_id}
     if escalation.route_id:
-        assignee = find_assignee(is_route_member(escalation.route_id), escalation.requester_id)
+        assignee = session.scalar(SELECT_ROUTE_ASSIGNEE, parameters)
         if assignee:
             escalation.team_name = get_record(EscalationRoute, escalation.route_id).team_name
             assign_to_profile(escalation, assignee)
             return
     escalation.team_name = ADMIN_TEAM_NAME
-    if admin := find_assignee(Profile.role == Role.ADMIN, escalation.requester_id):
+    if admin := session.scalar(SELECT_ADMIN_ASSIGNEE, parameters):
         assign_to_profile(escalation, admin)
     else:
         replace_assignee(escalation, None)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, true
+from sqlalchemy import ColumnElement, bindparam, exists, select, true
 from sqlalchemy.orm import joinedload
 
 from keyhall.core.clock import get_current_time
@@ -27,6 +27,7 @@ from keyhall.features.escalations.service.reminders import schedule_reminders
 from keyhall.features.escalations.service.routing import ADMIN_TEAM_NAME, DEFAULT_TOPIC, find_route
 
 MAX_TRANSCRIPT_ENTRY_COUNT = 40
+SELECT_BY_TURN = select(Escalation).where(Escalation.turn_id == bindparam("turn_id"))
 
 
 def create_escalation(
@@ -46,7 +47,7 @@ def create_escalation(
     so call this after any slow work.
     """
     lock_assignments()
-    if escalation := get_session().scalar(select(Escalation).where(Escalation.turn_id == turn_id)):
+    if escalation := get_session().scalar(SELECT_BY_TURN, {"turn_id": turn_id}):
         return escalation
     route = find_route(question, topic_hint, is_topic_certain=not is_automatic)
     escalation = Escalation(
