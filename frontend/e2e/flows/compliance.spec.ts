@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { createApiSession, expect, fillDateTime, signInAs, test } from '../support';
+import { chooseFile, createApiSession, expect, fillDateTime, signInAs, test } from '../support';
 import { createAccount } from '../support/people';
+import { buildPdf } from '../support/training';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).filter({ visible: true });
@@ -75,6 +76,10 @@ test('a new license is verified, and the audit log shows it', async ({ page, sec
   await page.getByRole('radio', { name: 'Alaska' }).click();
   await page.getByLabel('License number').fill('000417');
   await fillDateTime(page, 'Expiry date', '2099-05-31');
+  await page.getByText('Attach a PDF instead').click();
+  const proof = { name: 'license.pdf', mimeType: 'application/pdf', buffer: buildPdf(1) };
+  await chooseFile(page, () => getButton(page, /^Proof/).click(), proof);
+  await expect(page.getByRole('button', { name: 'Proof', exact: true })).toContainText(proof.name);
   await getButton(page, 'Save').click();
   await expect(getButton(page, /No\. 000417.*Not verified/)).toBeVisible();
 
@@ -84,6 +89,8 @@ test('a new license is verified, and the audit log shows it', async ({ page, sec
   await getButton(secondPage, /^AK real estate license/).click();
   await getButton(secondPage, 'Mark as verified').click();
   await expect(getButton(secondPage, 'Clear verification')).toBeVisible();
+  await getButton(secondPage, 'Open the PDF').click();
+  await expect(secondPage.frameLocator('iframe').getByText('Sheet 1')).toBeAttached();
 
   await secondPage.goto('/admin/audit');
   await secondPage.getByPlaceholder('Search for a person or title').fill('angstrom');
@@ -92,4 +99,18 @@ test('a new license is verified, and the audit log shows it', async ({ page, sec
   expect(await downloadText(secondPage, 'Export as CSV')).toContain(
     '"License verified","Aaron Ångström: AK real estate license"',
   );
+});
+
+test('the article editor asks for confirmation', async ({ page }) => {
+  const admin = await createApiSession('admin');
+  const article = { title: 'Koi pond', topic: 'office', body: 'Skim it weekly.', published: true };
+  const { id } = await admin.post('/articles', article);
+  await signInAs(page, 'admin', `/articles/${id}`);
+
+  await getButton(page, 'Edit article').click();
+  await page.getByRole('switch', { name: 'Must-read' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Who read it')).toBeVisible();
+  await admin.patch(`/articles/${id}`, { archived: true });
 });

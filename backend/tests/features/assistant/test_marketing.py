@@ -10,6 +10,7 @@ from keyhall.features.assistant.marketing.facts import extract_facts
 from keyhall.features.assistant.marketing.features import format_noun_phrase
 from keyhall.features.assistant.marketing.writer import write_body
 from keyhall.features.drafts.wording import check_wording
+from tests.features.licenses.factories import create_license
 
 FACTS_TEXT = "412 maple st, 3 bed 2 bath bungalow in Oak Park, 1850 sqft, fenced yard, $485k"
 FACTS = PropertyFacts(
@@ -165,6 +166,17 @@ def test_social_and_email_copy_name_the_brokerage(chat, settings, kind_name):
     assert (
         settings.brokerage_name in request_copy(chat, f"Write {kind_name} for {FACTS_TEXT}")["text"]
     )
+
+
+@pytest.mark.parametrize(
+    ("kind_name", "expected"), [("a social post", True), ("an email", True), ("a listing", False)]
+)
+def test_only_social_and_email_copy_carry_license_number(chat, agent, kind_name, expected):
+    create_license(agent, number="0012345")
+
+    copy = request_copy(chat, f"Write {kind_name} for {FACTS_TEXT}")
+
+    assert ("0012345" in copy["text"]) is expected
 
 
 def test_risky_wording_is_reported_and_left_out(chat):
