@@ -138,23 +138,17 @@ def notify_everyone(content: NotificationContent, *, excluded_profile_id: UUID |
     enqueue_task(EXPAND_BROADCASTS_TASK)
 
 
-def is_waiting_push_of(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    """Match the undelivered pushes of the notifications that match `condition`."""
-    is_same_content = tuple_(
-        PendingPush.profile_id, PendingPush.path, PendingPush.title, PendingPush.body
-    ).in_(
-        select(
-            Notification.profile_id, Notification.path, Notification.title, Notification.body
-        ).where(condition)
-    )
-    # A locked push is being delivered; waiting for it would tie this request to the relay.
-    push_ids = select(PendingPush.id).where(is_same_content).with_for_update(skip_locked=True)
-    return PendingPush.id.in_(push_ids.correlate(None))
+def match_waiting_pushes(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """A locked push is being delivered; waiting for it would tie this request to the relay."""
+    push_ids = select(PendingPush.id).where(condition).with_for_update(skip_locked=True)
+    return PendingPush.id == any_(func.array(push_ids.correlate(None).scalar_subquery()))
 
 
-def delete_notifications(condition: ColumnElement[bool]) -> None:
+def delete_notifications(
+    condition: ColumnElement[bool], push_condition: ColumnElement[bool]
+) -> None:
     session = get_session()
-    session.execute(delete(PendingPush).where(is_waiting_push_of(condition)))
+    session.execute(delete(PendingPush).where(match_waiting_pushes(push_condition)))
     profile_ids = session.scalars(
         delete(Notification).where(condition).returning(Notification.profile_id)
     )
@@ -164,12 +158,15 @@ def delete_notifications(condition: ColumnElement[bool]) -> None:
 def withdraw_notifications(path: str) -> None:
     """Remove the notifications that open `path`, because their item is gone."""
     get_session().execute(delete(Broadcast).where(Broadcast.path == path))
-    delete_notifications(Notification.path == path)
+    delete_notifications(Notification.path == path, PendingPush.path == path)
 
 
 def withdraw_profile_notifications(profile_id: UUID, path: str) -> None:
     """Remove the notifications of one profile that open `path`, which no longer concerns it."""
-    delete_notifications((Notification.profile_id == profile_id) & (Notification.path == path))
+    delete_notifications(
+        (Notification.profile_id == profile_id) & (Notification.path == path),
+        (PendingPush.profile_id == profile_id) & (PendingPush.path == path),
+    )
 
 
 def is_sent_as(content: NotificationContent) -> ColumnElement[bool]:
@@ -178,9 +175,17 @@ def is_sent_as(content: NotificationContent) -> ColumnElement[bool]:
     )
 
 
+def is_pushed_as(content: NotificationContent) -> ColumnElement[bool]:
+    """A push has no `deduplication_key`, so it is matched by the text of its notification."""
+    sent_text = select(Notification.title, Notification.body).where(is_sent_as(content)).limit(1)
+    return (PendingPush.path == content.path) & (
+        tuple_(PendingPush.title, PendingPush.body) == sent_text.scalar_subquery()
+    )
+
+
 def withdraw_content(content: NotificationContent) -> None:
     """Remove the notifications with the `path` and `deduplication_key` of `content`."""
-    delete_notifications(is_sent_as(content))
+    delete_notifications(is_sent_as(content), is_pushed_as(content))
 
 
 def replace_content_body(content: NotificationContent) -> None:
@@ -193,8 +198,9 @@ def replace_content_body(content: NotificationContent) -> None:
         .filter_by(path=content.path, deduplication_key=content.deduplication_key)
         .values(body=body)
     )
+    is_waiting = match_waiting_pushes(is_pushed_as(content))
+    session.execute(update(PendingPush).where(is_waiting).values(body=body))
     condition = is_sent_as(content) & (Notification.body != body)
-    session.execute(update(PendingPush).where(is_waiting_push_of(condition)).values(body=body))
     profile_ids = session.scalars(
         update(Notification).where(condition).values(body=body).returning(Notification.profile_id)
     )

@@ -121,3 +121,9 @@ def test_edited_comment_replaces_notification_text(admin_client, staff_client, c
     admin_client.patch(comment_path, json={"body": "Moderated"})
 
     assert list_notification_bodies(staff_client) == ["Moderated"]
+
+
+def test_edited_comment_replaces_text_of_waiting_push(admin_client, comment_path):
+    admin_client.patch(comment_path, json={"body": "Moderated"})
+
+    assert [push.body for push in list_records(PendingPush)] == ["Moderated"]
