@@ -9,7 +9,6 @@ from keyhall.core.models import Base, CreationTime, Entity
 
 
 class NotificationKind(StrEnum):
-    ACCOUNT = "account"
     ANNOUNCEMENT = "announcement"
     BOOKING = "booking"
     COMMENT = "comment"

@@ -130,7 +130,6 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
-                "account",
                 "announcement",
                 "booking",
                 "comment",
@@ -162,7 +161,6 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
-                "account",
                 "announcement",
                 "booking",
                 "comment",

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from keyhall.core.audit import AuditEvent
 from keyhall.features.escalations.models import Escalation, EscalationStatus, UnavailableAssignee
 from keyhall.features.notifications.models import Notification
 from tests.features.escalations.factories import create_escalation, create_route, create_staff
@@ -148,3 +149,12 @@ def test_admins_are_notified_when_deactivation_leaves_no_assignee(
     admin_client.patch(f"/profiles/{staff.id}", json={"active": False})
 
     assert list_notification_titles(admin) == ["Nobody is available to answer Avery Agent"]
+
+
+def test_removal_from_route_at_deactivation_is_audited(admin_client, admin, staff):
+    route = create_route([admin, staff])
+
+    admin_client.patch(f"/profiles/{staff.id}", json={"active": False})
+
+    [event] = list_records(AuditEvent, AuditEvent.subject_id == route.id)
+    assert event.changes["assignees"] == {"before": [admin.name, staff.name], "after": [admin.name]}

@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, select
 
 from keyhall.core.access import STAFF_ROLES, Role
+from keyhall.core.audit import FieldChange, record_audit_event
 from keyhall.core.database import get_session
 from keyhall.core.realtime import emit_to_profiles
 from keyhall.core.records import acquire_transaction_lock, get_record
@@ -129,10 +130,26 @@ def assign_waiting_escalations() -> None:
         assign_automatically(escalation)
 
 
+def remove_from_routes(profile: Profile) -> None:
+    statement = select(EscalationRoute).where(EscalationRoute.assignees.contains(profile))
+    for route in get_session().scalars(statement).all():
+        previous_names = [assignee.name for assignee in route.assignees]
+        route.assignees.remove(profile)
+        names = [assignee.name for assignee in route.assignees]
+        record_audit_event(
+            None,
+            "updated",
+            subject_type="escalation_route",
+            subject_id=route.id,
+            subject_label=route.topic,
+            changes={"assignees": FieldChange(before=previous_names, after=names)},
+        )
+
+
 def release_assignee(profile: Profile) -> None:
     """Take `profile` off its routes and open escalations, unless it is still active staff."""
     if profile.active and profile.is_staff:
         return
     for escalation in lock_open_escalations(Escalation.assignee_id == profile.id):
         assign_or_notify_admins(escalation)
-    get_session().execute(delete(route_members).where(route_members.c.profile_id == profile.id))
+    remove_from_routes(profile)

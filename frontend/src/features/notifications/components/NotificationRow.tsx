@@ -8,7 +8,6 @@ import { formatRelativeTime } from '@/lib/dates';
 import type { AppNotification } from '../queries';
 
 const ICONS_BY_KIND: Partial<Record<AppNotification['kind'], IconName>> = {
-  account: 'user',
   announcement: 'volume-2',
   booking: 'map-pin',
   comment: 'message-square',
