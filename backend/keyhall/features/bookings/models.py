@@ -88,7 +88,7 @@ class Booking(Entity):
             name="ex_bookings_overlap",
             where=IS_CONFIRMED,
         ),
-        Index(None, "space_id", "start", postgresql_where=IS_CONFIRMED),
+        Index(None, "space_id", "start", postgresql_include=["end"], postgresql_where=IS_CONFIRMED),
         Index(None, "user_id", "start", "id", postgresql_where=IS_CONFIRMED),
         Index(None, "start", postgresql_where=IS_CONFIRMED),
     )

@@ -75,6 +75,7 @@ def upgrade() -> None:
         op.f("ix_bookings_space_id_start"),
         "bookings",
         ["space_id", "start"],
+        postgresql_include=["end"],
         postgresql_where=sa.text("bookings.status = 'confirmed'"),
     )
     op.create_index(
