@@ -17,13 +17,22 @@ from keyhall.core.database import get_engine, open_transaction, parse_database_u
 from keyhall.core.migrations import upgrade_database
 from keyhall.core.request_logging import configure_logging
 from keyhall.core.settings import load_settings
+from keyhall.features.accounts.invitations import send_admin_invitation
+from keyhall.features.accounts.schemas import normalize_email
 from keyhall.features.assistant.engine.built_in import BuiltInAssistantEngine
 
 
 def parse_arguments() -> Namespace:
     parser = ArgumentParser(prog="python -m dev", description="Run the development API.")
-    parser.add_argument(
+    seed_options = parser.add_mutually_exclusive_group()
+    seed_options.add_argument(
         "--no-sample-data", action="store_true", help="seed only one office and the test logins"
+    )
+    seed_options.add_argument(
+        "--invite-admin",
+        type=normalize_email,
+        metavar="EMAIL",
+        help="seed nothing, and invite EMAIL as an admin unless it has a profile",
     )
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     return parser.parse_args()
@@ -55,10 +64,16 @@ def run_server() -> None:
 
     with open_transaction(app):
         upgrade_database(get_engine())
-        seed_database(with_sample_data=not arguments.no_sample_data)
+        if arguments.invite_admin:
+            send_admin_invitation(arguments.invite_admin)
+        else:
+            seed_database(with_sample_data=not arguments.no_sample_data)
     configure_logging(settings.log_level)
     start_task_runner(app, services.task_queue)
 
     print(f"Keyhall API: http://localhost:{settings.port}")
-    print("Test logins: backend/dev/seed_data/accounts.json", flush=True)
+    if arguments.invite_admin:
+        print(f"Admin: {arguments.invite_admin}. Mailed codes are printed here.", flush=True)
+    else:
+        print("Test logins: backend/dev/seed_data/accounts.json", flush=True)
     app.extensions["socketio"].run(app, settings.host, settings.port, log_output=False)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from keyhall.core.access import Role
 from keyhall.core.audit import FieldChange, record_audit_event
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
@@ -11,7 +12,12 @@ from keyhall.core.pagination import Page, fetch_page
 from keyhall.core.records import find_repeated_create, get_record
 from keyhall.core.services import get_settings
 from keyhall.core.text_search import contains_words, normalize_text
-from keyhall.features.accounts.emails import lock_email_assignments, require_unused_email
+from keyhall.features.accounts.emails import (
+    find_invitation,
+    find_profile,
+    lock_email_assignments,
+    require_unused_email,
+)
 from keyhall.features.accounts.groups import get_selected_group
 from keyhall.features.accounts.mail import delete_mail, queue_mail
 from keyhall.features.accounts.models import Invitation, Office, OutgoingMail, Profile, Team
@@ -110,3 +116,15 @@ def revoke_invitation(invitation_id: UUID, actor: Profile | None) -> None:
     record_invitation_event(invitation, "revoked", actor)
     get_session().delete(invitation)
     get_session().flush()
+
+
+def send_admin_invitation(email: str) -> Invitation | None:
+    """Replace any invitation of `email` with an admin's. Return None if it has a profile."""
+    lock_email_assignments()
+    if find_profile(email):
+        return None
+    if previous_invitation := find_invitation(email):
+        revoke_invitation(previous_invitation.id, actor=None)
+    invitation = Invitation(email=email, role=Role.ADMIN)
+    send_invitations([invitation], actor=None)
+    return invitation
