@@ -61,4 +61,5 @@ export type ApiSession = Awaited<ReturnType<typeof createApiSession>>;
 
 /** What the dev API recorded instead of sending. */
 export const getRecordedPushes = () => sendRequest('GET', '/dev/pushes');
-export const getRecordedMail = () => sendRequest('GET', '/dev/mail');
+export const getRecordedMail = async (apiUrl = API_URL) =>
+  (await fetch(`${apiUrl}/dev/mail`)).json();

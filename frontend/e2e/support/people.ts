@@ -12,9 +12,12 @@ export function createEmail(): string {
 }
 
 /** Waits for the first code mailed to `email` after `skippedCount` earlier ones. */
-export async function readMailedCode(email: string, skippedCount = 0): Promise<string> {
+export async function readMailedCode(
+  email: string,
+  { skippedCount = 0, apiUrl = API_URL } = {},
+): Promise<string> {
   async function findCode(): Promise<string> {
-    const messages: { recipient: string; body: string }[] = await getRecordedMail();
+    const messages: { recipient: string; body: string }[] = await getRecordedMail(apiUrl);
     const codes = messages
       .filter(({ recipient }) => recipient === email)
       .flatMap(({ body }) => body.match(/^\d{8}$/m) ?? []);
@@ -22,6 +25,18 @@ export async function readMailedCode(email: string, skippedCount = 0): Promise<s
   }
   await expect.poll(findCode).not.toBe('');
   return findCode();
+}
+
+/** Completes the email and code steps of "Set up your account" or "Forgot password?". */
+export async function verifyEmail(
+  page: Page,
+  email: string,
+  mailOptions?: Parameters<typeof readMailedCode>[1],
+) {
+  await page.getByLabel('Your work email').fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByLabel('Code', { exact: true }).fill(await readMailedCode(email, mailOptions));
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
 }
 
 /** A new person, for a flow that must not change the test logins. */

@@ -3,12 +3,13 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api, unwrapResponse } from '@/api/client';
 import { uploadFile } from '@/api/files';
 import { usePagedList } from '@/api/paging';
+import { useCurrentProfile } from '@/api/session';
 import type { Schemas } from '@/api/types';
 import { useServices } from '@/services/ServicesContext';
 import type { LocalFile } from '@/services/types';
 
 import { OFFICES_QUERY_KEY, TEAMS_QUERY_KEY } from './groups';
-import { PROFILES_QUERY_KEY } from './queries';
+import { PROFILES_QUERY_KEY, useUpdateProfile } from './queries';
 
 export type Invitation = Schemas['Invitation'];
 export type RosterReport = Schemas['RosterReport'];
@@ -85,12 +86,19 @@ export function useTimeZoneNames() {
   }).data?.names;
 }
 
+type OfficeValues = { name: string; timeZone: string; joinsOffice: boolean };
+
+/** `joinsOffice` also moves the signed-in admin to the office. */
 export function useSaveOffice(id: string, isNew: boolean) {
-  return useAdminMutation((values: { name: string; timeZone: string }) =>
-    isNew
+  const updateOwnProfile = useUpdateProfile(useCurrentProfile().id);
+  return useAdminMutation(async ({ joinsOffice, ...values }: OfficeValues) => {
+    await (isNew
       ? unwrapResponse(api.POST('/offices', { body: { ...values, id } }))
-      : unwrapResponse(api.PATCH('/offices/{id}', { params: { path: { id } }, body: values })),
-  );
+      : unwrapResponse(api.PATCH('/offices/{id}', { params: { path: { id } }, body: values })));
+    if (joinsOffice) {
+      await updateOwnProfile.mutateAsync({ officeId: id });
+    }
+  });
 }
 
 export function useSaveTeam(id: string, isNew: boolean) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isApiPath } from '@/api/config';
-import { webUrlSchema } from '@/lib/webUrlSchema';
+import { addMissingScheme, webUrlSchema } from '@/lib/webUrlSchema';
 
 import { mediaUrlSchema } from './uploadField';
 
@@ -14,7 +14,7 @@ export const SOURCE_OPTIONS = [
 export const fileOrLinkSchema = z.object({
   source: z.enum(['file', 'link']),
   mediaUrl: z.string().nullable(),
-  link: z.string().trim(),
+  link: z.string().trim().overwrite(addMissingScheme),
 });
 
 export type FileOrLinkValues = z.output<typeof fileOrLinkSchema>;

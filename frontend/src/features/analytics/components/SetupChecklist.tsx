@@ -41,7 +41,7 @@ const SETUP_STEPS: readonly SetupStep[] = [
     title: 'Publish a policy article',
     subtitle: 'The assistant answers from these',
     icon: 'book',
-    href: '/admin/articles/new',
+    href: '/admin/articles/new?publish=true',
   },
   {
     step: 'route',
@@ -55,7 +55,7 @@ const SETUP_STEPS: readonly SetupStep[] = [
     title: 'Add a room',
     subtitle: 'So that agents can book it',
     icon: 'layout',
-    href: '/admin/spaces/new',
+    href: '/admin/spaces',
   },
   {
     step: 'course',

@@ -33,7 +33,7 @@ export function OfficeScope({ title, children }: OfficeScopeProps) {
   if (!office) {
     const addOfficeAction = {
       label: 'Add an office',
-      onPress: () => router.push('/admin/offices'),
+      onPress: () => router.push('/admin/offices/new'),
     };
     return (
       <QueryScreen title={title} query={officesQuery}>

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { useCurrentProfile } from '@/api/session';
 import type { Schemas } from '@/api/types';
@@ -35,6 +35,14 @@ function RecordHeader({ holder, isOwn }: { holder: Schemas['LicenseHolder']; isO
         {missingKinds.map((kind) => (
           <MissingLicenseRow key={kind} kind={kind} canAdd={isOwn} />
         ))}
+        {!isOwn && profile.active && (
+          <ListItem
+            title={`Message ${profile.name}`}
+            subtitle="Only they can add or renew an entry"
+            icon="message-circle"
+            onPress={() => router.push(`/conversations/with/${profile.id}`)}
+          />
+        )}
       </ListGroup>
     </>
   );

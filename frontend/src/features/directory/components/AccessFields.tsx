@@ -42,6 +42,7 @@ export function AccessFields() {
         control={control}
         name="teamId"
         label="Team"
+        hint={teamOptions.length === 0 ? 'Add teams in Admin → Offices and teams.' : undefined}
         options={[{ value: null, label: 'No team' }, ...teamOptions]}
       />
     </>

@@ -8,6 +8,7 @@ import { useCurrentProfile } from '@/api/session';
 import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { FormSelectField } from '@/components/FormSelectField';
+import { FormSwitch } from '@/components/FormSwitch';
 import { FormTextField } from '@/components/FormTextField';
 import { nameSchema } from '@/features/accounts/fields';
 
@@ -17,12 +18,13 @@ import { GroupLoader } from '../components/GroupLoader';
 import { useOffices, type Office } from '../groups';
 import { buildTimeZoneOptions } from '../timeZones';
 
-const officeSchema = z.object({ name: nameSchema, timeZone: z.string() });
+const officeSchema = z.object({ name: nameSchema, timeZone: z.string(), joinsOffice: z.boolean() });
 
 function OfficeForm({ office }: { office?: Office }) {
   const [id] = useState(office?.id ?? createId);
-  const ownTimeZone = useCurrentProfile().timeZone;
-  const timeZone = office?.timeZone ?? ownTimeZone;
+  const profile = useCurrentProfile();
+  const canJoinOffice = !office && !profile.officeId;
+  const timeZone = office?.timeZone ?? profile.timeZone;
   const timeZoneNames = useTimeZoneNames();
   const timeZoneOptions = useMemo(
     () => buildTimeZoneOptions(timeZone, timeZoneNames),
@@ -30,7 +32,7 @@ function OfficeForm({ office }: { office?: Office }) {
   );
   const form = useForm({
     resolver: zodResolver(officeSchema),
-    defaultValues: { name: office?.name ?? '', timeZone },
+    defaultValues: { name: office?.name ?? '', timeZone, joinsOffice: canJoinOffice },
   });
   const saveOffice = useSaveOffice(id, !office);
 
@@ -52,6 +54,14 @@ function OfficeForm({ office }: { office?: Office }) {
         hint="Decides this office’s opening hours and due dates."
         options={timeZoneOptions}
       />
+      {canJoinOffice && (
+        <FormSwitch
+          control={form.control}
+          name="joinsOffice"
+          label="This is my office"
+          description="Bookings and the invitations you send start with it."
+        />
+      )}
       {office && <DeleteGroupButton kind="office" group={office} onConfirm={form.reset} />}
     </FormScreen>
   );

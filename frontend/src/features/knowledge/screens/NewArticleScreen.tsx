@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -19,6 +20,7 @@ const newArticleSchema = articleSchema.extend({
 });
 
 export function NewArticleScreen() {
+  const { publish } = useLocalSearchParams<{ publish?: string }>();
   const [id] = useState(createId);
   const form = useForm({
     resolver: zodResolver(newArticleSchema),
@@ -26,7 +28,7 @@ export function NewArticleScreen() {
       title: '',
       topic: '',
       body: '',
-      published: false,
+      published: publish === 'true',
       requiresConfirmation: false,
     },
   });

@@ -72,3 +72,19 @@ test('refuses a link that is not http or https', async () => {
   expect(await screen.findByText(/starts with http/)).toBeOnTheScreen();
   expect(getRequests('POST /resources')).toEqual([]);
 });
+
+test('adds https:// to a link typed without a scheme', async () => {
+  stubApi({ 'GET /resources': createPage([]), 'POST /resources': {} });
+  renderScreen(<NewResourceScreen />, { profile: { role: 'admin' } });
+
+  fireEvent.changeText(await screen.findByLabelText('Web address'), 'mls.example.com/login');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'MLS');
+  fireEvent.changeText(screen.getByLabelText('Category'), 'Listings');
+  fireEvent.press(screen.getByRole('button', { name: 'Add to toolbox' }));
+
+  await waitFor(() =>
+    expect(getRequests('POST /resources')).toMatchObject([
+      { body: { url: 'https://mls.example.com/login' } },
+    ]),
+  );
+});

@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { finishForm } from '@/components/finishForm';
+import { EmptyState } from '@/components/EmptyState';
 import { FormChipsField } from '@/components/FormChipsField';
 import { FormScreen } from '@/components/FormScreen';
 import { FormSegmentedField } from '@/components/FormSegmentedField';
 import { Notice } from '@/components/Notice';
 import { FormPeopleField } from '@/features/directory/components/FormPeopleField';
-import { useTeamOptions } from '@/features/directory/groups';
+import { useTeamOptions, useTeams } from '@/features/directory/groups';
 import { formatCount, formatPeopleCount } from '@/lib/text';
 
 import { useAssignCourse, useCourse } from '../adminQueries';
@@ -33,6 +34,7 @@ export function AssignCourseScreen() {
   const course = useCourse(id).data;
   const assignCourse = useAssignCourse(id);
   const teamOptions = useTeamOptions();
+  const hasNoTeams = useTeams().data?.length === 0;
   const form = useForm<z.infer<typeof audienceSchema>>({
     resolver: zodResolver(audienceSchema),
     defaultValues: { audience: 'people', people: [], teamIds: [] },
@@ -67,6 +69,7 @@ export function AssignCourseScreen() {
       mutation={assignCourse}
       errorMessages={TRAINING_ERROR_MESSAGES}
       submitLabel="Assign course"
+      isSubmitDisabled={audience === 'teams' && hasNoTeams}
       hasDiscardGuard={people.length + teamIds.length > 0}
       onSubmit={submitAudience}
     >
@@ -77,7 +80,15 @@ export function AssignCourseScreen() {
         options={AUDIENCE_OPTIONS}
       />
       {audience === 'people' && <FormPeopleField control={control} name="people" label="People" />}
-      {audience === 'teams' && (
+      {audience === 'teams' && hasNoTeams && (
+        <EmptyState
+          icon="users"
+          title="No teams yet"
+          message="Add a team, then choose it for each person in Users."
+          action={{ label: 'Add a team', onPress: () => router.push('/admin/teams/new') }}
+        />
+      )}
+      {audience === 'teams' && !hasNoTeams && (
         <FormChipsField control={control} name="teamIds" label="Teams" options={teamOptions} />
       )}
       <Notice
