@@ -149,9 +149,10 @@ def seed_assistant(brokerage: Brokerage) -> None:
         for _ in range(random.randint(max_session_count // 2, max_session_count)):
             start = day_start + timedelta(minutes=random.randrange(8 * 60))
             history.add_session(random.choice(agents).id, random.choice(conversations), start)
-    for name in LOGIN_NAMES:
+    for index, name in enumerate(LOGIN_NAMES):
         user = brokerage.people[name]
-        history.add_session(user.id, conversations[0], brokerage.now - timedelta(hours=5))
+        start = brokerage.now - timedelta(minutes=300 - 37 * index)
+        history.add_session(user.id, conversations[index], start)
         add_copy_sessions(history, user, brokerage.now)
     add_escalated_sessions(history)
 

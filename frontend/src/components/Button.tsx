@@ -14,12 +14,12 @@ const BUTTON_VARIANTS = {
   secondary: { tone: 'default', backgroundColor: colors.field, borderColor: colors.outline },
   tonal: {
     tone: 'primary',
-    backgroundColor: accents.primary.container,
+    backgroundColor: accents.primary.fill,
     borderColor: accents.primary.outline,
   },
   destructive: {
     tone: 'error',
-    backgroundColor: accents.error.container,
+    backgroundColor: accents.error.fill,
     borderColor: accents.error.outline,
   },
 } as const;

@@ -36,10 +36,10 @@ export function Card({
   style,
   ...pressProps
 }: CardProps) {
-  const { container, outline } = accents[tone];
+  const { fill, outline } = accents[tone];
   const gradients = {
     surface: SURFACE_GRADIENT,
-    tinted: [container, container] as const,
+    tinted: [fill, fill] as const,
     hero: HERO_GRADIENT,
   };
   const cardStyle = [

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
-  text: { maxWidth: 300 },
+  text: { maxWidth: 280, paddingBottom: spacing.xs },
 });

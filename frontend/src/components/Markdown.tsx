@@ -22,6 +22,7 @@ const minorHeadingText = { ...headingText, ...typography.label };
 const MARKDOWN_STYLES: MarkedStyles = {
   text: bodyText,
   li: { ...bodyText, paddingBottom: spacing.xxs },
+  list: { marginLeft: -spacing.sm, marginRight: spacing.sm },
   em: bodyText,
   strikethrough: bodyText,
   strong: { ...bodyText, fontFamily: fontFamilies.semibold, fontWeight: 'normal' },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { accents, radii, spacing } from '@/theme/tokens';
 
@@ -29,9 +29,11 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
       gap="md"
       role={tone === 'error' ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: accents[tone].container }]}
+      style={[styles.notice, { backgroundColor: accents[tone].fill }]}
     >
-      <Icon name={icon ?? STATUS_ICONS[tone]} size="sm" tone={tone} />
+      <View style={title ? styles.titleIcon : undefined}>
+        <Icon name={icon ?? STATUS_ICONS[tone]} size="sm" tone={tone} />
+      </View>
       <Column flex gap="xxs" style={styles.text}>
         {title ? (
           <Text variant="label" tone={tone}>
@@ -49,5 +51,6 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.lg, borderRadius: radii.md },
+  titleIcon: { alignSelf: 'flex-start', paddingTop: spacing.md + spacing.xxs },
   text: { paddingVertical: spacing.md },
 });

@@ -31,17 +31,23 @@ export const colors = {
   transparent: 'transparent',
 } as const;
 
-function createAccent(color: string) {
-  return { color, container: applyOpacity(color, 0.12), outline: applyOpacity(color, 0.32) };
+/** `fill` is opaque and suits large areas, where a translucent warm color over navy turns grey. */
+function createAccent(color: string, fill: string) {
+  return { color, fill, container: applyOpacity(color, 0.12), outline: applyOpacity(color, 0.32) };
 }
 
 export const accents = {
-  neutral: { color: colors.onSurfaceVariant, container: colors.divider, outline: colors.outline },
-  primary: createAccent(colors.primary),
-  success: createAccent(colors.success),
-  warning: createAccent(colors.warning),
-  error: createAccent(colors.error),
-  info: createAccent(colors.info),
+  neutral: {
+    color: colors.onSurfaceVariant,
+    fill: colors.surface,
+    container: colors.divider,
+    outline: colors.outline,
+  },
+  primary: createAccent(colors.primary, '#27220F'),
+  success: createAccent(colors.success, '#0C2620'),
+  warning: createAccent(colors.warning, '#281D0E'),
+  error: createAccent(colors.error, '#2C151B'),
+  info: createAccent(colors.info, '#10213C'),
 } as const;
 
 export type Accent = keyof typeof accents;

@@ -57,7 +57,7 @@ function describeTraining({ id, kindCount }: TodayItem, day: string, dayCount: n
   return {
     sectionTitle: 'Training',
     icon: 'book-open',
-    tone: isOverdue ? 'warning' : 'primary',
+    tone: isOverdue ? 'error' : 'primary',
     href: `/assignments/${id}`,
     detail: isOverdue ? `Overdue since ${formatShortDate(day)}` : `Due ${dueText}`,
     summary: kindCount === 1 ? courseSummary : `${formatCount(kindCount, 'course')} due`,
@@ -68,7 +68,7 @@ function describeLicense({ id, title }: TodayItem, day: string, dayCount: number
   return {
     sectionTitle: 'Licenses',
     icon: 'award',
-    tone: 'warning',
+    tone: dayCount < 0 ? 'error' : 'warning',
     href: `/licenses/${id}`,
     detail: `${dayCount < 0 ? 'Expired' : 'Expires'} ${formatDate(day)}`,
     summary: `${title.replace('real estate ', '')} ${describeExpiry(dayCount)}`,

@@ -76,6 +76,14 @@ export function describeProgress(
   return score === null ? completion : `${completion} · scored\u00a0${score}%`;
 }
 
+/** The quizzes of a completed course cannot be retaken. */
+export function canOpenModule(
+  { status }: Pick<Standing, 'status'>,
+  { kind }: { kind: ModuleKind },
+): boolean {
+  return status !== 'completed' || kind !== 'quiz';
+}
+
 export function getModulePath(assignmentId: string, moduleId: string): string {
   return `/assignments/${assignmentId}/modules/${moduleId}`;
 }

@@ -15,6 +15,9 @@ import { BookingCard } from './BookingCard';
 import { CopyCard } from './CopyCard';
 import { GuideCard } from './GuideCard';
 
+// A list item that is quoted alone reads as a sentence.
+const LONE_BULLET_PATTERN = /^[-*] (?=.*$)/;
+
 type AnswerProps = {
   turn: Turn;
   isLatest: boolean;
@@ -30,7 +33,10 @@ function AnswerContent(props: AnswerProps) {
   if (turn.marketingCopy) {
     return <CopyCard turnId={turn.id} copy={turn.marketingCopy} />;
   }
-  return turn.guide ? <GuideCard guide={turn.guide} /> : <Markdown text={turn.text} />;
+  if (turn.guide) {
+    return <GuideCard guide={turn.guide} isCited={turn.citations.length > 0} />;
+  }
+  return <Markdown text={turn.text.replace(LONE_BULLET_PATTERN, '')} />;
 }
 
 export const Answer = memo(function Answer(props: AnswerProps) {

@@ -9,7 +9,13 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 
-export function GuideCard({ guide }: { guide: Schemas['Guide'] }) {
+type GuideCardProps = {
+  guide: Schemas['Guide'];
+  /** A cited guide omits its title, which the citation below it shows. */
+  isCited: boolean;
+};
+
+export function GuideCard({ guide, isCited }: GuideCardProps) {
   const [stepIndex, setStepIndex] = useState(0);
   const stepCount = guide.steps.length;
   const isLastStep = stepIndex === stepCount - 1;
@@ -20,17 +26,17 @@ export function GuideCard({ guide }: { guide: Schemas['Guide'] }) {
       {guide.introduction ? <Markdown text={guide.introduction} /> : null}
       <Row gap="md">
         <IconCircle icon={isLastStep ? 'check' : 'list'} tone="success" />
-        <Column flex>
-          <Text variant="label">{guide.title}</Text>
-          <Text variant="caption" tone="muted" isTabular>
+        <Column flex gap="xs">
+          {!isCited && <Text variant="label">{guide.title}</Text>}
+          <Text variant="caption" tone="neutral" isTabular>
             {progressLabel}
           </Text>
+          <ProgressBar
+            percent={(100 * (stepIndex + 1)) / stepCount}
+            accessibilityLabel={progressLabel}
+          />
         </Column>
       </Row>
-      <ProgressBar
-        percent={(100 * (stepIndex + 1)) / stepCount}
-        accessibilityLabel={progressLabel}
-      />
       <Column aria-live="polite">
         <Markdown text={guide.steps[stepIndex] ?? ''} />
       </Column>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
 import { Text } from '@/components/Text';
-import { colors, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { formatCapacity, SPACE_ICONS } from '../labels';
 import { describeAvailability, getOccupancyLevel, OCCUPANCY_LEVELS } from '../occupancy';
@@ -56,6 +56,5 @@ const styles = StyleSheet.create({
     minHeight: 148,
     justifyContent: 'space-between',
     padding: spacing.lg,
-    backgroundColor: colors.background,
   },
 });

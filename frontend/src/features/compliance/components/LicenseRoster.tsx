@@ -92,7 +92,6 @@ export function LicenseRoster({ toolbar }: { toolbar: ReactNode }) {
             options={[{ value: undefined, label: 'Everyone' }, ...problemOptions]}
             value={problem}
             onChange={setProblem}
-            wrap
           />
           <ChipRow>
             <GroupChips filters={groups} onChange={setGroups} />

@@ -6,7 +6,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatCount } from '@/lib/text';
-import { accents, radii, sizes, spacing } from '@/theme/tokens';
+import { accents, colors, radii, sizes, spacing } from '@/theme/tokens';
 
 import type { Post } from '../postCache';
 import { useReaction } from '../responses';
@@ -36,7 +36,7 @@ export function PostFooter({ post, onOpen }: { post: Post; onOpen?: () => void }
   const isOffline = useIsOffline();
 
   return (
-    <Row style={styles.footer}>
+    <Row gap="sm" style={styles.footer}>
       <Touchable
         role="checkbox"
         aria-checked={post.hasReacted}
@@ -62,7 +62,7 @@ export function PostFooter({ post, onOpen }: { post: Post; onOpen?: () => void }
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: -spacing.sm, marginLeft: -spacing.sm },
+  footer: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
@@ -74,9 +74,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: 28,
+    minHeight: 30,
     paddingHorizontal: 10,
     borderRadius: radii.pill,
+    backgroundColor: colors.field,
   },
-  selectedCounter: { backgroundColor: accents.primary.container },
+  selectedCounter: { backgroundColor: accents.primary.fill },
 });

@@ -2,7 +2,7 @@ import { useController, useFormContext } from 'react-hook-form';
 
 import { Column } from '@/components/Column';
 import { FilterChips } from '@/components/FilterChips';
-import { FormTextField } from '@/components/FormTextField';
+import { TextField } from '@/components/TextField';
 
 import { useTopics } from '../queries';
 import { formatTopic } from '../topics';
@@ -10,7 +10,10 @@ import { formatTopic } from '../topics';
 /** Edits `topic` of the surrounding FormProvider, and offers the topics in use. */
 export function TopicField() {
   const { control } = useFormContext<{ topic: string }>();
-  const { field } = useController({ control, name: 'topic' });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name: 'topic' });
   const { data: topics = [] } = useTopics();
   const options = topics.map(({ name }) => ({
     value: formatTopic(name),
@@ -19,8 +22,15 @@ export function TopicField() {
 
   return (
     <Column gap="xs">
-      <FormTextField control={control} name="topic" label="Topic" />
-      <FilterChips options={options} value={formatTopic(field.value)} onChange={field.onChange} />
+      <TextField
+        ref={ref}
+        label="Topic"
+        value={formatTopic(value)}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        error={fieldState.error?.message}
+      />
+      <FilterChips options={options} value={formatTopic(value)} onChange={onChange} />
     </Column>
   );
 }

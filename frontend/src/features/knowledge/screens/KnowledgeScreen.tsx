@@ -30,7 +30,7 @@ export function KnowledgeScreen() {
   const articles = useArticles({ searchText, topic });
   const topicOptions = (topics.data ?? []).map(({ name, articleCount }) => ({
     value: name,
-    label: `${formatTopic(name)} · ${articleCount}`,
+    label: `${formatTopic(name)} ${articleCount}`,
   }));
 
   return (

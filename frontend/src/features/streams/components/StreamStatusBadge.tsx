@@ -5,7 +5,7 @@ import type { Stream } from '../queries';
 const BADGES = {
   scheduled: { label: 'Scheduled', tone: 'info', icon: 'calendar' },
   live: { label: 'Live', tone: 'error', icon: 'radio' },
-  ended: { label: 'Ended', tone: 'warning', icon: 'square' },
+  ended: { label: 'Ended', tone: 'warning', icon: 'flag' },
   published: { label: 'Published', tone: 'success', icon: 'check' },
 } as const;
 

@@ -39,7 +39,6 @@ export function EditResourceScreen() {
           actions={
             <IconButton
               icon="trash-2"
-              tone="error"
               accessibilityLabel="Delete resource"
               isLoading={deleteResource.isPending}
               onPress={() => void confirmDeletion(resource.title)}

@@ -45,6 +45,9 @@ function OptionFields({ control, questionIndex }: FieldsProps & { questionIndex:
             control={control}
             name={`${name}.options.${index}.text`}
             label={`Answer ${index + 1}${isCorrect ? ' (correct)' : ''}`}
+            multiline
+            lineCount={1}
+            submitBehavior="blurAndSubmit"
             trailing={
               <Row>
                 {fields.length > 2 && (

@@ -15,6 +15,7 @@ import { useSignedUrl } from '@/features/media/useSignedUrl';
 import { useModuleProgress } from '../progressOutbox';
 import { useWatchTracker } from '../useWatchTracker';
 import { getLessonHeader, NextModuleButton, type LessonProps } from './NextModuleButton';
+import { OtherModules } from './OtherModules';
 import { WatchProgressCard } from './WatchProgressCard';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.5;
@@ -121,6 +122,7 @@ function VideoLessonPlayer({
       {isOffline && hasUnsentProgress && (
         <Notice message="Your progress is saved on this phone and will be sent when you’re back online." />
       )}
+      <OtherModules {...lesson} />
     </ScrollScreen>
   );
 }

@@ -11,7 +11,7 @@ import { formatDate } from '@/lib/dates';
 import { AssignmentOverview } from '../components/AssignmentOverview';
 import { CertificateButton } from '../components/CertificateButton';
 import { ModuleRow } from '../components/ModuleRow';
-import { CATEGORIES, getModulePath } from '../labels';
+import { canOpenModule, CATEGORIES, getModulePath } from '../labels';
 import { useAssignment, type Assignment, type LearnerModule } from '../queries';
 
 function AssignmentDetails({ assignment }: { assignment: Assignment }) {
@@ -75,7 +75,7 @@ export function AssignmentScreen() {
           <AssignmentOverview assignment={assignment} />
           <ListGroup title="Modules">
             {assignment.modules.map((module) => {
-              const canOpen = isOwn && !(isCompleted && module.kind === 'quiz');
+              const canOpen = isOwn && canOpenModule(assignment, module);
               return (
                 <ModuleRow
                   key={module.id}
