@@ -1,6 +1,7 @@
 """Matches a question against the alternate questions that staff attached to articles."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -17,6 +18,7 @@ MIN_COVERAGE = 0.6
 
 _CANDIDATE_COUNT = 5
 _GENERIC_TERM_FACTOR = 0.3
+_PARSED_PHRASING_COUNT = 1000
 
 
 class PhrasingMatch(NamedTuple):
@@ -30,7 +32,7 @@ class PhrasingMatcher:
     def __init__(
         self, articles: Sequence[ArticleDocument], glossary: Glossary, parser: QueryParser
     ) -> None:
-        self._parser = parser
+        self._parse_phrasing = lru_cache(_PARSED_PHRASING_COUNT)(parser.parse_question)
         self._glossary = glossary
         self._texts = [text for article in articles for text in article.phrasings]
         self._article_ids = [article.id for article in articles for _ in article.phrasings]
@@ -56,7 +58,7 @@ class PhrasingMatcher:
         )
         matches = []
         for index in np.lexsort((self._word_counts, -overlaps))[:_CANDIDATE_COUNT]:
-            phrasing = self._parser.parse_question(self._texts[index])
+            phrasing = self._parse_phrasing(self._texts[index])
             coverages = (
                 self._compute_coverage(query, phrasing),
                 self._compute_coverage(phrasing, query),
