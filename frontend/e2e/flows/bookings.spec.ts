@@ -146,3 +146,16 @@ test('archiving shows the affected booking, then cancels it', async ({ page }) =
     expect.objectContaining({ title: 'Your Cedar Room booking was cancelled' }),
   );
 });
+
+test('the date picker selects a distant day and scrolls to it', async ({ page }) => {
+  const day = BOOKING_DAY.add(45, 'day');
+  await signInAs(page, 'agent', '/bookings');
+
+  await page.getByRole('button', { name: 'Go to a date' }).click();
+  await page.getByLabel('Day picker').fill(day.format('YYYY-MM-DD'));
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(
+    page.getByRole('radio', { name: day.format('dddd, MMMM D'), checked: true }),
+  ).toBeInViewport();
+});

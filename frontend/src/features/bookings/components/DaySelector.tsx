@@ -1,12 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import dayjs, { type Dayjs } from 'dayjs';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getDateKey } from '@/lib/dates';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
+
+import { DayPickerButton } from './DayPickerButton';
 
 const DAY_COUNT = 90;
 const DAY_GAP = 6;
@@ -19,10 +22,19 @@ type DaySelectorProps = {
 };
 
 export function DaySelector({ today, value, onChange }: DaySelectorProps) {
+  const listRef = useRef<FlashListRef<Dayjs>>(null);
   const days = useMemo(
     () => Array.from({ length: DAY_COUNT }, (_, offset) => dayjs(today).add(offset, 'day')),
     [today],
   );
+
+  function jumpToDay(dateKey: string) {
+    const index = days.findIndex((day) => getDateKey(day) === dateKey);
+    if (index >= 0) {
+      onChange(dateKey);
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+  }
 
   function renderDay(day: Dayjs) {
     const dateKey = getDateKey(day);
@@ -57,25 +69,34 @@ export function DaySelector({ today, value, onChange }: DaySelectorProps) {
   }
 
   return (
-    <View role="radiogroup" accessibilityLabel="Day" style={styles.strip}>
-      <FlashList
-        horizontal
-        data={days}
-        extraData={value}
-        keyExtractor={(day) => getDateKey(day)}
-        renderItem={({ item }) => renderDay(item)}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+    <Row gap="sm">
+      <DayPickerButton
+        firstDay={today}
+        lastDay={getDateKey(dayjs(today).add(DAY_COUNT - 1, 'day'))}
+        value={value}
+        onChange={jumpToDay}
       />
-    </View>
+      <View role="radiogroup" accessibilityLabel="Day" style={styles.strip}>
+        <FlashList
+          ref={listRef}
+          horizontal
+          data={days}
+          extraData={value}
+          keyExtractor={(day) => getDateKey(day)}
+          renderItem={({ item }) => renderDay(item)}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        />
+      </View>
+    </Row>
   );
 }
 
 const DAY_HEIGHT = 64;
 
 const styles = StyleSheet.create({
-  strip: { height: DAY_HEIGHT, marginHorizontal: -sizes.screenMargin },
-  content: { paddingHorizontal: sizes.screenMargin },
+  strip: { flex: 1, height: DAY_HEIGHT, marginRight: -sizes.screenMargin },
+  content: { paddingRight: sizes.screenMargin },
   day: {
     width: 54,
     height: DAY_HEIGHT,

@@ -107,6 +107,7 @@ export function LicenseRoster({ toolbar }: { toolbar: ReactNode }) {
         icon: problem ? 'check-circle' : 'users',
         tone: problem && 'success',
         title: PROBLEMS.find(({ value }) => value === problem)?.emptyTitle ?? 'No agents here',
+        message: problem ? undefined : 'Agents appear here once they have set up their accounts.',
       }}
     />
   );

@@ -59,7 +59,7 @@ function OfficeForm({ office }: { office?: Office }) {
           control={form.control}
           name="joinsOffice"
           label="This is my office"
-          description="Bookings and the invitations you send start with it."
+          description="It is preselected when you book or invite."
         />
       )}
       {office && <DeleteGroupButton kind="office" group={office} onConfirm={form.reset} />}

@@ -41,7 +41,7 @@ export function RouteForm({ route, ...headerProps }: RouteFormProps) {
           )
         }
       >
-        <TopicField />
+        <TopicField hint="Questions about articles with this topic go to this team." />
         <FormTextField
           control={form.control}
           name="teamName"

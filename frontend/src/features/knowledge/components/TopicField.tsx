@@ -8,7 +8,7 @@ import { useTopics } from '../queries';
 import { formatTopic } from '../topics';
 
 /** Edits `topic` of the surrounding FormProvider, and offers the topics in use. */
-export function TopicField() {
+export function TopicField({ hint }: { hint?: string }) {
   const { control } = useFormContext<{ topic: string }>();
   const {
     field: { ref, value, onChange, onBlur },
@@ -25,6 +25,7 @@ export function TopicField() {
       <TextField
         ref={ref}
         label="Topic"
+        hint={hint}
         value={formatTopic(value)}
         onChangeText={onChange}
         onBlur={onBlur}

@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { finishForm } from '@/components/finishForm';
 import { EmptyState } from '@/components/EmptyState';
+import { finishForm } from '@/components/finishForm';
 import { FormChipsField } from '@/components/FormChipsField';
 import { FormScreen } from '@/components/FormScreen';
 import { FormSegmentedField } from '@/components/FormSegmentedField';
