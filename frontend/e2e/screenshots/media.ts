@@ -49,6 +49,6 @@ test('photo upload retried and viewed', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await page.getByRole('button', { name: 'Open photo' }).last().click();
-  await page.getByRole('dialog').getByRole('img').waitFor();
+  await page.getByRole('dialog').getByRole('img', { name: 'Open photo' }).waitFor();
   await captureScreen(page, 'image-viewer');
 });

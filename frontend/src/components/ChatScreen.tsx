@@ -77,7 +77,7 @@ export function ChatScreen<Item>({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, styles.centered]}
         >
-          <ListPlaceholder list={list} empty={empty} skeletonVariant="cards" />
+          <ListPlaceholder list={list} empty={empty} skeletonVariant="bubbles" />
         </ScrollView>
       ) : (
         <FlashList

@@ -3,12 +3,12 @@ import { useIsOffline } from '@/api/useIsOffline';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import type { ListSource } from './listSource';
-import { SkeletonList } from './SkeletonList';
+import { SkeletonList, type SkeletonVariant } from './SkeletonList';
 
 type ListPlaceholderProps<Item> = {
   list: ListSource<Item>;
   empty: EmptyStateProps;
-  skeletonVariant: 'cards' | 'rows';
+  skeletonVariant: SkeletonVariant;
 };
 
 /** Explains a list without items. A failure is never shown as an empty list. */

@@ -13,7 +13,7 @@ function describeSavedData(savedAt: number | undefined): string {
     return 'Waiting for a connection';
   }
   return getDayOffset(savedAt) === 0
-    ? `Showing what was saved at ${formatClockTime(savedAt)}`
+    ? `Showing what was saved at ${formatClockTime(savedAt).replace(' ', '\u00a0')}`
     : `Showing what was saved on ${formatShortDate(savedAt)}`;
 }
 
@@ -22,7 +22,7 @@ export function OfflineBanner({ savedAt }: { savedAt?: number }) {
     return null;
   }
   return (
-    <Row accessible aria-live="polite" gap="sm" style={styles.banner}>
+    <Row accessible aria-live="polite" gap="xs" style={styles.banner}>
       <Icon name="wifi-off" size="sm" tone="warning" />
       <Text variant="caption" weight="semibold" tone="warning">
         Offline

@@ -16,11 +16,13 @@ import { Skeleton } from './Skeleton';
 
 const PULSE_DURATION = 900;
 
-type SkeletonListProps = { variant?: 'cards' | 'rows'; count?: number };
+export type SkeletonVariant = 'cards' | 'rows' | 'bubbles';
+
+type SkeletonListProps = { variant?: SkeletonVariant; count?: number };
 
 export function SkeletonList({
   variant = 'cards',
-  count = variant === 'rows' ? 6 : 3,
+  count = variant === 'cards' ? 3 : 6,
 }: SkeletonListProps) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -37,13 +39,20 @@ export function SkeletonList({
       accessibilityLabel="Loading"
       style={[styles.list, pulseStyle]}
     >
-      {variant === 'rows' ? (
+      {variant === 'rows' && (
         <Card gap="xl">
           {indexes.map((index) => (
             <SkeletonRow key={index} />
           ))}
         </Card>
-      ) : (
+      )}
+      {variant === 'bubbles' &&
+        indexes.map((index) => (
+          <Row key={index} justify={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
+            <Skeleton width={index % 3 === 0 ? '72%' : '52%'} height={48} radius="md" />
+          </Row>
+        ))}
+      {variant === 'cards' &&
         indexes.map((index) => (
           <Card key={index}>
             <SkeletonRow />
@@ -51,8 +60,7 @@ export function SkeletonList({
             <Skeleton />
             <Skeleton width="60%" />
           </Card>
-        ))
-      )}
+        ))}
     </Animated.View>
   );
 }

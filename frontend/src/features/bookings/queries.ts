@@ -26,7 +26,7 @@ export function useDaySchedule(officeId: string, day: string) {
     refetchInterval: useIsFocused() && SCHEDULE_REFETCH_INTERVAL_MS,
     placeholderData: keepPreviousData,
   });
-  const spaces = data?.office.id === officeId ? data.spaces.map(({ space }) => space) : [];
+  const spaces = data && data.office.id === officeId ? data.spaces.map(({ space }) => space) : [];
   return {
     data: isPlaceholderData ? undefined : data,
     floors: listFloors(spaces),

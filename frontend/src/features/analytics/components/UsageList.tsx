@@ -39,7 +39,7 @@ function UsageRow({ usage }: { usage: Usage }) {
         icon="book"
         tone="success"
         title={articleTitle}
-        subtitle={`Answered from this article · ${time}`}
+        subtitle={`Answered from this article\n${time}`}
         onPress={() => router.push(`/articles/${articleId}`)}
       />
     );

@@ -10,6 +10,7 @@ import { ChartCard } from '../components/ChartCard';
 import { CourseRow } from '../components/CourseRow';
 import { FigureTiles } from '../components/FigureTiles';
 import { PercentBarChart } from '../components/PercentBarChart';
+import { ReportSkeleton } from '../components/ReportSkeleton';
 import { TrendCard } from '../components/TrendCard';
 import { formatPercent } from '../labels';
 import { openRoomBookings } from '../navigation';
@@ -72,6 +73,7 @@ export function AnalyticsScreen() {
       actions={query.isPlaceholderData && <Spinner />}
       toolbar={periodControl}
       query={query}
+      skeleton={<ReportSkeleton />}
     >
       {(report) => (
         <>

@@ -2,9 +2,9 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
+import { Text } from '@/components/Text';
 import { formatShortDate } from '@/lib/dates';
 
 import { useOverdueAssignments } from '../queries';
@@ -28,10 +28,13 @@ export function OverdueTrainingScreen() {
             leading={<Avatar name={name} photoUrl={photoUrl} />}
             title={name}
             subtitle={courseTitle}
-            trailing={<Badge label={dueLabel} tone="error" />}
             accessibilityLabel={`${name}, ${courseTitle}, ${dueLabel}`}
             onPress={() => router.push(`/admin/courses/${courseId}/roster?status=overdue`)}
-          />
+          >
+            <Text variant="caption" weight="medium" tone="error">
+              {dueLabel}
+            </Text>
+          </ListItem>
         );
       }}
       empty={{ icon: 'check-circle', tone: 'success', title: 'No one is overdue' }}

@@ -65,7 +65,7 @@ export function BookingCard({ booking, now }: { booking: Booking; now: number })
         </Row>
       )}
       {!hasStarted && (
-        <Row gap="sm" align="stretch">
+        <Row gap="sm">
           <Button
             label="Add to calendar"
             accessibilityLabel={`Add to calendar: ${description}`}

@@ -98,7 +98,8 @@ const styles = StyleSheet.create({
   strip: { flex: 1, height: DAY_HEIGHT, marginRight: -sizes.screenMargin },
   content: { paddingRight: sizes.screenMargin },
   day: {
-    width: 54,
+    minWidth: 54,
+    paddingHorizontal: spacing.sm,
     height: DAY_HEIGHT,
     marginRight: DAY_GAP,
     alignItems: 'center',

@@ -42,8 +42,8 @@ export function InvitationSheet({ invitation, onClose }: InvitationSheetProps) {
     <ActionSheet
       isOpen
       onClose={onClose}
-      title={email}
-      subtitle={[ROLE_LABELS[role], team?.name, office?.name].filter(Boolean).join(' · ')}
+      title="Invitation"
+      subtitle={`${email}\n${[ROLE_LABELS[role], team?.name, office?.name].filter(Boolean).join(' · ')}`}
       actions={[
         {
           label: 'Resend invitation',

@@ -56,8 +56,10 @@ export function ProfileDetails({ profile }: { profile: Profile }) {
   return (
     <>
       <Card variant="hero" gap="xl">
-        <Column align="center" gap="md">
-          <Avatar name={profile.name} photoUrl={profile.photoUrl} size="xl" />
+        <Column gap="md">
+          <Row justify="center">
+            <Avatar name={profile.name} photoUrl={profile.photoUrl} size="xl" />
+          </Row>
           <Column gap="xxs">
             <Text variant="headline" role="heading" align="center">
               {profile.name}

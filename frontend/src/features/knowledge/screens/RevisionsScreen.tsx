@@ -25,7 +25,7 @@ export function RevisionsScreen() {
           subtitle={`${author.name}\n${formatDateTime(createdAt)}`}
           leading={<Avatar name={author.name} photoUrl={author.photoUrl} />}
           trailing={index === 0 && <Badge label="Current" tone="success" />}
-          hasChevron
+          subtitleLineCount={0}
           onPress={() => router.push(`/admin/revisions/${revisionId}`)}
         />
       )}

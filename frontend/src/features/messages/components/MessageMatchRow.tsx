@@ -28,7 +28,7 @@ export const MessageMatchRow = memo(function MessageMatchRow({
         {prefix}
         {segments.map(({ text, isMatch }, index) =>
           isMatch ? (
-            <Text key={index} variant="bodySmall" weight="semibold">
+            <Text key={index} variant="bodySmall" weight="semibold" tone="primary">
               {text}
             </Text>
           ) : (

@@ -41,12 +41,15 @@ export function CourseCard({ course, controls }: CourseCardProps) {
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption" tone="muted">
-            {formatCount(course.moduleCount, 'module')}
-            {course.repeatsYearly ? ' · Yearly' : ''}
-          </Text>
+          <Row gap="sm" justify="space-between" wrap>
+            <Text variant="caption" tone="muted">
+              {formatCount(course.moduleCount, 'module')}
+              {course.repeatsYearly ? ' · Yearly' : ''}
+            </Text>
+            {!controls && <Badge {...badge} />}
+          </Row>
         </Column>
-        {controls ?? <Badge {...badge} />}
+        {controls}
       </Row>
       {learnerCount > 0 && !controls && (
         <Column gap="sm">
