@@ -62,18 +62,21 @@ export function getStandingBadge(
   return { label: `Due ${formatShortDate(dueDate)}`, tone: 'neutral' };
 }
 
-/** "2 of 4 modules" or "Completed Jan 5 · scored 90%" */
+/** "2 of 4 modules" or "Completed Jan 5 · scored 90%", which `isCompact` makes "Jan 5 · 90%". */
 export function describeProgress(
   assignment: Omit<Schemas['AssignmentSummary'], 'course'>,
   timeZone: string,
-  completionPrefix = 'Completed ',
+  { isCompact = false } = {},
 ): string {
   const { completedAt, score, doneModuleCount, moduleCount } = assignment;
   if (!completedAt) {
     return `${doneModuleCount} of ${formatCount(moduleCount, 'module')}`;
   }
-  const completion = `${completionPrefix}${formatShortDate(completedAt, timeZone)}`;
-  return score === null ? completion : `${completion} · scored\u00a0${score}%`;
+  const date = formatShortDate(completedAt, timeZone);
+  if (isCompact) {
+    return score === null ? date : `${date} · ${score}%`;
+  }
+  return score === null ? `Completed ${date}` : `Completed ${date} · scored\u00a0${score}%`;
 }
 
 /** The quizzes of a completed course cannot be retaken. */

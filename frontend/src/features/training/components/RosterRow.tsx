@@ -16,7 +16,7 @@ export function RosterRow({ entry, onPress }: RosterRowProps) {
   return (
     <ListItem
       title={name}
-      subtitle={describeProgress(entry, timeZone, '')}
+      subtitle={describeProgress(entry, timeZone, { isCompact: true })}
       accessibilityLabel={[name, progressText, badge.label].join(', ')}
       leading={<Avatar name={name} photoUrl={photoUrl} />}
       trailing={<Badge {...badge} />}
