@@ -16,7 +16,37 @@ const LAYERS = [
   'src/theme',
 ];
 
+// A feature imports only from the features before it, so that they form no cycle.
+const FEATURES = [
+  'media',
+  'documents',
+  'notifications',
+  'accounts',
+  'directory',
+  'confirmations',
+  'messages',
+  'bookings',
+  'knowledge',
+  'escalations',
+  'drafts',
+  'assistant',
+  'training',
+  'streams',
+  'toolbox',
+  'analytics',
+  'search',
+  'licenses',
+  'compliance',
+  'feed',
+  'home',
+].map((name) => `src/features/${name}`);
+
 const importZones = [
+  ...FEATURES.slice(0, -1).map((feature, index) => ({
+    target: feature,
+    from: FEATURES.slice(index + 1),
+    message: 'A feature imports only from those before it in FEATURES (eslint.config.js).',
+  })),
   ...LAYERS.slice(1).map((layer, index) => ({
     target: layer,
     from: LAYERS.slice(0, index + 1),

@@ -19,17 +19,17 @@ test('an agent finds an article that an admin publishes', async ({ page, secondP
 
 test('a citation opens a long article at its passage', async ({ page }) => {
   const passage = 'The terrarium is misted on Fridays.';
-  const filler = 'Ferns need indirect light.\n\n'.repeat(60);
+  const paddingText = 'Ferns need indirect light.\n\n'.repeat(60);
   const admin = await createApiSession('admin');
   const { id } = await admin.post('/articles', {
     title: 'Terrarium care',
     topic: 'office',
-    body: `${filler}${passage}\n\n${filler}`,
+    body: `${paddingText}${passage}\n\n${paddingText}`,
     published: true,
   });
 
-  const end = filler.length + passage.length;
-  await signInAs(page, 'agent', `/articles/${id}?start=${filler.length}&end=${end}`);
+  const end = paddingText.length + passage.length;
+  await signInAs(page, 'agent', `/articles/${id}?start=${paddingText.length}&end=${end}`);
 
   await expect(page.getByTestId('cited-passage').getByText(passage)).toBeInViewport();
 });

@@ -143,9 +143,9 @@ test('older messages load without moving the thread, and search opens one', asyn
   await getBubble(page, `${prefix} item69`).hover();
 
   await page.mouse.wheel(0, -10_000);
-  const heldRequest = await olderPageRequest;
+  const pendingRequest = await olderPageRequest;
   await expect(getBubble(page, `${prefix} item30`)).toBeInViewport();
-  await heldRequest.continue();
+  await pendingRequest.continue();
 
   await expect(getBubble(page, `${prefix} item29`)).toBeAttached();
   await expect(getBubble(page, `${prefix} item30`)).toBeInViewport();

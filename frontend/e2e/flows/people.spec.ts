@@ -7,16 +7,13 @@ import {
   chooseFile,
   expect,
   getAccount,
+  pressButton,
   signInAs,
   test,
   waitForCachedText,
   type Account,
 } from '../support';
 import { createAccount, createEmail, verifyEmail } from '../support/people';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();

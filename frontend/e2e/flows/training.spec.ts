@@ -9,6 +9,7 @@ import {
   getAccount,
   goOffline,
   goOnline,
+  pressButton,
   signInAs,
   test,
 } from '../support';
@@ -22,10 +23,6 @@ import {
 } from '../support/training';
 
 const LEARNER = getAccount('agent', 1);
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function startCourse(page: Page, modules: object[]) {
   const admin = await createApiSession('admin');

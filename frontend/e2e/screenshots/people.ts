@@ -6,6 +6,7 @@ import {
   chooseFile,
   createApiSession,
   goOffline,
+  pressButton,
   signInAs,
   stubError,
   stubLoading,
@@ -21,10 +22,6 @@ Lucía Ortega,lucia.ortega@larkspur,Agent,Downtown,Residential,0921
 Sam Whitaker,sam.whitaker@larkspur.example,Agent,Lakeway,Residential,0348
 Jordan Ellis,jordan.ellis@larkspur.example,Agent,Downtown,Residential,0152
 `;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function chooseRoster(page: Page, content: string) {
   const file = { name: 'Spring roster.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };

@@ -5,6 +5,7 @@ import {
   expect,
   getAccount,
   goOffline,
+  pressButton,
   removeStubs,
   signInAs,
   stubEmptyList,
@@ -13,10 +14,6 @@ import {
   stubResponse,
   test,
 } from '../support';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function answerQuestions(page: Page, optionIndexes: number[]) {
   for (const [index, optionIndex] of optionIndexes.entries()) {

@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export * from './accounts';
+export * from './controls';
 export * from './device';
 export * from './network';
 export * from './screenshots';

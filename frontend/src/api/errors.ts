@@ -59,6 +59,8 @@ const COMMON_MESSAGES: MessagesByCode = {
   conflict: 'This was just changed. Refresh and try again.',
   payload_too_large: 'That file is too large.',
   invalid_input: 'Check what you entered and try again.',
+  invalid_media: 'That upload is no longer available. Choose the file again.',
+  wrong_media_kind: 'That kind of file can’t be used here. Choose another one.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   service_unavailable: 'Keyhall is briefly unavailable. Try again in a moment.',
 };

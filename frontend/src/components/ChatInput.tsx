@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useIsOffline } from '@/api/useIsOffline';
@@ -10,14 +10,11 @@ import { INPUT_COLOR_PROPS, inputStyles } from './inputStyles';
 import { OfflineHint } from './OfflineHint';
 import { Text } from './Text';
 
-export type ChatInputHandle = { setText: (text: string) => void; focus: () => void };
-
 type ChatInputProps = {
   /** Also the accessibility label. */
   placeholder: string;
   /** Receives the trimmed text. If it returns a promise that resolves to false, the text returns. */
   onSend: (text: string) => void | Promise<boolean>;
-  ref?: Ref<ChatInputHandle>;
   initialText?: string;
   onChangeText?: (text: string) => void;
   characterLimit?: number;
@@ -33,7 +30,6 @@ type ChatInputProps = {
 export function ChatInput({
   placeholder,
   onSend,
-  ref,
   initialText = '',
   onChangeText,
   characterLimit = Infinity,
@@ -42,15 +38,15 @@ export function ChatInput({
   isSendDisabled = false,
 }: ChatInputProps) {
   const [text, setText] = useState(initialText);
-  const inputRef = useRef<TextInput>(null);
+  // What is typed while `onSend` runs, which the closure of `sendText` cannot see.
+  const latestTextRef = useRef(initialText);
   const isOffline = useIsOffline();
   const trimmedText = text.trim();
   const isTooLong = trimmedText.length > characterLimit;
   const hasContent = trimmedText !== '' || Boolean(attachment);
 
-  useImperativeHandle(ref, () => ({ setText, focus: () => inputRef.current?.focus() }), []);
-
   function changeText(nextText: string) {
+    latestTextRef.current = nextText;
     setText(nextText);
     onChangeText?.(nextText);
   }
@@ -58,7 +54,7 @@ export function ChatInput({
   async function sendText() {
     changeText('');
     if ((await onSend(trimmedText)) === false) {
-      setText((newerText) => [trimmedText, newerText].filter(Boolean).join('\n'));
+      changeText([trimmedText, latestTextRef.current].filter(Boolean).join('\n'));
     }
   }
 
@@ -83,7 +79,7 @@ export function ChatInput({
         )}
         <TextInput
           {...INPUT_COLOR_PROPS}
-          ref={inputRef}
+
           accessibilityLabel={placeholder}
           placeholder={placeholder}
           value={text}

@@ -16,7 +16,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const isOffline = useIsOffline();
   const [isRetrying, setIsRetrying] = useState(false);
 
-  function retry() {
+  function retryLoad() {
     setIsRetrying(true);
     void Promise.resolve(onRetry?.()).finally(() => setIsRetrying(false));
   }
@@ -33,7 +33,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   }
   const action =
     onRetry &&
-    ({ label: 'Retry', icon: 'refresh-cw', isLoading: isRetrying, onPress: retry } as const);
+    ({ label: 'Retry', icon: 'refresh-cw', isLoading: isRetrying, onPress: retryLoad } as const);
   if (isOffline) {
     return (
       <EmptyState

@@ -16,7 +16,8 @@ interface ExportButtonProps {
 
 export function ExportButton({ path, query, fileName }: ExportButtonProps) {
   const shareFile = useShareFile();
-  const file = { path: `${path}?${serializeQuery(query)}`, fileName, mimeType: 'text/csv' };
+  const pathWithQuery = [path, serializeQuery(query)].filter(Boolean).join('?');
+  const file = { path: pathWithQuery, fileName, mimeType: 'text/csv' };
   return (
     <IconButton
       icon="download"

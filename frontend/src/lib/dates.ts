@@ -46,6 +46,17 @@ export function getDayOffset(instant: Instant, timeZone?: string): number {
   return dayjs.utc(getDateKey(instant, timeZone)).diff(today, 'day');
 }
 
+/** Calendar days from today in `timeZone` to the date key `day`; negative in the past. */
+export function countDaysUntil(day: string, timeZone: string): number {
+  return getDayOffset(day) - getDayOffset(getDateKey(Date.now(), timeZone));
+}
+
+/** "today", "tomorrow", "Friday" or "Mar 14" for the date key `day`, which is `dayCount` days ahead. */
+export function formatUpcomingDay(day: string, dayCount: number): string {
+  const dayName = ['today', 'tomorrow'][dayCount] ?? toZonedTime(day).format('dddd');
+  return dayCount < 7 ? dayName : formatShortDate(day);
+}
+
 /** "2:30 PM" */
 export function formatClockTime(instant: Instant, timeZone?: string): string {
   return toZonedTime(instant, timeZone).format('h:mm A');

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import { Slot } from 'expo-router';
+import { Slot, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 
@@ -23,6 +23,8 @@ interface RenderOptions {
   /** What `useLocalSearchParams` returns. */
   params?: Record<string, string>;
   services?: ReturnType<typeof createFakeServices>;
+  /** Keeps the screen mounted below one that it opens, as the app does. */
+  isStacked?: boolean;
 }
 
 /** Shows "Offline" and keeps it: the connectivity probe fails too. */
@@ -34,7 +36,12 @@ export function goOffline(): void {
 /** Renders `element` at `/screen` in the app's providers and a router. It turns on fake timers. */
 export function renderScreen(
   element: ReactElement,
-  { profile = {}, params = {}, services = createFakeServices() }: RenderOptions = {},
+  {
+    profile = {},
+    params = {},
+    services = createFakeServices(),
+    isStacked = false,
+  }: RenderOptions = {},
 ) {
   const queryClient = createQueryClient();
   configureApi(services);
@@ -52,7 +59,7 @@ export function renderScreen(
       <ServicesContext value={services}>
         <AppProviders>
           <SocketContext value={socket}>
-            <Slot />
+            {isStacked ? <Stack screenOptions={{ headerShown: false }} /> : <Slot />}
           </SocketContext>
         </AppProviders>
       </ServicesContext>

@@ -4,10 +4,17 @@ import { api, unwrapResponse } from '@/api/client';
 import { usePagedList } from '@/api/paging';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
+import { useRefetchOnFocus } from '@/api/useRefetchOnFocus';
+
+const ANALYTICS_QUERY_KEY = ['analytics'] as const;
+const DASHBOARD_QUERY_KEY = [...ANALYTICS_QUERY_KEY, 'dashboard'];
+const REPORT_QUERY_KEY = [...ANALYTICS_QUERY_KEY, 'report'];
+const OVERDUE_QUERY_KEY = [...ANALYTICS_QUERY_KEY, 'overdue-assignments'];
 
 export function useAdminDashboard() {
+  useRefetchOnFocus(DASHBOARD_QUERY_KEY);
   const query = useQuery({
-    queryKey: ['analytics', 'dashboard'],
+    queryKey: DASHBOARD_QUERY_KEY,
     queryFn: ({ signal }) => unwrapResponse(api.GET('/admin-dashboard', { signal })),
     ...PERSISTED_QUERY,
   });
@@ -19,8 +26,9 @@ export function useAdminDashboard() {
 }
 
 export function useReport(days: number) {
+  useRefetchOnFocus(REPORT_QUERY_KEY);
   return useQuery({
-    queryKey: ['analytics', 'report', days],
+    queryKey: [...REPORT_QUERY_KEY, days],
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET('/analytics', { params: { query: { days } }, signal })),
     placeholderData: keepPreviousData,
@@ -30,7 +38,7 @@ export function useReport(days: number) {
 
 export function useActiveUsers() {
   return usePagedList({
-    queryKey: ['analytics', 'active-users'],
+    queryKey: [...ANALYTICS_QUERY_KEY, 'active-users'],
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(api.GET('/analytics/active-users', { params: { query: { cursor } }, signal })),
   });
@@ -38,7 +46,7 @@ export function useActiveUsers() {
 
 export function useQuestions(days: number) {
   return usePagedList({
-    queryKey: ['analytics', 'questions', days],
+    queryKey: [...ANALYTICS_QUERY_KEY, 'questions', days],
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(
         api.GET('/analytics/questions', { params: { query: { days, cursor } }, signal }),
@@ -48,7 +56,7 @@ export function useQuestions(days: number) {
 
 export function useChats(days: number, isEscalated: boolean | undefined) {
   return usePagedList({
-    queryKey: ['analytics', 'chats', days, isEscalated],
+    queryKey: [...ANALYTICS_QUERY_KEY, 'chats', days, isEscalated],
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(
         api.GET('/analytics/chats', { params: { query: { days, isEscalated, cursor } }, signal }),
@@ -58,7 +66,7 @@ export function useChats(days: number, isEscalated: boolean | undefined) {
 
 export function useCourseCompletion(days: number) {
   return usePagedList({
-    queryKey: ['analytics', 'courses', days],
+    queryKey: [...ANALYTICS_QUERY_KEY, 'courses', days],
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(
         api.GET('/analytics/courses', { params: { query: { days, cursor } }, signal }),
@@ -67,8 +75,9 @@ export function useCourseCompletion(days: number) {
 }
 
 export function useOverdueAssignments() {
+  useRefetchOnFocus(OVERDUE_QUERY_KEY);
   return usePagedList({
-    queryKey: ['analytics', 'overdue-assignments'],
+    queryKey: OVERDUE_QUERY_KEY,
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(
         api.GET('/analytics/overdue-assignments', { params: { query: { cursor } }, signal }),
@@ -78,7 +87,7 @@ export function useOverdueAssignments() {
 
 export function useRoomUtilisation(days: number) {
   return usePagedList({
-    queryKey: ['analytics', 'rooms', days],
+    queryKey: [...ANALYTICS_QUERY_KEY, 'rooms', days],
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(api.GET('/analytics/rooms', { params: { query: { days, cursor } }, signal })),
   });
@@ -86,7 +95,7 @@ export function useRoomUtilisation(days: number) {
 
 export function useRoomBookings(id: string, days: number) {
   return usePagedList({
-    queryKey: ['analytics', 'bookings', id, days],
+    queryKey: [...ANALYTICS_QUERY_KEY, 'bookings', id, days],
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(
         api.GET('/analytics/rooms/{id}/bookings', {

@@ -26,17 +26,17 @@ export const OCCASIONS = [
   'Just sold',
 ] as const;
 
-const shortText = z.string().trim().max(100, 'Keep it to 100 characters or fewer.');
+const shortTextSchema = z.string().trim().max(100, 'Keep it to 100 characters or fewer.');
 
 export const copyFormSchema = z
   .object({
     kind: z.enum(['listing', 'social', 'email']),
     tone: z.enum(['warm', 'professional', 'elegant', 'upbeat']),
     occasion: z.enum(OCCASIONS),
-    openHouseTime: shortText,
-    address: shortText,
-    neighborhood: shortText,
-    propertyType: shortText,
+    openHouseTime: shortTextSchema,
+    address: shortTextSchema,
+    neighborhood: shortTextSchema,
+    propertyType: shortTextSchema,
     bedrooms: z.number().min(1, 'Enter 1 to 99.').max(99, 'Enter 1 to 99.').nullable(),
     bathrooms: z
       .string()

@@ -1,11 +1,10 @@
 import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 
 import { api, unwrapResponse } from '@/api/client';
 import { updatePagedItem, usePagedList, type PagedData } from '@/api/paging';
 import { useSocketEvent } from '@/api/socket';
 import type { Schemas } from '@/api/types';
+import { useRefetchOnFocus } from '@/api/useRefetchOnFocus';
 import { showErrorToast } from '@/components/ToastHost';
 import { BOOKINGS_QUERY_KEY } from '@/features/bookings/queries';
 import { ESCALATIONS_QUERY_KEY } from '@/features/escalations/queries';
@@ -34,13 +33,12 @@ export function useSessions() {
 export function useTurns() {
   const { sessionId, hasTurns } = useChatStore();
   const queryClient = useQueryClient();
-  const refetchTurns = useCallback(
-    () => void queryClient.invalidateQueries({ queryKey: TURNS_KEY }),
-    [queryClient],
-  );
   // Other screens cancel bookings and answer escalations that the turns show.
-  useFocusEffect(refetchTurns);
-  useSocketEvent('escalation:answered', refetchTurns);
+  useRefetchOnFocus(TURNS_KEY);
+  useSocketEvent(
+    'escalation:answered',
+    () => void queryClient.invalidateQueries({ queryKey: TURNS_KEY }),
+  );
 
   const list = usePagedList({
     queryKey: [...TURNS_KEY, sessionId],

@@ -8,6 +8,7 @@ import {
   toZonedTime,
   type Instant,
 } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
 
 import type { SlotRange } from './queries';
 import { getDurationMinutes } from './slots';
@@ -31,7 +32,7 @@ export function formatCapacity({ kind, capacity }: Pick<Space, 'kind' | 'capacit
   if (kind === 'resource') {
     return 'Resource';
   }
-  return capacity === 1 ? '1 seat' : `${capacity} seats`;
+  return formatCount(capacity, 'seat');
 }
 
 /** "1 h 30 min" */

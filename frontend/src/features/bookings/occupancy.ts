@@ -14,17 +14,17 @@ export const OCCUPANCY_LEVELS = {
 
 type OccupancyLevel = keyof typeof OCCUPANCY_LEVELS;
 
-/** Judges the slots that remain, or after closing time the whole day. */
+/** Evaluates the slots that remain, or after closing time the whole day. */
 export function getOccupancyLevel(slots: Slot[]): OccupancyLevel {
   if (slots.length === 0) {
     return 'closed';
   }
   const remainingSlots = slots.filter((slot) => !slot.isPast);
-  const judgedSlots = remainingSlots.length > 0 ? remainingSlots : slots;
-  if (judgedSlots.every((slot) => slot.booking)) {
+  const evaluatedSlots = remainingSlots.length > 0 ? remainingSlots : slots;
+  if (evaluatedSlots.every((slot) => slot.booking)) {
     return 'full';
   }
-  return judgedSlots.some((slot) => slot.booking) ? 'partlyBusy' : 'free';
+  return evaluatedSlots.some((slot) => slot.booking) ? 'partlyBusy' : 'free';
 }
 
 /** "Free until 2:00 PM", "Free at 11:00 AM", "Closed at 6:00 PM" or the opening hours. */

@@ -4,11 +4,13 @@ import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/Icon';
 import { describeExpiry } from '@/features/licenses/labels';
 import {
+  countDaysUntil,
   formatClockTime,
   formatDate,
   formatDayLabel,
   formatRelativeTime,
   formatShortDate,
+  formatUpcomingDay,
   getDateKey,
   getDayOffset,
   toZonedTime,
@@ -29,10 +31,6 @@ export interface TodayLine {
   summary: string;
 }
 
-function countDaysUntil(day: string, timeZone: string): number {
-  return getDayOffset(day) - getDayOffset(getDateKey(Date.now(), timeZone));
-}
-
 function describeBooking({ title, time, timeZone }: TodayItem): TodayLine {
   const start = time ?? Date.now();
   const zone = timeZone ?? undefined;
@@ -50,8 +48,7 @@ function describeBooking({ title, time, timeZone }: TodayItem): TodayLine {
 }
 
 function describeTraining({ id, kindCount }: TodayItem, day: string, dayCount: number): TodayLine {
-  const weekday = ['today', 'tomorrow'][dayCount] ?? toZonedTime(day).format('dddd');
-  const dueText = dayCount < 7 ? weekday : formatShortDate(day);
+  const dueText = formatUpcomingDay(day, dayCount);
   const isOverdue = dayCount < 0;
   const courseSummary = isOverdue ? '1 course overdue' : `1 course due ${dueText}`;
   return {

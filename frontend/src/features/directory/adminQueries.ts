@@ -4,6 +4,7 @@ import { api, unwrapResponse } from '@/api/client';
 import { uploadFile } from '@/api/files';
 import { usePagedList } from '@/api/paging';
 import { useCurrentProfile } from '@/api/session';
+import { CURRENT_PROFILE_QUERY_KEY } from '@/api/socketConnection';
 import type { Schemas } from '@/api/types';
 import { useServices } from '@/services/ServicesContext';
 import type { LocalFile } from '@/services/types';
@@ -15,6 +16,14 @@ export type Invitation = Schemas['Invitation'];
 export type RosterReport = Schemas['RosterReport'];
 
 const INVITATIONS_QUERY_KEY = ['invitations'] as const;
+// The signed-in profile holds the names of its office and team, and the office's time zone.
+const AFFECTED_QUERY_KEYS = [
+  CURRENT_PROFILE_QUERY_KEY,
+  PROFILES_QUERY_KEY,
+  INVITATIONS_QUERY_KEY,
+  OFFICES_QUERY_KEY,
+  TEAMS_QUERY_KEY,
+];
 
 /** A mutation after which the lists of people, invitations, offices and teams load again. */
 function useAdminMutation<Variables, Result>(
@@ -24,9 +33,7 @@ function useAdminMutation<Variables, Result>(
   return useMutation({
     mutationFn,
     onSettled: () =>
-      [PROFILES_QUERY_KEY, INVITATIONS_QUERY_KEY, OFFICES_QUERY_KEY, TEAMS_QUERY_KEY].forEach(
-        (queryKey) => void queryClient.invalidateQueries({ queryKey }),
-      ),
+      AFFECTED_QUERY_KEYS.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey })),
   });
 }
 

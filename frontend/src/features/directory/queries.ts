@@ -87,7 +87,8 @@ export function useUpdateProfile(id: string) {
       unwrapResponse(api.PATCH('/profiles/{id}', { params: { path: { id } }, body })),
     onSuccess: async (profile) => {
       queryClient.setQueryData([...PROFILES_QUERY_KEY, 'detail', id], profile);
-      void queryClient.invalidateQueries({ queryKey: PROFILES_QUERY_KEY });
+      // Every feature shows names and photos, and a deactivation also changes routes and rosters.
+      void queryClient.invalidateQueries();
       updateSavedProfile(queryClient, accountId, profile).catch(reportError);
       await updateCurrentProfile(profile);
     },

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/Icon';
+import { formatCount } from '@/lib/text';
 
 export const DRAFT_LABEL = 'AI draft – review before use';
 
@@ -10,6 +11,5 @@ export const COPY_KINDS: Record<Schemas['CopyKind'], { label: string; icon: Icon
 };
 
 export function formatCharacterCount(text: string): string {
-  const count = [...text].length;
-  return `${count.toLocaleString()} ${count === 1 ? 'character' : 'characters'}`;
+  return formatCount([...text].length, 'character');
 }

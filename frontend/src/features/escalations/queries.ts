@@ -5,6 +5,7 @@ import { usePagedList } from '@/api/paging';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import { useSocketEvent } from '@/api/socket';
 import type { Schemas } from '@/api/types';
+import { useRefetchOnFocus } from '@/api/useRefetchOnFocus';
 import { KNOWLEDGE_QUERY_KEY } from '@/features/knowledge/queries';
 
 declare module '@/api/socket' {
@@ -20,8 +21,10 @@ export type EscalationStatus = Schemas['EscalationStatus'];
 
 export const ESCALATIONS_QUERY_KEY = ['escalations'] as const;
 
+const DETAILS_QUERY_KEY = [...ESCALATIONS_QUERY_KEY, 'detail'];
+
 function getDetailKey(id: string) {
-  return [...ESCALATIONS_QUERY_KEY, 'detail', id];
+  return [...DETAILS_QUERY_KEY, id];
 }
 
 /** Keeps the escalation queries current while the calling screen is mounted. */
@@ -53,6 +56,8 @@ export function useMyQuestions() {
 }
 
 export function useEscalation(id: string) {
+  // The article that it links to can be published or renamed.
+  useRefetchOnFocus(DETAILS_QUERY_KEY);
   return useQuery({
     queryKey: getDetailKey(id),
     queryFn: ({ signal }) =>

@@ -10,10 +10,6 @@ const ICONS_BY_TOPIC = new Map<string, IconName>([
   ['transactions', 'home'],
 ]);
 
-export function formatTopic(topic: string): string {
-  return topic.charAt(0).toUpperCase() + topic.slice(1);
-}
-
 export function getTopicIcon(topic: string): IconName {
   return ICONS_BY_TOPIC.get(topic.toLowerCase()) ?? 'file-text';
 }

@@ -1,4 +1,11 @@
-/** "4:05" */
-export function formatPlaybackTime(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** "4:05", or "1:04:05" from one hour on. */
+export function formatPlaybackTime(totalSeconds: number): string {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padTwoDigits(Math.floor(totalSeconds % 60));
+  return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }

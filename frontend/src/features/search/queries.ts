@@ -3,16 +3,21 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api, unwrapResponse } from '@/api/client';
 import { usePagedList } from '@/api/paging';
 import type { Schemas } from '@/api/types';
+import { useRefetchOnFocus } from '@/api/useRefetchOnFocus';
 import type { ListSource } from '@/components/listSource';
 
 export type SearchKind = Schemas['SearchKind'];
 export type SearchResult = Schemas['SearchResult'];
 export type SearchItem = Schemas['SearchGroup'] | SearchResult;
 
+const SEARCH_QUERY_KEY = ['search'] as const;
+
 /** Lists the groups of all kinds while `kind` is null, and otherwise the results of `kind`. */
 export function useSearch(query: string, kind: SearchKind | null): ListSource<SearchItem> {
+  // An opened result can be edited or deleted.
+  useRefetchOnFocus(SEARCH_QUERY_KEY);
   const overview = useQuery({
-    queryKey: ['search', 'overview', query],
+    queryKey: [...SEARCH_QUERY_KEY, 'overview', query],
     queryFn: ({ signal }) =>
       unwrapResponse(api.GET('/search', { params: { query: { query } }, signal })),
     placeholderData: keepPreviousData,
@@ -20,7 +25,7 @@ export function useSearch(query: string, kind: SearchKind | null): ListSource<Se
   });
   const pagedKind = kind ?? 'article';
   const results = usePagedList({
-    queryKey: ['search', 'results', kind, query],
+    queryKey: [...SEARCH_QUERY_KEY, 'results', kind, query],
     fetchPage: ({ cursor, signal }) =>
       unwrapResponse(
         api.GET('/search/results', {

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
-import { ApiError, type MessagesByCode } from '@/api/errors';
+import { ApiError } from '@/api/errors';
 import { uploadFile } from '@/api/files';
 import type { Schemas } from '@/api/types';
 import type { PickedFile } from '@/features/media/pickers';
@@ -11,21 +11,13 @@ import { getStreamQueryKey, STREAMS_QUERY_KEY, type Stream } from './queries';
 
 const MAX_TRANSCRIPT_FILE_BYTES = 5 * 1024 * 1024;
 
-export const STREAM_ERROR_MESSAGES: MessagesByCode = {
-  another_stream_live: 'Another stream is live. End that one first.',
-  stream_live: 'This stream is live. End it first.',
-  stream_published: 'This stream already has a recording.',
-  payload_too_large: 'This transcript is too long. A file can be up to 5 MB.',
-};
-
+/** Refetches after a failure too: a conflict means that another admin acted first. */
 function useStreamMutation<Variables = void>(mutationFn: (input: Variables) => Promise<Stream>) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (stream) => {
-      queryClient.setQueryData(getStreamQueryKey(stream.id), stream);
-      void queryClient.invalidateQueries({ queryKey: STREAMS_QUERY_KEY });
-    },
+    onSuccess: (stream) => queryClient.setQueryData(getStreamQueryKey(stream.id), stream),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: STREAMS_QUERY_KEY }),
   });
 }
 

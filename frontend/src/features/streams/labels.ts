@@ -11,7 +11,3 @@ export function formatStreamDate(stream: Pick<Stream, 'status' | 'scheduledAt'>)
 export function formatLiveStart({ startedAt, scheduledAt }: Stream): string {
   return `Started ${formatClockTime(startedAt ?? scheduledAt)}`;
 }
-
-export function formatTag(tag: string): string {
-  return tag.charAt(0).toUpperCase() + tag.slice(1);
-}

@@ -1,7 +1,7 @@
 import { useConfirm } from '@/components/DialogProvider';
 import { showErrorToast, showToast } from '@/components/ToastHost';
 
-import { STREAM_ERROR_MESSAGES } from './adminQueries';
+import { STREAM_ERROR_MESSAGES } from './errorMessages';
 
 type Confirmation = Parameters<ReturnType<typeof useConfirm>>[0];
 

@@ -2,8 +2,10 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
 import { personSchema } from '@/features/directory/people';
+import { fileOrLinkSchema, getFileOrLinkValues } from '@/features/media/fileOrLink';
 import { mediaUrlSchema } from '@/features/media/uploadField';
 import { createTextSchema } from '@/lib/textSchema';
+import { webUrlSchema } from '@/lib/webUrlSchema';
 
 import type { ModuleKind } from './labels';
 
@@ -25,21 +27,17 @@ export const courseSchema = z.object({
   repeatsYearly: z.boolean(),
 });
 
-export const videoLinkSchema = z.url({ protocol: /^https?$/ });
-
 const questionSchema = z.object({
   prompt: createTextSchema('Enter the question.', 500),
   options: z.array(z.object({ text: createTextSchema('Enter this answer.', 300) })),
   correctIndex: z.number().min(0, 'Mark the correct answer.'),
 });
 
-export const moduleSchema = z
-  .object({
+export const moduleSchema = fileOrLinkSchema
+  .extend({
     kind: z.enum(['video', 'document', 'quiz']),
     title: createTextSchema('Enter a title.', 200),
-    source: z.enum(['upload', 'link']),
     mediaUrl: mediaUrlSchema.nullable(),
-    link: z.string().trim(),
     /** The last link whose video loaded. */
     measuredVideo: z.object({ url: z.string(), durationSec: z.number() }).nullable(),
     questions: z.array(questionSchema),
@@ -50,11 +48,11 @@ export const moduleSchema = z
     if (kind === 'quiz') {
       return;
     }
-    if (source === 'upload') {
+    if (source === 'file') {
       if (!mediaUrl) {
         addIssue('mediaUrl', 'Choose a file.');
       }
-    } else if (!videoLinkSchema.safeParse(link).success) {
+    } else if (!webUrlSchema.safeParse(link).success) {
       addIssue('link', 'Enter a link that starts with https://.');
     } else if (measuredVideo?.url !== link) {
       addIssue('link', 'The video has to load below before you can save.');
@@ -70,8 +68,8 @@ export function createEmptyQuestion(): ModuleValues['questions'][number] {
 }
 
 export function getModuleValues(kind: ModuleKind, module?: Schemas['CourseModule']): ModuleValues {
-  const url = module?.mediaUrl ?? null;
-  const isLink = url !== null && !url.startsWith('/');
+  const sourceValues = getFileOrLinkValues(module?.mediaUrl);
+  const url = sourceValues.link;
   const questions = module?.questions.map(({ prompt, options, correctIndex }) => ({
     prompt,
     options: options.map((text) => ({ text })),
@@ -80,10 +78,8 @@ export function getModuleValues(kind: ModuleKind, module?: Schemas['CourseModule
   return {
     kind,
     title: module?.title ?? '',
-    source: isLink ? 'link' : 'upload',
-    mediaUrl: isLink ? null : url,
-    link: isLink ? url : '',
-    measuredVideo: isLink && module?.durationSec ? { url, durationSec: module.durationSec } : null,
+    ...sourceValues,
+    measuredVideo: url && module?.durationSec ? { url, durationSec: module.durationSec } : null,
     questions: questions ?? (kind === 'quiz' ? [createEmptyQuestion()] : []),
   };
 }

@@ -1,4 +1,4 @@
-import { getStandingBadge } from './labels';
+import { getAssignmentBadge } from './labels';
 
 // Monday evening in Chicago, Tuesday in UTC.
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T03:00:00Z') }));
@@ -11,7 +11,7 @@ test.each([
   ['2027-01-18', 'Due Jan 18'],
 ])('labels dueDate=%s by the day in the office', (dueDate, expectedLabel) => {
   const dueAt = `${dueDate}T23:59:59-06:00`;
-  const standing = { status: 'in_progress', dueAt, dueDate, isLate: false } as const;
+  const assignment = { status: 'in_progress', dueAt, dueDate, isLate: false } as const;
 
-  expect(getStandingBadge(standing, 'America/Chicago').label).toBe(expectedLabel);
+  expect(getAssignmentBadge(assignment, 'America/Chicago').label).toBe(expectedLabel);
 });

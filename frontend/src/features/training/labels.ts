@@ -1,12 +1,15 @@
 import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/Icon';
-import { formatShortDate, getDateKey, getDayOffset, toZonedTime } from '@/lib/dates';
+import { countDaysUntil, formatShortDate, formatUpcomingDay } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import type { Accent } from '@/theme/tokens';
 
 export type Category = Schemas['AssignedCourse']['category'];
 export type ModuleKind = Schemas['ModuleSummary']['kind'];
-type Standing = Pick<Schemas['AssignmentSummary'], 'status' | 'dueAt' | 'dueDate' | 'isLate'>;
+type AssignmentState = Pick<
+  Schemas['AssignmentSummary'],
+  'status' | 'dueAt' | 'dueDate' | 'isLate'
+>;
 
 export const CATEGORIES: Record<Category, { label: string; icon: IconName }> = {
   compliance: { label: 'Compliance', icon: 'shield' },
@@ -42,8 +45,8 @@ export function describeModule(module: Schemas['ModuleSummary']): string {
 }
 
 /** `timeZone` is that of the office, which decides what day it is. */
-export function getStandingBadge(
-  { status, dueAt, dueDate, isLate }: Standing,
+export function getAssignmentBadge(
+  { status, dueAt, dueDate, isLate }: AssignmentState,
   timeZone: string,
 ): { label: string; tone: Accent } {
   if (status === 'completed') {
@@ -53,13 +56,11 @@ export function getStandingBadge(
   if (status === 'overdue' || Date.parse(dueAt) < Date.now()) {
     return { label: 'Overdue', tone: 'error' };
   }
-  const today = getDateKey(Date.now(), timeZone);
-  const dayOffset = Math.max(0, getDayOffset(dueDate) - getDayOffset(today));
-  if (dayOffset < 7) {
-    const dayName = ['today', 'tomorrow'][dayOffset] ?? toZonedTime(dueDate).format('dddd');
-    return { label: `Due ${dayName}`, tone: 'warning' };
-  }
-  return { label: `Due ${formatShortDate(dueDate)}`, tone: 'neutral' };
+  const dayCount = Math.max(0, countDaysUntil(dueDate, timeZone));
+  return {
+    label: `Due ${formatUpcomingDay(dueDate, dayCount)}`,
+    tone: dayCount < 7 ? 'warning' : 'neutral',
+  };
 }
 
 /** "2 of 4 modules" or "Completed Jan 5 · scored 90%", which `isCompact` makes "Jan 5 · 90%". */
@@ -81,7 +82,7 @@ export function describeProgress(
 
 /** The quizzes of a completed course cannot be retaken. */
 export function canOpenModule(
-  { status }: Pick<Standing, 'status'>,
+  { status }: Pick<AssignmentState, 'status'>,
   { kind }: { kind: ModuleKind },
 ): boolean {
   return status !== 'completed' || kind !== 'quiz';

@@ -4,6 +4,8 @@ import { api, unwrapResponse } from '@/api/client';
 import { usePagedList } from '@/api/paging';
 import { PERSISTED_QUERY } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
+import { useRefetchOnFocus } from '@/api/useRefetchOnFocus';
+import { COMPLIANCE_QUERY_KEY } from '@/features/confirmations/queries';
 
 export type Assignment = Schemas['Assignment'];
 export type LearnerModule = Schemas['LearnerModule'];
@@ -17,6 +19,7 @@ function getAssignmentQueryKey(id: string) {
 }
 
 export function useAssignments() {
+  useRefetchOnFocus(OVERVIEW_QUERY_KEY);
   return usePagedList({
     queryKey: [...OVERVIEW_QUERY_KEY, 'list'],
     fetchPage: ({ cursor, signal }) =>
@@ -96,6 +99,8 @@ export async function sendProgress(queryClient: QueryClient, body: ProgressRepor
     previous.status !== assignment.status
   ) {
     void queryClient.invalidateQueries({ queryKey: OVERVIEW_QUERY_KEY });
+    // A report stored offline can arrive while Today or a record is already on screen.
+    void queryClient.invalidateQueries({ queryKey: COMPLIANCE_QUERY_KEY });
   }
   return result;
 }

@@ -1,5 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router } from 'expo-router';
 
 import { Avatar } from '@/components/Avatar';
 import { ListItem } from '@/components/ListItem';
@@ -11,9 +10,6 @@ import { useOverdueAssignments } from '../queries';
 
 export function OverdueTrainingScreen() {
   const assignments = useOverdueAssignments();
-  const { refetch } = assignments;
-  // The roster that a row opens can extend or withdraw the assignment.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   return (
     <ListScreen

@@ -4,13 +4,13 @@ import type { Schemas } from '@/api/types';
 import { useIsOffline } from '@/api/useIsOffline';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { copyText } from '@/components/clipboard';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { showErrorToast, showToast } from '@/components/ToastHost';
 import { WordingFlags } from '@/features/drafts/components/WordingFlags';
 import { COPY_KINDS, DRAFT_LABEL, formatCharacterCount } from '@/features/drafts/copyKinds';
 import { useCreateDraft } from '@/features/drafts/queries';
-import { copyDraftText } from '@/features/drafts/sharing';
 
 import { TONE_LABELS } from '../copyRequest';
 
@@ -50,7 +50,7 @@ export function CopyCard({ turnId, copy }: CopyCardProps) {
           variant="secondary"
           size="compact"
           flex
-          onPress={() => copyDraftText(copy.text)}
+          onPress={() => copyText(copy.text)}
         />
         <Button
           label={createDraft.isSuccess ? 'Edit' : 'Save'}

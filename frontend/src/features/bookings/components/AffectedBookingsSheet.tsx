@@ -8,6 +8,7 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+import { formatCount } from '@/lib/text';
 
 import { formatDatedSlotRange } from '../labels';
 import type { AffectedBookings, SpaceDetail } from '../spaceQueries';
@@ -33,7 +34,7 @@ export function AffectedBookingsSheet({
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   const action = isArchiving ? 'Archive' : 'Save';
-  const countText = totalCount === 1 ? '1 booking' : `${totalCount} bookings`;
+  const countText = formatCount(totalCount, 'booking');
   return (
     <Sheet
       isOpen

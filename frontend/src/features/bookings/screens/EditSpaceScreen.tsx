@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
-import { QueryScreen } from '@/components/QueryScreen';
+import { QueryFormLoader } from '@/components/QueryFormLoader';
 import { showErrorToast } from '@/components/ToastHost';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 
@@ -25,13 +25,10 @@ import {
 
 export function EditSpaceScreen() {
   const query = useSpace(useLocalSearchParams<{ id: string }>().id);
-  if (query.data) {
-    return <SpaceEditor space={query.data} />;
-  }
   return (
-    <QueryScreen title="Edit space" query={query}>
-      {() => null}
-    </QueryScreen>
+    <QueryFormLoader title="Edit space" query={query}>
+      {(space) => <SpaceEditor space={space} />}
+    </QueryFormLoader>
   );
 }
 

@@ -4,8 +4,8 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { DateTimeField } from '@/components/DateTimeField';
+import { FilterSelectChip } from '@/components/FilterSelectChip';
 import { Sheet } from '@/components/Sheet';
-import { FilterChip } from '@/features/directory/components/GroupFilters';
 import { PersonSheet } from '@/features/directory/components/PersonSheet';
 import { formatShortDate } from '@/lib/dates';
 
@@ -85,7 +85,7 @@ function PeriodChip({ filter, onChange }: AuditFiltersProps) {
 export function AuditFilters(props: AuditFiltersProps) {
   return (
     <ChipRow>
-      <FilterChip
+      <FilterSelectChip
         title="Kind of change"
         allLabel="All changes"
         icon="filter"

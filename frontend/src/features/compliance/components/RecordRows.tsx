@@ -4,7 +4,7 @@ import type { Schemas } from '@/api/types';
 import { Badge } from '@/components/Badge';
 import { ListItem } from '@/components/ListItem';
 import { Text } from '@/components/Text';
-import { describeProgress, getStandingBadge } from '@/features/training/labels';
+import { describeProgress, getAssignmentBadge } from '@/features/training/labels';
 import { formatClockTime, formatDate, formatShortDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 
@@ -13,7 +13,7 @@ import { MUST_READ_KINDS } from '../labels';
 type CourseRowProps = { course: Schemas['RecordedCourse']; timeZone: string };
 
 export function CourseRow({ course, timeZone }: CourseRowProps) {
-  const badge = getStandingBadge(course, timeZone);
+  const badge = getAssignmentBadge(course, timeZone);
   const earlierCount = course.attemptCount - course.latestAttempts.length;
   const progressText = describeProgress(course, timeZone);
   const isPastOrDone = course.status === 'overdue' || course.status === 'completed';

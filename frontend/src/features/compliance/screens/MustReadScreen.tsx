@@ -8,8 +8,9 @@ import { useConfirm } from '@/components/DialogProvider';
 import { ExportButton } from '@/components/ExportButton';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
+import { showReminderToast } from '@/components/reminderToast';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { showErrorToast, showToast } from '@/components/ToastHost';
+import { showErrorToast } from '@/components/ToastHost';
 import { formatDateTime } from '@/lib/dates';
 import { formatPeopleCount } from '@/lib/text';
 
@@ -42,15 +43,7 @@ function RemindButton({ id, filter, count }: { id: string; filter: GroupFilter; 
     const message = 'They are notified to read and confirm it, at most once a day.';
     if (await confirm({ title: `${label}?`, message, confirmLabel: 'Remind' })) {
       remindReaders.mutate(filter, {
-        onSuccess: ({ readerCount }) =>
-          showToast(
-            readerCount > 0
-              ? {
-                  type: 'success',
-                  message: `Reminded ${formatPeopleCount(readerCount)}`,
-                }
-              : { type: 'info', message: 'Already reminded today' },
-          ),
+        onSuccess: ({ readerCount }) => showReminderToast(readerCount),
         onError: (error) => showErrorToast(error),
       });
     }
@@ -72,7 +65,7 @@ export function MustReadScreen() {
   const [status, setStatus] = useState('outstanding');
   const [filter, setFilter] = useState<GroupFilter>({});
   const isConfirmed = status === 'confirmed';
-  const { data: report, error: reportError, refetch: refetchReport } = useMustReadReport(id);
+  const { data: report, error: reportLoadError, refetch: refetchReport } = useMustReadReport(id);
   const readers = useReaders(id, { ...filter, isConfirmed });
   const outstandingCount = countReaders(report?.groups ?? [], filter, false);
   const confirmedCount = countReaders(report?.groups ?? [], filter, true);
@@ -116,7 +109,7 @@ export function MustReadScreen() {
       }
       list={{
         ...readers,
-        error: readers.error ?? reportError,
+        error: readers.error ?? reportLoadError,
         refetch: () => Promise.all([readers.refetch(), refetchReport()]),
       }}
       keyExtractor={({ profile }) => profile.id}

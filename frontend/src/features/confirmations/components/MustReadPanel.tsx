@@ -34,7 +34,7 @@ export function MustReadPanel({ subject, state, canRenew, ...callbacks }: MustRe
     ? { label: 'Who read it', onPress: () => router.push(`/compliance/must-reads/${subject.id}`) }
     : undefined;
 
-  async function askAgain() {
+  async function confirmRenewal() {
     const isConfirmed = await confirm({
       title: 'Ask everyone again?',
       message:
@@ -81,7 +81,7 @@ export function MustReadPanel({ subject, state, canRenew, ...callbacks }: MustRe
           size="compact"
           isLoading={renewRequest.isPending}
           requiresConnection
-          onPress={() => void askAgain()}
+          onPress={() => void confirmRenewal()}
         />
       )}
     </Column>

@@ -8,8 +8,13 @@ import type { FormFieldProps } from '@/components/formField';
 import { PickerField } from '@/components/PickerField';
 
 import { personSchema, type Person } from '../people';
-import type { PersonFieldProps } from './FormPersonField';
+import type { PersonPickerProps } from '../usePersonPicker';
 import { PersonSheet } from './PersonSheet';
+
+type PeopleFieldProps = Pick<PersonPickerProps, 'filters' | 'excludedIds'> & {
+  label: string;
+  hint?: string;
+};
 
 export function FormPeopleField<Values extends FieldValues, Output>({
   control,
@@ -17,7 +22,7 @@ export function FormPeopleField<Values extends FieldValues, Output>({
   label,
   hint,
   ...pickerProps
-}: FormFieldProps<Values, Person[], Output> & PersonFieldProps) {
+}: FormFieldProps<Values, Person[], Output> & PeopleFieldProps) {
   const { field, fieldState } = useController({ control, name });
   const people: Person[] = field.value;
   const selectedIds = people.map(({ id }) => id);

@@ -1,53 +1,9 @@
-import { useState } from 'react';
-
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-import type { IconName } from '@/components/Icon';
-import type { Option } from '@/components/option';
-import { SelectSheet } from '@/components/SelectSheet';
+import { FilterSelectChip } from '@/components/FilterSelectChip';
 
 import { useOfficeOptions, useTeamOptions } from '../groups';
 import type { PeopleFilters } from '../people';
-
-type FilterChipProps<Value> = {
-  title: string;
-  allLabel: string;
-  icon: IconName;
-  options: Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-};
-
-export function FilterChip<Value extends string>({
-  title,
-  allLabel,
-  icon,
-  options,
-  value,
-  onChange,
-}: FilterChipProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  const label = options.find((option) => option.value === value)?.label ?? allLabel;
-  return (
-    <>
-      <Chip
-        label={label}
-        accessibilityLabel={`${title}: ${label}`}
-        icon={icon}
-        isSelected={value !== undefined}
-        onPress={() => setIsOpen(true)}
-      />
-      <SelectSheet
-        title={title}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        options={[{ value: undefined, label: allLabel }, ...options]}
-        value={value}
-        onChange={onChange}
-      />
-    </>
-  );
-}
 
 type GroupFiltersProps = { filters: PeopleFilters; onChange: (filters: PeopleFilters) => void };
 
@@ -57,7 +13,7 @@ export function GroupChips({ filters, onChange }: GroupFiltersProps) {
   return (
     <>
       {officeOptions.length > 1 && (
-        <FilterChip
+        <FilterSelectChip
           title="Office"
           allLabel="All offices"
           icon="map-pin"
@@ -67,7 +23,7 @@ export function GroupChips({ filters, onChange }: GroupFiltersProps) {
         />
       )}
       {teamOptions.length > 0 && (
-        <FilterChip
+        <FilterSelectChip
           title="Team"
           allLabel="All teams"
           icon="users"

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { useIsOffline } from '@/api/useIsOffline';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { copyText } from '@/components/clipboard';
 import { useConfirm } from '@/components/DialogProvider';
 import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
@@ -18,7 +19,7 @@ import { showErrorToast } from '@/components/ToastHost';
 import { WordingCheck } from '../components/WordingCheck';
 import { COPY_KINDS, DRAFT_LABEL, formatCharacterCount } from '../copyKinds';
 import { MAX_DRAFT_LENGTH, useDeleteDraft, useDraft, useUpdateDraft, type Draft } from '../queries';
-import { copyDraftText, shareDraftText } from '../sharing';
+import { shareDraftText } from '../sharing';
 
 const draftSchema = z.object({
   text: z
@@ -95,7 +96,7 @@ function DraftForm({ draft }: { draft: Draft }) {
           size="compact"
           flex
           disabled={!text}
-          onPress={() => copyDraftText(text)}
+          onPress={() => copyText(text)}
         />
         <Button
           label="Share"

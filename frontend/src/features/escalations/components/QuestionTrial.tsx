@@ -17,7 +17,7 @@ import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/ToastHost';
 import { MAX_PHRASING_LENGTH } from '@/features/knowledge/forms';
-import { formatTopic } from '@/features/knowledge/topics';
+import { capitalize } from '@/lib/text';
 
 import { useTrial } from '../workflowQueries';
 
@@ -64,7 +64,7 @@ function TrialResult({ trial }: { trial: Schemas['AssistantTrial'] }) {
       <ListGroup title={wouldEscalate ? 'Would go to' : 'If the agent escalates'}>
         <ListItem
           title={`${teamName} team`}
-          subtitle={route ? `Route: ${formatTopic(route.topic)}` : 'No route matches'}
+          subtitle={route ? `Route: ${capitalize(route.topic)}` : 'No route matches'}
           icon="git-branch"
           onPress={route ? () => router.push(`/admin/routes/${route.id}`) : undefined}
         />

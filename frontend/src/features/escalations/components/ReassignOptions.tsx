@@ -8,7 +8,8 @@ import { ListItem } from '@/components/ListItem';
 import { ListPlaceholder } from '@/components/ListPlaceholder';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
-import { formatTopic, getTopicIcon } from '@/features/knowledge/topics';
+import { getTopicIcon } from '@/features/knowledge/topics';
+import { capitalize } from '@/lib/text';
 
 import type { Escalation } from '../queries';
 import { useAssignees, useRoutes } from '../workflowQueries';
@@ -79,7 +80,7 @@ function TeamOptions({ onSelect }: ReassignOptionsProps) {
         <ListItem
           key={route.id}
           title={route.teamName}
-          subtitle={`Topic: ${formatTopic(route.topic)}`}
+          subtitle={`Topic: ${capitalize(route.topic)}`}
           icon={getTopicIcon(route.topic)}
           onPress={() => onSelect({ routeId: route.id })}
         />

@@ -1,5 +1,5 @@
-import { formatTopic } from '@/features/knowledge/topics';
 import { formatRelativeTime } from '@/lib/dates';
+import { capitalize } from '@/lib/text';
 
 import type { Escalation } from '../queries';
 import { EscalationStatusBadge } from './EscalationStatusBadge';
@@ -9,7 +9,7 @@ export function RequesterLine({ escalation }: { escalation: Escalation }) {
   return (
     <PersonLine
       person={escalation.requester}
-      caption={`${formatTopic(escalation.topic)} · ${formatRelativeTime(escalation.createdAt)}`}
+      caption={`${capitalize(escalation.topic)} · ${formatRelativeTime(escalation.createdAt)}`}
       trailing={<EscalationStatusBadge status={escalation.status} />}
     />
   );

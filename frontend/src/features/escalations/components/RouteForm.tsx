@@ -12,9 +12,14 @@ import { TopicField } from '@/features/knowledge/components/TopicField';
 import { routeSchema } from '../forms';
 import { useSaveRoute, type EscalationRoute } from '../workflowQueries';
 
-type RouteFormProps = { title: string; route?: EscalationRoute; actions?: ReactNode };
+type RouteFormProps = {
+  title: string;
+  route?: EscalationRoute;
+  actions?: ReactNode;
+  hasDiscardGuard?: boolean;
+};
 
-export function RouteForm({ route, ...headerProps }: RouteFormProps) {
+export function RouteForm({ route, ...screenProps }: RouteFormProps) {
   const [id] = useState(() => route?.id ?? createId());
   const form = useForm({
     resolver: zodResolver(routeSchema),
@@ -30,7 +35,7 @@ export function RouteForm({ route, ...headerProps }: RouteFormProps) {
   return (
     <FormProvider {...form}>
       <FormScreen
-        {...headerProps}
+        {...screenProps}
         form={form}
         mutation={saveRoute}
         submitLabel="Save route"

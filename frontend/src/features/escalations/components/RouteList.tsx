@@ -4,7 +4,8 @@ import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { formatTopic, getTopicIcon } from '@/features/knowledge/topics';
+import { getTopicIcon } from '@/features/knowledge/topics';
+import { capitalize } from '@/lib/text';
 
 import { useRoutes } from '../workflowQueries';
 
@@ -23,7 +24,7 @@ export function RouteList(frameProps: ScreenFrameProps) {
       isGrouped
       renderItem={({ id, topic, teamName, assignees }) => (
         <ListItem
-          title={formatTopic(topic)}
+          title={capitalize(topic)}
           subtitle={
             assignees.length > 0
               ? `${teamName} team: ${assignees.map(({ name }) => name).join(', ')}`

@@ -11,7 +11,9 @@ import { useDeleteRoute, useRoute } from '../workflowQueries';
 
 const TITLE = 'Edit route';
 
-function DeleteRouteButton({ id }: { id: string }) {
+export function EditRouteScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRoute(id);
   const deleteRoute = useDeleteRoute(id);
   const confirm = useConfirm();
 
@@ -31,21 +33,22 @@ function DeleteRouteButton({ id }: { id: string }) {
   }
 
   return (
-    <IconButton
-      icon="trash-2"
-      accessibilityLabel="Delete route"
-      isLoading={deleteRoute.isPending}
-      onPress={() => void confirmDeletion()}
-    />
-  );
-}
-
-export function EditRouteScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useRoute(id);
-  return (
     <QueryFormLoader title={TITLE} query={query}>
-      {(route) => <RouteForm title={TITLE} route={route} actions={<DeleteRouteButton id={id} />} />}
+      {(route) => (
+        <RouteForm
+          title={TITLE}
+          route={route}
+          hasDiscardGuard={deleteRoute.isIdle || deleteRoute.isError}
+          actions={
+            <IconButton
+              icon="trash-2"
+              accessibilityLabel="Delete route"
+              isLoading={deleteRoute.isPending}
+              onPress={() => void confirmDeletion()}
+            />
+          }
+        />
+      )}
     </QueryFormLoader>
   );
 }

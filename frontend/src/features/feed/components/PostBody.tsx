@@ -6,9 +6,9 @@ import { TextLink } from '@/components/TextLink';
 
 import type { Post } from '../postCache';
 
-const FOLDED_LINE_COUNT = 5;
-// More than FOLDED_LINE_COUNT lines hold on the widest phone.
-const MAX_UNFOLDED_LENGTH = 300;
+const COLLAPSED_LINE_COUNT = 5;
+// More than COLLAPSED_LINE_COUNT lines hold on the widest phone.
+const MAX_UNCOLLAPSED_LENGTH = 300;
 const MAX_TITLE_LENGTH = 80;
 
 /** An event's short first line is its title. */
@@ -20,14 +20,15 @@ function splitTitle({ type, body }: Post): { title?: string; text: string } {
   return { title: firstLine, text: otherLines.join('\n').trim() };
 }
 
-export function PostBody({ post, isFoldable }: { post: Post; isFoldable: boolean }) {
-  // Holds the ID, so that a recycled row starts folded.
-  const [unfoldedPostId, setUnfoldedPostId] = useState<string | null>(null);
+export function PostBody({ post, isCollapsible }: { post: Post; isCollapsible: boolean }) {
+  // Holds the ID, so that a recycled row starts collapsed.
+  const [expandedPostId, setExpandedPostId] = useState<string | null>(null);
   const { title, text } = splitTitle(post);
-  const isLong = text.length > MAX_UNFOLDED_LENGTH || text.split('\n').length > FOLDED_LINE_COUNT;
+  const isLong =
+    text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
   // Nobody should confirm text that is hidden.
-  const canFold = isFoldable && isLong && !post.mustRead;
-  const isFolded = canFold && unfoldedPostId !== post.id;
+  const canCollapse = isCollapsible && isLong && !post.mustRead;
+  const isCollapsed = canCollapse && expandedPostId !== post.id;
 
   return (
     <Column gap="xs">
@@ -37,14 +38,14 @@ export function PostBody({ post, isFoldable }: { post: Post; isFoldable: boolean
           text={text}
           tone={title ? 'neutral' : 'default'}
           weight={post.type === 'poll' ? 'medium' : undefined}
-          numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined}
-          selectable={!isFoldable}
+          numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+          selectable={!isCollapsible}
         />
       ) : null}
-      {canFold && (
+      {canCollapse && (
         <TextLink
-          label={isFolded ? 'Show more' : 'Show less'}
-          onPress={() => setUnfoldedPostId(isFolded ? post.id : null)}
+          label={isCollapsed ? 'Show more' : 'Show less'}
+          onPress={() => setExpandedPostId(isCollapsed ? post.id : null)}
         />
       )}
     </Column>

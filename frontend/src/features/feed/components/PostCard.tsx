@@ -16,7 +16,7 @@ import { PostMustRead } from './PostMustRead';
 
 interface PostCardProps {
   post: Post;
-  /** The card on the post's own screen: unfolded, with the full image. */
+  /** The card on the post's own screen: expanded, with the full image. */
   isDetail?: boolean;
 }
 
@@ -41,7 +41,7 @@ export const PostCard = memo(function PostCard({ post, isDetail = false }: PostC
         style={({ pressed }) => [styles.summary, pressed && !isDetail && styles.pressed]}
       >
         <PostHeader post={post} />
-        <PostBody post={post} isFoldable={!isDetail} />
+        <PostBody post={post} isCollapsible={!isDetail} />
       </Pressable>
       {post.imageUrl && (
         <MediaImage

@@ -69,3 +69,14 @@ test('replaces a post that is deleted while open', async () => {
 
   expect(await screen.findByText('Not available')).toBeOnTheScreen();
 });
+
+test('asks before leaving with a comment that failed to send', async () => {
+  stubApi({ [COMMENT_ROUTE]: replyWithError(503, 'service_unavailable') });
+  await renderPost();
+  sendComment('Thanks!');
+  await screen.findByDisplayValue('Thanks!');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

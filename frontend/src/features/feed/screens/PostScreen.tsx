@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useCurrentProfile } from '@/api/session';
 import { ChatInput } from '@/components/ChatInput';
@@ -8,6 +8,7 @@ import { isUnavailableError } from '@/components/ErrorState';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryScreen } from '@/components/QueryScreen';
 import { showToast } from '@/components/ToastHost';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { formatCount } from '@/lib/text';
 
 import { MAX_COMMENT_LENGTH, useComments, useSendComment, type Comment } from '../comments';
@@ -26,10 +27,12 @@ export function PostScreen() {
   const comments = useComments(id);
   const { sendComment, isSending } = useSendComment(id);
   const listRef = useRef<FlashListRef<Comment>>(null);
-  const post = postQuery.data;
+  const [hasUnsentText, setHasUnsentText] = useState(false);
+  const post = isUnavailableError(postQuery.error) ? undefined : postQuery.data;
   usePostEvents();
+  useDiscardGuard(hasUnsentText && post !== undefined);
 
-  if (!post || isUnavailableError(postQuery.error)) {
+  if (!post) {
     return (
       <QueryScreen title="Post" query={postQuery}>
         {() => null}
@@ -74,6 +77,7 @@ export function PostScreen() {
           placeholder="Add a comment"
           characterLimit={MAX_COMMENT_LENGTH}
           isSendDisabled={isSending}
+          onChangeText={(text) => setHasUnsentText(text.trim() !== '')}
           onSend={sendAndShowComment}
         />
       }

@@ -1,5 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router } from 'expo-router';
 
 import { IconButton } from '@/components/IconButton';
 import { QueryBoundary } from '@/components/QueryBoundary';
@@ -14,9 +13,6 @@ import { ADMIN_DESTINATIONS } from '../destinations';
 
 export function AdminDashboardScreen() {
   const query = useAdminDashboard();
-  const { refetch } = query;
-  // The tab stays mounted while the admin works through the lists behind its counts.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   return (
     <ScrollScreen
@@ -30,7 +26,7 @@ export function AdminDashboardScreen() {
         />
       }
       savedAt={query.dataUpdatedAt}
-      onRefresh={refetch}
+      onRefresh={query.refetch}
     >
       <QueryBoundary query={query} skeleton={<SkeletonList variant="rows" count={4} />}>
         {(dashboard) => (

@@ -7,10 +7,10 @@ import { FilterChips } from '@/components/FilterChips';
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
 import { formatShortDate } from '@/lib/dates';
+import { capitalize } from '@/lib/text';
 import { useRouteChoice } from '@/lib/useRouteChoice';
 
 import { useArticles, type ArticleStatus } from '../queries';
-import { formatTopic } from '../topics';
 import { ArticleRow } from './ArticleRow';
 
 const STATUS_OPTIONS = [
@@ -52,7 +52,7 @@ export function AdminArticleList(frameProps: ScreenFrameProps) {
       renderItem={(article) => (
         <ArticleRow
           article={article}
-          subtitle={`${formatTopic(article.topic)} · ${formatShortDate(article.updatedAt)}`}
+          subtitle={`${capitalize(article.topic)} · ${formatShortDate(article.updatedAt)}`}
         />
       )}
       empty={searchText ? { icon: 'search', title: 'No articles match' } : EMPTY_STATES[status]}

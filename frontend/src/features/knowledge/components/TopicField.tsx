@@ -3,9 +3,9 @@ import { useController, useFormContext } from 'react-hook-form';
 import { Column } from '@/components/Column';
 import { FilterChips } from '@/components/FilterChips';
 import { TextField } from '@/components/TextField';
+import { capitalize } from '@/lib/text';
 
 import { useTopics } from '../queries';
-import { formatTopic } from '../topics';
 
 /** Edits `topic` of the surrounding FormProvider, and offers the topics in use. */
 export function TopicField({ hint }: { hint?: string }) {
@@ -16,8 +16,8 @@ export function TopicField({ hint }: { hint?: string }) {
   } = useController({ control, name: 'topic' });
   const { data: topics = [] } = useTopics();
   const options = topics.map(({ name }) => ({
-    value: formatTopic(name),
-    label: formatTopic(name),
+    value: capitalize(name),
+    label: capitalize(name),
   }));
 
   return (
@@ -26,12 +26,12 @@ export function TopicField({ hint }: { hint?: string }) {
         ref={ref}
         label="Topic"
         hint={hint}
-        value={formatTopic(value)}
+        value={capitalize(value)}
         onChangeText={onChange}
         onBlur={onBlur}
         error={fieldState.error?.message}
       />
-      <FilterChips options={options} value={formatTopic(value)} onChange={onChange} />
+      <FilterChips options={options} value={capitalize(value)} onChange={onChange} />
     </Column>
   );
 }

@@ -5,10 +5,10 @@ import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import type { EmptyStateProps } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
 import { ListScreen } from '@/components/ListScreen';
+import { capitalize } from '@/lib/text';
 
 import { ArticleRow } from '../components/ArticleRow';
 import { useArticles, useTopics } from '../queries';
-import { formatTopic } from '../topics';
 
 const NO_ARTICLES: EmptyStateProps = {
   icon: 'book-open',
@@ -30,7 +30,7 @@ export function KnowledgeScreen() {
   const articles = useArticles({ searchText, topic });
   const topicOptions = (topics.data ?? []).map(({ name, articleCount }) => ({
     value: name,
-    label: `${formatTopic(name)} ${articleCount}`,
+    label: `${capitalize(name)} ${articleCount}`,
   }));
 
   return (

@@ -12,8 +12,11 @@ export function NewLicenseScreen() {
 
 export function EditLicenseScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useLicense(id);
+  // The form keeps its first values and saves them all, so it waits for a reload of the cached entry.
+  const data = query.isFetchedAfterMount ? query.data : undefined;
   return (
-    <QueryFormLoader title="Edit" query={useLicense(id)}>
+    <QueryFormLoader title="Edit" query={{ ...query, data }}>
       {(license) => <LicenseForm kind={license.kind} license={license} />}
     </QueryFormLoader>
   );

@@ -1,25 +1,16 @@
-import * as Clipboard from 'expo-clipboard';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { reportError } from '@/api/config';
 import { Badge } from '@/components/Badge';
+import { copyText } from '@/components/clipboard';
 import { Column } from '@/components/Column';
 import { MessageBubble } from '@/components/MessageBubble';
 import { Row } from '@/components/Row';
-import { showToast } from '@/components/ToastHost';
 import { MediaImage } from '@/features/media/components/MediaImage';
 
 import type { MessageRowData } from '../threadRows';
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageStatus } from './MessageStatus';
-
-function copyText(text: string): void {
-  Clipboard.setStringAsync(text).then(
-    () => showToast({ type: 'success', message: 'Copied' }),
-    reportError,
-  );
-}
 
 type MessageRowProps = MessageRowData & { isSearchResult: boolean };
 

@@ -18,7 +18,7 @@ import { useThread } from '../useThread';
 
 export function ThreadScreen() {
   const { id, sequence } = useLocalSearchParams<{ id: string; sequence?: string }>();
-  // A notification can change the parameters of an open thread, whose state must not carry over.
+  // The state of one conversation must not carry over to another.
   return <Thread key={id} conversationId={id} targetSequence={Number(sequence) || undefined} />;
 }
 

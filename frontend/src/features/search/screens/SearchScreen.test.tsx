@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { renderScreen } from '@/testing/renderScreen';
 import { createPage, getRequests, replyWithError, stubApi } from '@/testing/stubApi';
@@ -65,4 +66,16 @@ test('shows a failure with Retry, not as an empty result', async () => {
   typeText('com');
 
   expect(await screen.findByText('Retry')).toBeOnTheScreen();
+});
+
+test('drops a result that was deleted while it was open', async () => {
+  stubApi({ 'GET /search': createOverview(ARTICLE) });
+  renderScreen(<SearchScreen />, { isStacked: true });
+  typeText('com');
+  fireEvent.press(await screen.findByLabelText('Commission splits'));
+  stubApi({ 'GET /search': { groups: [] } });
+
+  act(() => router.back());
+
+  expect(await screen.findByText('No results for “com”')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { useEventListener } from 'expo';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
+import { useImperativeHandle, useState, type Ref } from 'react';
 
 import { VideoFrame } from '@/features/media/components/VideoFrame';
+import { usePauseOnBlur } from '@/features/media/usePauseOnBlur';
 import { playFrom, usePlayback } from '@/features/media/usePlayback';
 import { useSignedUrl } from '@/features/media/useSignedUrl';
 
@@ -34,7 +34,6 @@ function RecordingVideo({
     onFailure,
     startSecond: currentSecond,
   });
-  const isFocused = useIsFocused();
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     // A player that is loading or has failed reports 0, which would lose the position.
@@ -45,11 +44,7 @@ function RecordingVideo({
   useImperativeHandle(controlsRef, () => ({
     playFrom: (second) => playFrom(player, second),
   }));
-  useEffect(() => {
-    if (!isFocused) {
-      player.pause();
-    }
-  }, [isFocused, player]);
+  usePauseOnBlur(player);
 
   return <VideoFrame player={player} title={stream.title} isLoading={isLoading} />;
 }

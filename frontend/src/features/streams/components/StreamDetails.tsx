@@ -3,8 +3,9 @@ import { Column } from '@/components/Column';
 import { LinkedText } from '@/components/LinkedText';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { capitalize } from '@/lib/text';
 
-import { formatLiveStart, formatStreamDate, formatTag } from '../labels';
+import { formatLiveStart, formatStreamDate } from '../labels';
 import type { Stream } from '../queries';
 import { StreamStatusBadge } from './StreamStatusBadge';
 
@@ -25,7 +26,7 @@ export function StreamDetails({ stream }: { stream: Stream }) {
       <Row gap="sm" wrap>
         {!stream.recordingUrl && <StreamStatusBadge status={stream.status} />}
         {stream.tags.map((tag) => (
-          <Badge key={tag} label={formatTag(tag)} />
+          <Badge key={tag} label={capitalize(tag)} />
         ))}
       </Row>
     </Column>

@@ -7,8 +7,9 @@ import { HighlightedText } from '@/components/HighlightedText';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { formatPlaybackTime } from '@/features/media/playbackTime';
+import { capitalize } from '@/lib/text';
 
-import { formatStreamDate, formatTag } from '../labels';
+import { formatStreamDate } from '../labels';
 import type { StreamListItem, TranscriptLine } from '../queries';
 import { StreamThumbnail } from './StreamThumbnail';
 
@@ -43,7 +44,7 @@ export function StreamRow({ stream, searchText = '' }: StreamRowProps) {
                 variant="caption"
                 tone="muted"
                 numberOfLines={1}
-                text={tags.map(formatTag).join(' · ')}
+                text={tags.map(capitalize).join(' · ')}
                 query={searchText}
               />
             )}

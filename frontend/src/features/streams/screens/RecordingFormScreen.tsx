@@ -17,7 +17,8 @@ import {
   validateChosenUrl,
 } from '@/features/media/fileOrLink';
 
-import { STREAM_ERROR_MESSAGES, usePublishRecording } from '../adminQueries';
+import { usePublishRecording } from '../adminQueries';
+import { STREAM_ERROR_MESSAGES } from '../errorMessages';
 import { useStream, type Stream } from '../queries';
 
 const recordingSchema = fileOrLinkSchema

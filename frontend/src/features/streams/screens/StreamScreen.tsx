@@ -1,7 +1,8 @@
+import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { useShareFile } from '@/api/files';
 import { isAdmin, useCurrentProfile } from '@/api/session';
+import { useAddToCalendar } from '@/api/useAddToCalendar';
 import { Button } from '@/components/Button';
 import { isUnavailableError } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
@@ -11,24 +12,33 @@ import { showErrorToast } from '@/components/ToastHost';
 import { RecordingView } from '../components/RecordingView';
 import { StreamDetails } from '../components/StreamDetails';
 import { StreamStage } from '../components/StreamStage';
-import { useStream } from '../queries';
+import { useStream, type Stream } from '../queries';
 import { parseStartSecond } from '../transcript';
 
-function CalendarButton({ streamId }: { streamId: string }) {
-  const shareFile = useShareFile();
-  const file = {
-    path: `/streams/${streamId}/calendar`,
+// A stream has no end time. The server's .ics file assumes the same length.
+const CALENDAR_EVENT_HOURS = 1;
+
+function CalendarButton({ stream }: { stream: Stream }) {
+  const addEvent = useAddToCalendar();
+  const request = {
+    path: `/streams/${stream.id}/calendar`,
     fileName: 'stream.ics',
-    mimeType: 'text/calendar',
+    event: {
+      title: stream.title,
+      start: stream.scheduledAt,
+      end: dayjs(stream.scheduledAt).add(CALENDAR_EVENT_HOURS, 'hour').toISOString(),
+      location: 'Keyhall',
+      notes: stream.description,
+    },
   };
   return (
     <Button
       label="Add to calendar"
       icon="calendar"
       variant="secondary"
-      isLoading={shareFile.isPending}
+      isLoading={addEvent.isPending}
       requiresConnection
-      onPress={() => shareFile.mutate(file, { onError: (error) => showErrorToast(error) })}
+      onPress={() => addEvent.mutate(request, { onError: (error) => showErrorToast(error) })}
     />
   );
 }
@@ -64,7 +74,7 @@ export function StreamScreen() {
         <>
           <StreamStage stream={stream} onReload={streamQuery.refetch} />
           <StreamDetails stream={stream} />
-          {stream.status === 'scheduled' && <CalendarButton streamId={id} />}
+          {stream.status === 'scheduled' && <CalendarButton stream={stream} />}
         </>
       )}
     </QueryScreen>

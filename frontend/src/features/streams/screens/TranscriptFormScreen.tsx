@@ -12,7 +12,8 @@ import { PickerField } from '@/components/PickerField';
 import { showErrorToast } from '@/components/ToastHost';
 import { pickFile, type PickedFile } from '@/features/media/pickers';
 
-import { STREAM_ERROR_MESSAGES, useSaveTranscript } from '../adminQueries';
+import { useSaveTranscript } from '../adminQueries';
+import { STREAM_ERROR_MESSAGES } from '../errorMessages';
 import { useStream } from '../queries';
 
 const SOURCE_OPTIONS = [

@@ -53,6 +53,7 @@ const resourceSchema = fileOrLinkSchema
 type ResourceFormProps = {
   resource?: Resource;
   actions?: ReactNode;
+  hasDiscardGuard?: boolean;
   mutation: { isPending: boolean; error: Error | null };
   onSubmit: (values: z.output<typeof resourceSchema>) => void;
 };

@@ -44,6 +44,7 @@ export function EditResourceScreen() {
               onPress={() => void confirmDeletion(resource.title)}
             />
           }
+          hasDiscardGuard={deleteResource.isIdle || deleteResource.isError}
           mutation={updateResource}
           onSubmit={(values) =>
             updateResource.mutate(values, { onSuccess: () => finishForm('Resource saved') })

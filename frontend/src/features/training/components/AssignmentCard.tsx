@@ -11,13 +11,13 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { getPercent } from '@/lib/percent';
 
-import { CATEGORIES, describeProgress, getStandingBadge } from '../labels';
+import { CATEGORIES, describeProgress, getAssignmentBadge } from '../labels';
 
 export function AssignmentCard({ assignment }: { assignment: Schemas['AssignmentSummary'] }) {
   const { timeZone } = useCurrentProfile();
   const isCompleted = assignment.status === 'completed';
   const tone = isCompleted ? 'success' : 'primary';
-  const badge = getStandingBadge(assignment, timeZone);
+  const badge = getAssignmentBadge(assignment, timeZone);
   const progressText = describeProgress(assignment, timeZone);
 
   return (

@@ -7,7 +7,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { getPercent } from '@/lib/percent';
 
-import { describeProgress, getStandingBadge } from '../labels';
+import { describeProgress, getAssignmentBadge } from '../labels';
 import type { Assignment } from '../queries';
 
 export function AssignmentOverview({ assignment }: { assignment: Assignment }) {
@@ -25,7 +25,7 @@ export function AssignmentOverview({ assignment }: { assignment: Assignment }) {
             {describeProgress(assignment, timeZone)}
           </Text>
           <Row>
-            <Badge {...getStandingBadge(assignment, timeZone)} />
+            <Badge {...getAssignmentBadge(assignment, timeZone)} />
           </Row>
         </Column>
       </Row>

@@ -4,14 +4,14 @@ import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ListItem } from '@/components/ListItem';
 
-import { describeProgress, getStandingBadge } from '../labels';
+import { describeProgress, getAssignmentBadge } from '../labels';
 
 type RosterRowProps = { entry: Schemas['RosterEntry']; onPress?: () => void };
 
 export function RosterRow({ entry, onPress }: RosterRowProps) {
   const { timeZone } = useCurrentProfile();
   const { name, photoUrl } = entry.user;
-  const badge = getStandingBadge(entry, timeZone);
+  const badge = getAssignmentBadge(entry, timeZone);
   const progressText = describeProgress(entry, timeZone);
   return (
     <ListItem

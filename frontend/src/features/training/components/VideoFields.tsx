@@ -4,19 +4,20 @@ import { useEffect, useEffectEvent } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { FormSegmentedField } from '@/components/FormSegmentedField';
-import { FormTextField } from '@/components/FormTextField';
+import { FormUrlField } from '@/components/FormUrlField';
 import { Notice } from '@/components/Notice';
 import { FormFileField } from '@/features/media/components/FormFileField';
 import { VideoFrame } from '@/features/media/components/VideoFrame';
 import { formatPlaybackTime } from '@/features/media/playbackTime';
 import { useSignedUrl } from '@/features/media/useSignedUrl';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
+import { webUrlSchema } from '@/lib/webUrlSchema';
 
-import { videoLinkSchema, type ModuleValues } from '../forms';
+import { type ModuleValues } from '../forms';
 
 const LINK_DEBOUNCE_MS = 600;
 const SOURCE_OPTIONS = [
-  { value: 'upload', label: 'Upload' },
+  { value: 'file', label: 'Upload' },
   { value: 'link', label: 'Link' },
 ];
 
@@ -72,7 +73,7 @@ export function VideoFields({ form, fileDescription }: VideoFieldsProps) {
   return (
     <>
       <FormSegmentedField control={control} name="source" label="Source" options={SOURCE_OPTIONS} />
-      {source === 'upload' ? (
+      {source === 'file' ? (
         <>
           <FormFileField
             control={control}
@@ -86,16 +87,13 @@ export function VideoFields({ form, fileDescription }: VideoFieldsProps) {
         </>
       ) : (
         <>
-          <FormTextField
+          <FormUrlField
             control={control}
             name="link"
             label="Video link"
             hint="A direct link to an MP4 file or an HLS playlist."
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
           />
-          {videoLinkSchema.safeParse(link).success && (
+          {webUrlSchema.safeParse(link).success && (
             <VideoPreview key={link} url={link} onMeasured={storeDuration} />
           )}
         </>

@@ -1,5 +1,4 @@
 import { useEvent } from 'expo';
-import { useIsFocused } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
@@ -10,6 +9,7 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { VideoFrame } from '@/features/media/components/VideoFrame';
 import { formatPlaybackTime } from '@/features/media/playbackTime';
+import { usePauseOnBlur } from '@/features/media/usePauseOnBlur';
 import { useSignedUrl } from '@/features/media/useSignedUrl';
 
 import { useModuleProgress } from '../progressOutbox';
@@ -62,13 +62,7 @@ function VideoLessonPlayer({
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   useWatchTracker(player, saveProgress);
 
-  // A screen opened on top, as by a notification, leaves this one mounted and counting.
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) {
-      player.pause();
-    }
-  }, [isFocused, player]);
+  usePauseOnBlur(player);
 
   const canResume = resumePosition >= 1 && resumePosition < (module.durationSec ?? 0) - 1;
   const hasResumedRef = useRef(false);

@@ -1,24 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { useShareFile } from '@/api/files';
 import type { Schemas } from '@/api/types';
 import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
+import { ExportButton } from '@/components/ExportButton';
 import { FilterChips } from '@/components/FilterChips';
-import { IconButton } from '@/components/IconButton';
 import { ListScreen } from '@/components/ListScreen';
-import { showToast } from '@/components/ToastHost';
+import { showReminderToast } from '@/components/reminderToast';
 import { formatPeopleCount } from '@/lib/text';
 
-import {
-  showTrainingError,
-  useCourse,
-  useRemindLearners,
-  useRoster,
-  useWithdrawAssignment,
-} from '../adminQueries';
+import { useCourse, useRemindLearners, useRoster, useWithdrawAssignment } from '../adminQueries';
 import { RosterRow } from '../components/RosterRow';
 import { countRemindable, listFilterOptions, parseStatus } from '../rosterFilters';
 
@@ -33,22 +26,13 @@ export function RosterScreen() {
   const roster = useRoster(id, status);
   const remindLearners = useRemindLearners(id);
   const withdrawAssignment = useWithdrawAssignment();
-  const shareFile = useShareFile();
   const confirm = useConfirm();
   const remindableCount = course?.published ? countRemindable(course.counts, status) : 0;
   const remindLabel = `Remind ${formatPeopleCount(remindableCount)}`;
 
   function sendReminders(request: Schemas['RemindLearnersRequest']) {
     remindLearners.mutate(request, {
-      onSuccess: ({ learnerCount }) =>
-        showToast(
-          learnerCount > 0
-            ? {
-                type: 'success',
-                message: `Reminded ${formatPeopleCount(learnerCount)}`,
-              }
-            : { type: 'info', message: 'Already reminded today' },
-        ),
+      onSuccess: ({ learnerCount }) => showReminderToast(learnerCount),
     });
   }
 
@@ -71,14 +55,6 @@ export function RosterScreen() {
     }
   }
 
-  function exportRoster() {
-    const path = `/courses/${id}/assignments/export${status ? `?status=${status}` : ''}`;
-    shareFile.mutate(
-      { path, fileName: 'Course roster.csv', mimeType: 'text/csv' },
-      { onError: showTrainingError },
-    );
-  }
-
   function openEntry(entry: RosterEntry) {
     if (entry.status === 'completed') {
       router.push(`/assignments/${entry.id}`);
@@ -93,11 +69,10 @@ export function RosterScreen() {
         title="Roster"
         subtitle={course?.title}
         actions={
-          <IconButton
-            icon="download"
-            accessibilityLabel="Export as CSV"
-            isLoading={shareFile.isPending}
-            onPress={exportRoster}
+          <ExportButton
+            path={`/courses/${id}/assignments/export`}
+            query={{ status }}
+            fileName="Course roster.csv"
           />
         }
         toolbar={

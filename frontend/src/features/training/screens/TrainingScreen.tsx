@@ -1,6 +1,3 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-
 import { ListScreen } from '@/components/ListScreen';
 import { formatCount } from '@/lib/text';
 
@@ -11,13 +8,6 @@ import { useAssignments, useTrainingSummary } from '../queries';
 export function TrainingScreen() {
   const assignments = useAssignments();
   const { data: summary, refetch: refetchSummary } = useTrainingSummary();
-  const refetchAssignments = assignments.refetch;
-  const refresh = useCallback(
-    () => Promise.all([refetchAssignments(), refetchSummary()]),
-    [refetchAssignments, refetchSummary],
-  );
-  // A tab stays mounted, and would otherwise miss a course assigned meanwhile.
-  useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
   const hasCourses = summary !== undefined && summary.courseCount > 0;
   return (
@@ -27,7 +17,7 @@ export function TrainingScreen() {
       }
       title="Training"
       list={assignments}
-      onRefresh={refresh}
+      onRefresh={() => Promise.all([assignments.refetch(), refetchSummary()])}
       header={hasCourses && <TrainingSummaryCard summary={summary} />}
       renderItem={(assignment) => <AssignmentCard assignment={assignment} />}
       empty={{
