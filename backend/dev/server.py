@@ -15,6 +15,7 @@ from keyhall.adapters.openid_connect import OpenIdConnectVerifier, create_identi
 from keyhall.app import create_app
 from keyhall.core.database import get_engine, open_transaction, parse_database_url
 from keyhall.core.migrations import upgrade_database
+from keyhall.core.records import REPLAY_HEADER
 from keyhall.core.request_logging import configure_logging
 from keyhall.core.settings import load_settings
 from keyhall.features.accounts.invitations import send_admin_invitation
@@ -60,7 +61,7 @@ def run_server() -> None:
     company_verifier = create_identity_verifier(settings)
     services.identity_verifier = company_verifier or start_identity_provider(app, settings)
     # The browser preview runs on another origin.
-    CORS(app, expose_headers=["Content-Disposition"], max_age=600)
+    CORS(app, expose_headers=["Content-Disposition", REPLAY_HEADER], max_age=600)
 
     with open_transaction(app):
         upgrade_database(get_engine())

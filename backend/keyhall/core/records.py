@@ -4,6 +4,7 @@ from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
+from flask import Response, after_this_request, has_request_context
 from sqlalchemy import Select, Text, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -13,6 +14,7 @@ from keyhall.core.models import Entity
 
 EntityType = TypeVar("EntityType", bound=Entity)
 
+REPLAY_HEADER = "Idempotent-Replayed"
 ACQUIRE_LOCK = select(
     func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key", type_=Text), 0))
 )
@@ -66,6 +68,11 @@ def acquire_transaction_lock(key: str) -> None:
     get_session().execute(ACQUIRE_LOCK, {"key": key})
 
 
+def mark_response_as_replayed(response: Response) -> Response:
+    response.headers[REPLAY_HEADER] = "true"
+    return response
+
+
 def find_repeated_create(
     model: type[EntityType],
     record_id: UUID,
@@ -74,10 +81,15 @@ def find_repeated_create(
 ) -> EntityType | None:
     """Return the row that an earlier request of `creator_id` created under `record_id`.
 
-    The lock makes a retry wait for a first request that is still running.
+    The lock makes a retry wait for a first request that is still running. The response gets
+    REPLAY_HEADER, because the retry's other fields are ignored.
     """
     acquire_transaction_lock(str(record_id))
     record = find_record(model, record_id)
-    if record is not None and getattr(record, creator_column.key) != creator_id:
+    if record is None:
+        return None
+    if getattr(record, creator_column.key) != creator_id:
         raise IdInUseError(f"{model.__name__} id={record_id} was created by another profile")
+    if has_request_context():
+        after_this_request(mark_response_as_replayed)
     return record

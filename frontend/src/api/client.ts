@@ -3,6 +3,7 @@ import createClient from 'openapi-fetch';
 import { resolveApiUrl } from './config';
 import { ApiError } from './errors';
 import { fetchText } from './fetchText';
+import { detectIgnoredEdits } from './ignoredEdits';
 import type { paths } from './schema';
 import { sendAuthenticated } from './transport';
 
@@ -20,7 +21,7 @@ async function sendRequest(request: Request): Promise<Response> {
     if (!request.headers.has('Authorization')) {
       Object.entries(headers).forEach(([name, value]) => request.headers.set(name, value));
     }
-    return fetchText(request, REQUEST_TIMEOUT_MS);
+    return detectIgnoredEdits(request, () => fetchText(request, REQUEST_TIMEOUT_MS));
   });
   return new Response(body || null, { status });
 }

@@ -8,7 +8,7 @@ interface ApiErrorDetails {
   cause?: unknown;
 }
 
-/** `code` is the server's, or `timeout`, `network_error` or `unexpected_response`. */
+/** `code` is the server's, or `timeout`, `network_error`, `already_saved` or `unexpected_response`. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: string;
@@ -56,6 +56,8 @@ const COMMON_MESSAGES: MessagesByCode = {
   account_disabled: 'Account disabled',
   forbidden: "You don't have access to this.",
   not_found: 'This is no longer available.',
+  already_saved:
+    'Your first try went through, so your later changes are not saved. Go back and open it to change it.',
   conflict: 'This was just changed. Refresh and try again.',
   payload_too_large: 'That file is too large.',
   invalid_input: 'Check what you entered and try again.',

@@ -3,6 +3,8 @@ import { ApiError } from './errors';
 export interface TextResponse {
   status: number;
   body: string;
+  /** The server returned the result of an earlier request with the same `id`. */
+  isReplayed?: boolean;
 }
 
 /** `timeoutMs` covers the body too, because a poor signal can stall after the headers. */
@@ -13,7 +15,11 @@ export async function fetchText(request: Request, timeoutMs: number): Promise<Te
   request.signal.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(request, { signal: controller.signal });
-    return { status: response.status, body: await response.text() };
+    return {
+      status: response.status,
+      body: await response.text(),
+      isReplayed: response.headers.has('Idempotent-Replayed'),
+    };
   } catch (cause) {
     if (request.signal.aborted) {
       throw cause;
