@@ -45,6 +45,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  flex: { flex: 1 },
+  flex: { flex: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -37,7 +37,13 @@ function Bar({ bar, scalePercent }: { bar: PercentBar; scalePercent: number }) {
           <Rect width={BAR_WIDTH} height={height} rx={radii.tail} fill={`url(#${gradientId})`} />
         </Svg>
       </Column>
-      <Text variant="micro" tone="muted" align="center" numberOfLines={2}>
+      <Text
+        variant="micro"
+        tone="muted"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.1}
+      >
         {bar.label}
       </Text>
     </Touchable>

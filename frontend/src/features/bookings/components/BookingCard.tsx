@@ -69,7 +69,6 @@ export function BookingCard({ booking, now }: { booking: Booking; now: number })
           <Button
             label="Add to calendar"
             accessibilityLabel={`Add to calendar: ${description}`}
-            icon="calendar"
             variant="tonal"
             size="compact"
             disabled={isOffline}
