@@ -9,7 +9,6 @@ from urllib.parse import quote
 from uuid import UUID
 
 from flask import Response, stream_with_context
-from icalendar import Calendar, Event
 
 from keyhall.core.clock import get_current_time
 
@@ -66,6 +65,9 @@ def build_calendar_response(
     location: str | None = None,
     description: str | None = None,
 ) -> Response:
+    # Imported here because icalendar would add 3 MB to every worker.
+    from icalendar import Calendar, Event
+
     calendar = Calendar()
     calendar.add("prodid", "-//Keyhall//EN")
     calendar.add("version", "2.0")

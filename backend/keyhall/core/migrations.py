@@ -1,28 +1,30 @@
-from functools import cache
+"""Applies the migrations that ship in the package, and tells whether any is pending."""
 
-from alembic import command
-from alembic.config import Config
-from alembic.script import ScriptDirectory
+import re
+from functools import cache
+from importlib.resources import files
+
 from sqlalchemy import Connection, Engine, inspect, text
 
+VERSIONS_DIRECTORY = files("keyhall") / "migrations/versions"
+DOWN_REVISION = re.compile(r"""^down_revision = ["'](\w+)""", re.MULTILINE)
 
-def create_config() -> Config:
-    config = Config()
+
+def upgrade_database(engine: Engine, revision: str = "head") -> None:
+    # Imported here because Alembic would add 7 MB to every worker.
+    from alembic import command
+    from alembic.config import Config
+
+    config = Config(attributes={"engine": engine})
     config.set_main_option("script_location", "keyhall:migrations")
-    return config
-
-
-def upgrade_database(engine: Engine) -> None:
-    """Apply the pending migrations that ship in the package."""
-    config = create_config()
-    config.attributes["engine"] = engine
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)
 
 
 @cache
 def list_outdated_revisions() -> frozenset[str]:
-    scripts = ScriptDirectory.from_config(create_config()).walk_revisions()
-    return frozenset(script.revision for script in scripts if not script.is_head)
+    """Return the revisions that have a successor. Readiness probes call this in every worker."""
+    scripts = [path for path in VERSIONS_DIRECTORY.iterdir() if path.name.endswith(".py")]
+    return frozenset(DOWN_REVISION.findall("\n".join(path.read_text("utf-8") for path in scripts)))
 
 
 def has_pending_migrations(connection: Connection) -> bool:
