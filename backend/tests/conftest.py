@@ -2,6 +2,7 @@
 
 import pytest
 from hypothesis import settings as hypothesis_settings
+from sqlalchemy import NullPool, create_engine
 
 from dev.database import prepare_database
 from dev.fakes import create_fake_services
@@ -9,7 +10,7 @@ from dev.settings import DevSettings
 from keyhall.app import create_app
 from keyhall.core.access import Role
 from keyhall.core.clock import get_current_time
-from keyhall.core.database import open_transaction
+from keyhall.core.database import open_transaction, parse_database_url
 from keyhall.core.migrations import upgrade_database
 from keyhall.core.rate_limits import limiter
 from keyhall.core.tasks import run_task
@@ -48,6 +49,14 @@ def app(shared_app, tmp_path):
     shared_app.extensions["settings"] = original_settings
     limiter.reset()
     delete_all_rows(shared_app.extensions["database_engine"])
+
+
+@pytest.fixture
+def empty_engine(worker_id):
+    """A database without tables, for `upgrade_database(empty_engine, revision)`."""
+    database_url = get_test_database_url(f"migrations_{worker_id}")
+    prepare_database(database_url, reset=True)
+    return create_engine(parse_database_url(database_url), poolclass=NullPool)
 
 
 @pytest.fixture

@@ -3,13 +3,14 @@ import sys
 
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import NullPool, create_engine
+from alembic.script import ScriptDirectory
 
-from dev.database import prepare_database
-from keyhall.core.database import parse_database_url
-from keyhall.core.migrations import has_pending_migrations
+from keyhall.core.migrations import (
+    VERSIONS_DIRECTORY,
+    has_pending_migrations,
+    list_outdated_revisions,
+)
 from keyhall.core.models import Base
-from tests.support.database import get_test_database_url
 
 # Alembic keeps its context in module globals, so concurrent upgrades need separate processes.
 UPGRADE_SCRIPT = """
@@ -32,9 +33,14 @@ def test_migrations_from_empty_match_models(app):
     assert differences == []
 
 
-def test_two_hosts_migrate_empty_database_at_once():
-    database_url = get_test_database_url("migrations")
-    prepare_database(database_url, reset=True)
+def test_every_revision_but_the_head_is_outdated():
+    scripts = ScriptDirectory(VERSIONS_DIRECTORY.parent).walk_revisions()
+
+    assert list_outdated_revisions() == {item.revision for item in scripts if not item.is_head}
+
+
+def test_two_hosts_migrate_empty_database_at_once(empty_engine):
+    database_url = empty_engine.url.render_as_string(hide_password=False)
     command = [sys.executable, "-c", UPGRADE_SCRIPT]
     pipes = {"stdin": subprocess.PIPE, "stdout": subprocess.PIPE, "text": True}
 
@@ -46,7 +52,5 @@ def test_two_hosts_migrate_empty_database_at_once():
             process.stdin.close()
 
         assert (first.wait(), second.wait()) == (0, 0)
-    with create_engine(
-        parse_database_url(database_url), poolclass=NullPool
-    ).connect() as connection:
+    with empty_engine.connect() as connection:
         assert not has_pending_migrations(connection)
