@@ -10,7 +10,7 @@ from keyhall.adapters.directory_storage import DirectoryMediaStorage
 from keyhall.core.interfaces.push import DeviceToken
 from keyhall.core.services import Services
 from keyhall.features.assistant.engine.built_in import BuiltInAssistantEngine
-from keyhall.features.notifications.devices import list_devices, save_device_token
+from keyhall.features.notifications.service.devices import list_devices, save_device_token
 
 
 @dataclass(frozen=True)

@@ -10,7 +10,7 @@ from keyhall.core.database import get_session
 from keyhall.features.escalations.models import Escalation
 from keyhall.features.feed.models import Post, PostType
 from keyhall.features.notifications.models import Notification, NotificationKind
-from keyhall.features.notifications.service import NotificationContent, shorten_text
+from keyhall.features.notifications.service.sending import NotificationContent, shorten_text
 
 UNREAD_AGE = timedelta(hours=30)
 

@@ -15,7 +15,7 @@ from keyhall.core.interfaces.push import (
     PushDeliveryError,
     PushGatewayUnavailableError,
 )
-from keyhall.features.notifications.devices import (
+from keyhall.features.notifications.service.devices import (
     Device,
     delete_device_tokens,
     list_devices,

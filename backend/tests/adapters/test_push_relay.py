@@ -3,7 +3,7 @@ import pytest
 from keyhall.adapters import push_relay
 from keyhall.core.database import open_transaction
 from keyhall.core.interfaces.push import PushDeliveryError
-from keyhall.features.notifications.devices import list_devices
+from keyhall.features.notifications.service.devices import list_devices
 
 IOS_TOKEN = "0123456789" + "a" * 44 + "9876543210"
 MASKED_IOS_TOKEN = "*" * 10 + "a" * 44 + "*" * 10

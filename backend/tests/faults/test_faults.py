@@ -5,7 +5,7 @@ from contextlib import contextmanager
 import pytest
 import requests
 
-from keyhall.features.notifications.service import DELIVER_PUSHES_TASK
+from keyhall.features.notifications.service.sending import DELIVER_PUSHES_TASK
 from tests.faults.deployment import TIMEOUT_SECONDS, wait_for, wait_until_ready
 
 pytestmark = pytest.mark.xdist_group("faults")

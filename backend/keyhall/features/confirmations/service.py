@@ -16,7 +16,7 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.confirmations.models import Confirmation, MustRead, MustReadKind
 from keyhall.features.confirmations.schemas import MustReadState
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import NotificationContent, notify_everyone
+from keyhall.features.notifications.service.sending import NotificationContent, notify_everyone
 
 ProfileId = SQLColumnExpression[UUID] | UUID
 

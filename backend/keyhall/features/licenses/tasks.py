@@ -9,7 +9,7 @@ from keyhall.core.tasks import BackgroundTask
 from keyhall.features.accounts.models import Profile
 from keyhall.features.licenses.models import IS_CURRENT, License
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import NotificationContent, notify_profiles
+from keyhall.features.notifications.service.sending import NotificationContent, notify_profiles
 
 REMINDER_DAY_COUNTS = (7, 30, 60, 90)
 # An office's date differs from the UTC date by one day at most.

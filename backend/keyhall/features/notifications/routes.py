@@ -4,7 +4,8 @@ from keyhall.core.interfaces.push import DeviceToken
 from keyhall.core.pagination import PageQuery
 from keyhall.core.services import get_services
 from keyhall.features.accounts.authentication import get_current_profile, get_current_session_id
-from keyhall.features.notifications import schemas, service
+from keyhall.features.notifications import schemas
+from keyhall.features.notifications.service import inbox
 
 blueprint = APIBlueprint("notifications", __name__)
 
@@ -13,14 +14,14 @@ blueprint = APIBlueprint("notifications", __name__)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(schemas.NotificationPage)
 def list_notifications(query: PageQuery) -> schemas.NotificationPage:
-    page = service.list_notifications(get_current_profile(), query)
+    page = inbox.list_notifications(get_current_profile(), query)
     return schemas.NotificationPage.model_validate(page)
 
 
 @blueprint.get("/notifications/unread-count")
 @blueprint.output(schemas.UnreadNotificationCount)
 def count_unread_notifications() -> schemas.UnreadNotificationCount:
-    count = service.count_unread_notifications(get_current_profile())
+    count = inbox.count_unread_notifications(get_current_profile())
     return schemas.UnreadNotificationCount(count=count)
 
 
@@ -28,7 +29,7 @@ def count_unread_notifications() -> schemas.UnreadNotificationCount:
 @blueprint.input(schemas.MarkNotificationsReadRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def mark_notifications_read(body: schemas.MarkNotificationsReadRequest) -> None:
-    service.mark_notifications_read(get_current_profile(), body.ids)
+    inbox.mark_notifications_read(get_current_profile(), body.ids)
 
 
 @blueprint.put("/me/push-token")

@@ -6,12 +6,12 @@ import pytest
 
 from keyhall.core.database import open_transaction
 from keyhall.core.interfaces.push import PushDeliveryError, PushGatewayUnavailableError
-from keyhall.features.notifications import service
 from keyhall.features.notifications.models import NotificationKind, PendingPush
+from keyhall.features.notifications.service import corrections, sending
 from tests.features.accounts.factories import create_profile
 from tests.support.database import assert_max_queries, list_records
 
-CONTENT = service.NotificationContent(
+CONTENT = sending.NotificationContent(
     NotificationKind.BOOKING, "Room A", "Starts soon", "/bookings"
 )
 
@@ -20,7 +20,7 @@ CONTENT = service.NotificationContent(
 def notify_profile(app):
     def notify_in_transaction(profile, content=CONTENT):
         with open_transaction(app):
-            service.notify_profiles([profile.id], content)
+            sending.notify_profiles([profile.id], content)
 
     return notify_in_transaction
 
@@ -101,7 +101,7 @@ def test_broadcast_skips_sender_and_deactivated(app, agent, staff, run_tasks, se
     create_profile(active=False)
 
     with open_transaction(app):
-        service.notify_everyone(CONTENT, excluded_profile_id=staff.id)
+        sending.notify_everyone(CONTENT, excluded_profile_id=staff.id)
     run_tasks()
 
     assert [push.user_ids for push in services.push_gateway.pushes] == [[agent.id]]
@@ -119,7 +119,7 @@ def test_failed_push_is_delivered_once_later(
         run_tasks()
 
     clock.shift(timedelta(minutes=1))
-    run_tasks(service.DELIVER_PUSHES_TASK, service.DELIVER_PUSHES_TASK)
+    run_tasks(sending.DELIVER_PUSHES_TASK, sending.DELIVER_PUSHES_TASK)
 
     assert len(services.push_gateway.pushes) == 1
 
@@ -130,7 +130,7 @@ def test_withdrawn_notification_is_neither_listed_nor_pushed(
     notify_profile(agent)
 
     with open_transaction(app):
-        service.withdraw_notifications(CONTENT.path)
+        corrections.withdraw_notifications(CONTENT.path)
     run_tasks()
 
     assert (get_unread_count(agent_client), services.push_gateway.pushes) == (0, [])
@@ -145,7 +145,7 @@ def test_unavailable_gateway_is_called_once_for_many_distinct_pushes(
         notify_profile(agent, replace(CONTENT, title=f"Room {index}"))
     services.task_queue.task_names.queue.clear()
 
-    run_tasks(service.DELIVER_PUSHES_TASK)
+    run_tasks(sending.DELIVER_PUSHES_TASK)
 
     assert (send.call_count, len(list_records(PendingPush))) == (1, 5)
 

@@ -9,7 +9,7 @@ from keyhall.core.clock import format_time_range, get_current_time
 from keyhall.core.database import get_session
 from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import NotificationContent, notify_profiles
+from keyhall.features.notifications.service.sending import NotificationContent, notify_profiles
 
 REMINDER_LEAD_TIME = timedelta(minutes=15)
 MY_BOOKINGS_PATH = "/bookings/mine"

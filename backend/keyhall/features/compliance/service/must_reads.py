@@ -24,7 +24,10 @@ from keyhall.features.confirmations.service import (
     record_must_read_event,
 )
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import NotificationContent, notify_matching_profiles
+from keyhall.features.notifications.service.sending import (
+    NotificationContent,
+    notify_matching_profiles,
+)
 
 CSV_HEADER = [*people.PERSON_CSV_HEADER, "Title", "Status", "Revision", "Confirmed at"]
 IS_ASKED = Profile.active & (Profile.id != MustRead.requester_id)

@@ -21,11 +21,11 @@ from keyhall.features.escalations.models import (
 from keyhall.features.escalations.schemas import EscalationEvent
 from keyhall.features.escalations.service.routing import ADMIN_TEAM_NAME
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import (
+from keyhall.features.notifications.service.corrections import withdraw_profile_notifications
+from keyhall.features.notifications.service.sending import (
     NotificationContent,
     notify_matching_profiles,
     notify_profiles,
-    withdraw_profile_notifications,
 )
 
 IS_ACTIVE_STAFF = Profile.active & Profile.role.in_(sorted(STAFF_ROLES))

@@ -19,7 +19,7 @@ from keyhall.features.escalations.service.assignment import (
 )
 from keyhall.features.escalations.service.escalations import lock_handled_escalation
 from keyhall.features.messages.service.sending import send_direct_message
-from keyhall.features.notifications.service import notify_profiles, shorten_text
+from keyhall.features.notifications.service.sending import notify_profiles, shorten_text
 
 
 class EscalationNotOpenError(ConflictError):

@@ -13,7 +13,7 @@ from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
 from keyhall.features.escalations.models import IS_OPEN, Escalation
 from keyhall.features.escalations.service.assignment import build_notification, notify_admins
-from keyhall.features.notifications.service import notify_profiles
+from keyhall.features.notifications.service.sending import notify_profiles
 
 BUSINESS_DAY_START = time(9)
 

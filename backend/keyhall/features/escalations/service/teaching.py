@@ -18,7 +18,10 @@ from keyhall.features.knowledge.models import Article, Phrasing
 from keyhall.features.knowledge.service.articles import create_article
 from keyhall.features.knowledge.service.phrasings import add_phrasing, lock_phrasings
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import NotificationContent, notify_matching_profiles
+from keyhall.features.notifications.service.sending import (
+    NotificationContent,
+    notify_matching_profiles,
+)
 
 UNANSWERED_PERIOD = timedelta(days=90)
 

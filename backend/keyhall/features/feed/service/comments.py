@@ -13,12 +13,11 @@ from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.feed.models import Comment, Post
 from keyhall.features.feed.service.lookup import can_manage_post, get_headline, get_post
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import (
-    NotificationContent,
-    notify_profiles,
+from keyhall.features.notifications.service.corrections import (
     replace_content_body,
     withdraw_content,
 )
+from keyhall.features.notifications.service.sending import NotificationContent, notify_profiles
 
 COMMENT_PAGER = RowPager(
     select(

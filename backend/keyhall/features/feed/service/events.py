@@ -15,7 +15,10 @@ from keyhall.features.feed.errors import EventEndedError
 from keyhall.features.feed.models import Post, PostType, Rsvp, RsvpStatus
 from keyhall.features.feed.service.lookup import get_headline, get_post
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import NotificationContent, notify_matching_profiles
+from keyhall.features.notifications.service.sending import (
+    NotificationContent,
+    notify_matching_profiles,
+)
 
 REMINDER_LEAD_TIME = timedelta(hours=1)
 SCHEDULE_FIELD_NAMES = frozenset({"event_start", "event_end", "location"})

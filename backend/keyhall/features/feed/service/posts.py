@@ -28,12 +28,11 @@ from keyhall.features.feed.service.lookup import can_manage_post, get_headline, 
 from keyhall.features.media.models import MediaAudience, MediaKind
 from keyhall.features.media.service import attach_media, set_media_audience
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import (
-    NotificationContent,
-    notify_everyone,
+from keyhall.features.notifications.service.corrections import (
     replace_content_body,
     withdraw_notifications,
 )
+from keyhall.features.notifications.service.sending import NotificationContent, notify_everyone
 
 
 def record_post_event(

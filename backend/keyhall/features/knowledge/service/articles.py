@@ -19,7 +19,7 @@ from keyhall.features.confirmations.service import Subject, synchronize_must_rea
 from keyhall.features.knowledge.models import Article, ArticleRevision
 from keyhall.features.knowledge.schemas import ArticleQuery, ArticleStatus
 from keyhall.features.knowledge.service.excerpts import build_excerpt
-from keyhall.features.notifications.service import withdraw_notifications
+from keyhall.features.notifications.service.corrections import withdraw_notifications
 
 REVISED_FIELDS = ("title", "body", "topic")
 

@@ -15,7 +15,7 @@ from keyhall.features.messages.errors import RecipientDeactivatedError
 from keyhall.features.messages.models import Conversation, ConversationMember, Message
 from keyhall.features.messages.service.listing import build_message, get_conversation
 from keyhall.features.messages.service.membership import lock_conversation, start_conversation
-from keyhall.features.notifications.service import queue_pushes
+from keyhall.features.notifications.service.sending import queue_pushes
 
 PHOTO_PUSH_BODY = "Sent a photo"
 

@@ -18,11 +18,8 @@ from keyhall.features.media.attachments import attach_video
 from keyhall.features.media.models import is_upload_url
 from keyhall.features.media.service import withdraw_media
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import (
-    NotificationContent,
-    notify_everyone,
-    withdraw_notifications,
-)
+from keyhall.features.notifications.service.corrections import withdraw_notifications
+from keyhall.features.notifications.service.sending import NotificationContent, notify_everyone
 from keyhall.features.streams.models import Stream, StreamStatus
 from keyhall.features.streams.schemas import StreamEvent
 from keyhall.features.streams.service.listing import find_live_stream

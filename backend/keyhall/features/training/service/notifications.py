@@ -11,7 +11,7 @@ from keyhall.core.clock import format_day, get_current_time
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
 from keyhall.features.notifications.models import NotificationKind
-from keyhall.features.notifications.service import NotificationContent, notify_profiles
+from keyhall.features.notifications.service.sending import NotificationContent, notify_profiles
 from keyhall.features.training.models import IS_OUTSTANDING, Assignment, Course, ReminderStage
 
 DUE_SOON_DAY_COUNT = 3
