@@ -18,8 +18,8 @@ from keyhall.core.migrations import upgrade_database
 from keyhall.core.records import REPLAY_HEADER
 from keyhall.core.request_logging import configure_logging
 from keyhall.core.settings import load_settings
-from keyhall.features.accounts.invitations import send_admin_invitation
 from keyhall.features.accounts.schemas import normalize_email
+from keyhall.features.accounts.service.invitations import send_admin_invitation
 from keyhall.features.assistant.engine.built_in import BuiltInAssistantEngine
 
 

@@ -15,7 +15,7 @@ from keyhall.core.migrations import upgrade_database
 from keyhall.core.rate_limits import limiter
 from keyhall.core.tasks import run_task
 from keyhall.features import load_tasks
-from keyhall.features.accounts.sessions import start_session
+from keyhall.features.accounts.service.sessions import start_session
 from tests.features.accounts.factories import create_office, create_profile
 from tests.support.database import delete_all_rows, get_test_database_url, open_session
 

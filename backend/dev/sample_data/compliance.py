@@ -21,7 +21,7 @@ from keyhall.features.feed.service.lookup import get_headline
 from keyhall.features.knowledge.models import Article
 from keyhall.features.licenses.models import License, LicenseKind
 from keyhall.features.media.models import MediaAudience
-from keyhall.features.media.uploads import store_upload
+from keyhall.features.media.service.uploads import store_upload
 
 STATES_BY_OFFICE = {"Downtown": "TX", "Foothills": "CO"}
 # Days until the license and the insurance expire; None is a missing entry.

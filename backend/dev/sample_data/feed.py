@@ -21,7 +21,7 @@ from keyhall.features.feed.models import (
 from keyhall.features.feed.service.content import build_revision
 from keyhall.features.feed.service.events import adjust_rsvp_count
 from keyhall.features.media.models import MediaAudience
-from keyhall.features.media.uploads import store_upload
+from keyhall.features.media.service.uploads import store_upload
 
 RSVP_WEIGHTS = {RsvpStatus.GOING: 7, RsvpStatus.MAYBE: 2, RsvpStatus.NO: 1}
 

@@ -10,8 +10,8 @@ from keyhall.core.database import get_session
 from keyhall.core.records import add_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.media.models import MediaAudience
-from keyhall.features.media.service import attach_media
-from keyhall.features.media.uploads import store_upload
+from keyhall.features.media.service.access import attach_media
+from keyhall.features.media.service.uploads import store_upload
 from keyhall.features.messages.models import Conversation, ConversationMember, Message
 
 FLOOR_PLAN_SIZE = (800, 600)

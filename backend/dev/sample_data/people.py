@@ -7,9 +7,9 @@ from keyhall.core.access import Role
 from keyhall.core.clock import get_current_time
 from keyhall.core.records import add_record
 from keyhall.features.accounts.models import Invitation, Office, Profile, Team
-from keyhall.features.accounts.passwords import hash_password
+from keyhall.features.accounts.service.passwords import hash_password
 from keyhall.features.media.models import MediaAudience
-from keyhall.features.media.uploads import store_upload
+from keyhall.features.media.service.uploads import store_upload
 
 TIME_ZONES_BY_OFFICE = {"Downtown": "America/Chicago", "Foothills": "America/Denver"}
 # Name, email, role, office, team and age in days.

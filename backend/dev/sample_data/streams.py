@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 from dev.sample_data.brokerage import SEED_DATA_DIRECTORY, Brokerage, read_seed_data
-from keyhall.features.media.uploads import store_upload
+from keyhall.features.media.service.uploads import store_upload
 from keyhall.features.streams.models import StreamStatus
 from keyhall.features.streams.service import lifecycle, transcripts
 from keyhall.features.streams.transcript_text import parse_transcript

@@ -7,7 +7,7 @@ from PIL import Image, ImageDraw
 
 from dev.sample_data.brokerage import Brokerage, read_seed_data
 from dev.sample_data.training import render_handout
-from keyhall.features.media.uploads import store_upload
+from keyhall.features.media.service.uploads import store_upload
 from keyhall.features.toolbox.service import create_resource
 
 

@@ -9,7 +9,7 @@ from fpdf import FPDF
 from dev.sample_data.brokerage import SEED_DATA_DIRECTORY, Brokerage, read_seed_data
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.uploads import store_upload
+from keyhall.features.media.service.uploads import store_upload
 from keyhall.features.training.grading import calculate_score
 from keyhall.features.training.models import (
     Assignment,

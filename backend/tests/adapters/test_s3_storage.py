@@ -8,7 +8,7 @@ import pytest
 import requests
 
 from keyhall.adapters.s3_storage import READ_BLOCK_BYTES, S3MediaStorage
-from keyhall.features.media.uploads import MAX_FILE_BYTES
+from keyhall.features.media.service.uploads import MAX_FILE_BYTES
 from tests.faults.deployment import wait_for
 from tests.faults.processes import Process, find_free_port
 

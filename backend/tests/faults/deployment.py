@@ -11,7 +11,7 @@ from sqlalchemy import NullPool, create_engine, text
 
 from keyhall.core.database import parse_database_url
 from keyhall.core.socket_managers import CHANNEL
-from keyhall.features.accounts.mail import DELIVER_MAIL_TASK
+from keyhall.features.accounts.service.mail import DELIVER_MAIL_TASK
 from keyhall.features.notifications.service.sending import DELIVER_PUSHES_TASK
 from tests.faults.processes import Process, find_free_port
 from tests.support.sockets import wait_until

@@ -8,7 +8,7 @@ from sqlalchemy import select, text
 
 from dev.sample_data.brokerage import read_seed_data
 from keyhall.features.accounts.models import Profile
-from keyhall.features.accounts.sessions import start_session
+from keyhall.features.accounts.service.sessions import start_session
 
 # An admin has none of these records, so the sample agent calls their routes.
 AGENT_PATHS = (

@@ -7,7 +7,7 @@ from flask import current_app, g, request
 from keyhall.core.access import get_allowed_roles, is_public
 from keyhall.core.errors import ForbiddenError, UnauthorizedError
 from keyhall.features.accounts.models import Profile
-from keyhall.features.accounts.sessions import Identity, decode_token, load_identity
+from keyhall.features.accounts.service.sessions import Identity, decode_token, load_identity
 
 
 def authenticate_request() -> None:

@@ -2,8 +2,8 @@ import click
 from flask.cli import with_appcontext
 
 from keyhall.core.database import commit_transaction
-from keyhall.features.accounts.invitations import send_admin_invitation
 from keyhall.features.accounts.schemas import normalize_email
+from keyhall.features.accounts.service.invitations import send_admin_invitation
 
 
 @click.command("invite-admin")

@@ -12,7 +12,7 @@ from keyhall.core.database import open_transaction
 from keyhall.core.errors import ApiError, ServiceUnavailableError, UnauthorizedError
 from keyhall.core.realtime import get_profile_room, get_session_room
 from keyhall.features.accounts.models import AuthSession, Profile
-from keyhall.features.accounts.sessions import decode_token, is_session_live, load_identity
+from keyhall.features.accounts.service.sessions import decode_token, is_session_live, load_identity
 
 RECHECK_INTERVAL_SECONDS = 5
 

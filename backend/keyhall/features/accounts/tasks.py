@@ -5,9 +5,9 @@ from sqlalchemy import delete
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.tasks import BackgroundTask
-from keyhall.features.accounts.mail import DELIVER_MAIL_TASK, deliver_mail
 from keyhall.features.accounts.models import EmailCode, SsoAttempt
-from keyhall.features.accounts.sessions import delete_expired_sessions
+from keyhall.features.accounts.service.mail import DELIVER_MAIL_TASK, deliver_mail
+from keyhall.features.accounts.service.sessions import delete_expired_sessions
 
 
 def delete_expired_challenges() -> None:

@@ -20,7 +20,7 @@ from keyhall.core.records import (
 from keyhall.features.accounts.models import Profile
 from keyhall.features.licenses.models import IS_CURRENT, License, LicenseKind, LicenseStatus
 from keyhall.features.media.models import MediaAudience, MediaKind
-from keyhall.features.media.service import attach_media
+from keyhall.features.media.service.access import attach_media
 
 PROOF_KINDS = frozenset({MediaKind.IMAGE, MediaKind.PDF})
 # By state, with the insurance last.

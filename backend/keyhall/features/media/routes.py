@@ -12,9 +12,10 @@ from keyhall.core.errors import NotFoundError
 from keyhall.core.openapi import describe_file_response
 from keyhall.core.services import get_services
 from keyhall.features.accounts.authentication import get_current_profile, get_current_session_id
-from keyhall.features.accounts.sessions import load_identity
-from keyhall.features.media import links, schemas, service, uploads
+from keyhall.features.accounts.service.sessions import load_identity
+from keyhall.features.media import schemas
 from keyhall.features.media.models import Media, MediaKind
+from keyhall.features.media.service import access, links, uploads
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 CHUNK_BYTES = 256 * 1024
@@ -62,14 +63,14 @@ def upload_media(body: schemas.UploadRequest) -> schemas.MediaFile:
 @blueprint.get("/media/<uuid:id>")
 @blueprint.doc(responses=FILE_RESPONSE)
 def download_media(id: UUID) -> Response:
-    media = service.get_readable_media(id, get_current_profile())
+    media = access.get_readable_media(id, get_current_profile())
     return build_file_response(media, media.storage_key)
 
 
 @blueprint.get("/media/<uuid:id>/thumbnail")
 @blueprint.doc(responses=FILE_RESPONSE)
 def download_thumbnail(id: UUID) -> Response:
-    media = service.get_readable_media(id, get_current_profile())
+    media = access.get_readable_media(id, get_current_profile())
     if media.kind != MediaKind.IMAGE:
         raise NotFoundError(f"Media id={id} has kind={media.kind}, which has no thumbnail")
     return build_file_response(media, media.thumbnail_key)
@@ -78,7 +79,7 @@ def download_thumbnail(id: UUID) -> Response:
 @blueprint.post("/media/<uuid:id>/link")
 @blueprint.output(schemas.SignedLink)
 def create_signed_link(id: UUID) -> schemas.SignedLink:
-    media = service.get_readable_media(id, get_current_profile())
+    media = access.get_readable_media(id, get_current_profile())
     return links.create_signed_link(media, get_current_session_id())
 
 
@@ -88,5 +89,5 @@ def create_signed_link(id: UUID) -> schemas.SignedLink:
 @blueprint.doc(responses=FILE_RESPONSE)
 def download_by_signed_link(id: UUID, query: schemas.SignedLinkQuery) -> Response:
     identity = load_identity(links.verify_link_signature(id, query.signature))
-    media = service.get_readable_media(id, identity.profile)
+    media = access.get_readable_media(id, identity.profile)
     return build_file_response(media, media.storage_key)

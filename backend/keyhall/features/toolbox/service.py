@@ -13,7 +13,7 @@ from keyhall.core.pagination import Page, PageQuery, fetch_page
 from keyhall.core.records import add_record, find_repeated_create
 from keyhall.features.accounts.models import Profile
 from keyhall.features.media.models import MediaAudience, is_upload_url
-from keyhall.features.media.service import attach_media, withdraw_media
+from keyhall.features.media.service.access import attach_media, withdraw_media
 from keyhall.features.toolbox.models import Resource, ResourceKind
 
 CATEGORY_KEY = func.lower(Resource.category, type_=Text)

@@ -2,7 +2,7 @@ from functools import cache
 from uuid import uuid4
 
 from keyhall.features.accounts.models import Invitation, Office, Profile, Team
-from keyhall.features.accounts.passwords import hash_password
+from keyhall.features.accounts.service.passwords import hash_password
 from tests.support.database import save
 
 PASSWORD = "correct horse battery"

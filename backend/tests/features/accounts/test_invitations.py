@@ -5,8 +5,8 @@ from uuid import uuid4
 
 from keyhall.core.audit import AuditEvent
 from keyhall.core.interfaces.mail import MailDeliveryError
-from keyhall.features.accounts.mail import DELIVER_MAIL_TASK, DELIVERY_BATCH_SIZE
 from keyhall.features.accounts.models import OutgoingMail
+from keyhall.features.accounts.service.mail import DELIVER_MAIL_TASK, DELIVERY_BATCH_SIZE
 from tests.features.accounts.factories import create_invitation
 from tests.support.concurrency import run_concurrently
 from tests.support.database import assert_max_queries, list_records

@@ -7,7 +7,7 @@ from keyhall.core.access import Role
 from keyhall.core.audit import AuditEvent
 from keyhall.features.accounts import signals
 from keyhall.features.accounts.models import AuthSession, Profile
-from keyhall.features.accounts.sessions import LAST_SEEN_RESOLUTION
+from keyhall.features.accounts.service.sessions import LAST_SEEN_RESOLUTION
 from tests.features.accounts.factories import create_profile, create_team
 from tests.features.media.factories import PDF_CONTENT, upload_file, upload_image
 from tests.support.concurrency import run_concurrently

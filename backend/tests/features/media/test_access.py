@@ -4,7 +4,11 @@ import pytest
 
 from keyhall.core.database import open_transaction
 from keyhall.features.media.models import Media, MediaAudience, MediaKind
-from keyhall.features.media.service import InvalidMediaError, WrongMediaKindError, attach_media
+from keyhall.features.media.service.access import (
+    InvalidMediaError,
+    WrongMediaKindError,
+    attach_media,
+)
 from tests.features.media.factories import PDF_CONTENT, upload_file
 from tests.support.database import list_records
 

@@ -5,7 +5,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from keyhall.features.media.models import Media
-from keyhall.features.media.uploads import MAX_FILE_BYTES, MAX_IMAGE_BYTES
+from keyhall.features.media.service.uploads import MAX_FILE_BYTES, MAX_IMAGE_BYTES
 from tests.features.media.factories import PDF_CONTENT, build_image, post_file, upload_file
 from tests.support.database import list_records
 

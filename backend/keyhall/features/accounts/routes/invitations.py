@@ -3,8 +3,9 @@ from uuid import UUID
 from apiflask import APIBlueprint
 
 from keyhall.core.access import require_admin
-from keyhall.features.accounts import invitations, schemas
+from keyhall.features.accounts import schemas
 from keyhall.features.accounts.authentication import get_current_profile
+from keyhall.features.accounts.service import invitations
 
 blueprint = APIBlueprint("invitations", __name__)
 

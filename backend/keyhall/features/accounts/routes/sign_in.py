@@ -6,10 +6,12 @@ from flask import Response
 from keyhall.core.access import allow_anonymous
 from keyhall.core.error_handlers import build_error_response
 from keyhall.core.services import get_services
-from keyhall.features.accounts import codes, limits, schemas, service, sessions, sso
-from keyhall.features.accounts.emails import find_invitation, find_profile
+from keyhall.features.accounts import schemas
 from keyhall.features.accounts.errors import InvalidCodeError
 from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.routes import limits
+from keyhall.features.accounts.service import codes, credentials, sessions, sso
+from keyhall.features.accounts.service.emails import find_invitation, find_profile
 
 blueprint = APIBlueprint("sign_in", __name__, url_prefix="/auth")
 
@@ -37,7 +39,8 @@ def get_sign_in_options() -> schemas.SignInOptions:
 @blueprint.output(schemas.SignInResult)
 @limits.limit_sign_in
 def sign_in(body: schemas.SignInRequest) -> schemas.SignInResult:
-    return complete_sign_in(service.verify_credentials(body.email, body.password), body.device_name)
+    profile = credentials.verify_credentials(body.email, body.password)
+    return complete_sign_in(profile, body.device_name)
 
 
 @blueprint.post("/codes")
@@ -72,7 +75,7 @@ def set_password(body: schemas.SetPasswordRequest) -> schemas.SignInResult | Res
     """Use a code to create an account or reset its password, and sign in."""
     if not codes.check_code(body.email, body.code):
         return refuse_code()
-    profile = service.set_password_with_code(body.email, body.password, body.name)
+    profile = credentials.set_password_with_code(body.email, body.password, body.name)
     return complete_sign_in(profile, body.device_name)
 
 

@@ -19,8 +19,8 @@ from keyhall.core.records import (
     find_repeated_create,
     get_record,
 )
-from keyhall.features.accounts.groups import get_selected_group
 from keyhall.features.accounts.models import Office, Profile
+from keyhall.features.accounts.service.groups import get_selected_group
 from keyhall.features.bookings import errors, schemas
 from keyhall.features.bookings.models import Booking, BookingStatus, Space
 from keyhall.features.bookings.service.bookings import lock_future_bookings, select_future_bookings

@@ -13,8 +13,8 @@ from keyhall.core.errors import ConflictError
 from keyhall.core.pagination import Page, PageQuery, fetch_page
 from keyhall.core.records import IdInUseError, acquire_transaction_lock, add_record, get_record
 from keyhall.core.text_search import normalize_text
-from keyhall.features.accounts.groups import Group
 from keyhall.features.accounts.models import Office, Profile, Team
+from keyhall.features.accounts.service.groups import Group
 from keyhall.features.accounts.signals import office_time_zone_changed
 
 

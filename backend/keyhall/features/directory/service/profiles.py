@@ -14,13 +14,13 @@ from keyhall.core.errors import ConflictError, ForbiddenError, NotFoundError
 from keyhall.core.realtime import emit_to_profiles
 from keyhall.core.records import acquire_transaction_lock, get_record
 from keyhall.features.accounts import signals
-from keyhall.features.accounts.emails import lock_email_assignments, require_unused_email
-from keyhall.features.accounts.groups import get_selected_group
 from keyhall.features.accounts.models import AuthSession, Office, Profile, Team
-from keyhall.features.accounts.sessions import revoke_sessions
+from keyhall.features.accounts.service.emails import lock_email_assignments, require_unused_email
+from keyhall.features.accounts.service.groups import get_selected_group
+from keyhall.features.accounts.service.sessions import revoke_sessions
 from keyhall.features.directory.schemas import ProfileChangedEvent
 from keyhall.features.media.models import MediaAudience, MediaKind
-from keyhall.features.media.service import attach_media, withdraw_media
+from keyhall.features.media.service.access import attach_media, withdraw_media
 
 SELF_EDITABLE_FIELDS = frozenset({"name", "title", "phone", "photo_url"})
 ACCESS_FIELDS = frozenset({"role", "active"})

@@ -9,11 +9,11 @@ from keyhall.core.access import Role
 from keyhall.core.database import get_session
 from keyhall.core.records import acquire_transaction_lock
 from keyhall.core.threads import run_in_thread
-from keyhall.features.accounts.emails import lock_email_assignments
-from keyhall.features.accounts.groups import Group
-from keyhall.features.accounts.invitations import send_invitations
 from keyhall.features.accounts.models import Invitation, Office, Profile, Team
 from keyhall.features.accounts.schemas import MAX_NAME_LENGTH, normalize_email, validate_phone
+from keyhall.features.accounts.service.emails import lock_email_assignments
+from keyhall.features.accounts.service.groups import Group
+from keyhall.features.accounts.service.invitations import send_invitations
 from keyhall.features.directory.schemas import RosterInvitee, RosterRemark, RosterReport
 from keyhall.features.directory.service.groups import create_group
 from keyhall.features.directory.service.roster_file import FileRow, parse_roster_file

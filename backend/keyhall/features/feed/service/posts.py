@@ -26,7 +26,7 @@ from keyhall.features.feed.service.content import (
 )
 from keyhall.features.feed.service.lookup import can_manage_post, get_headline, get_post
 from keyhall.features.media.models import MediaAudience, MediaKind
-from keyhall.features.media.service import attach_media, set_media_audience
+from keyhall.features.media.service.access import attach_media, set_media_audience
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service.corrections import (
     replace_content_body,

@@ -9,7 +9,7 @@ from keyhall.core.realtime import emit_to_profiles
 from keyhall.core.records import IdInUseError, get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.media.models import MediaAudience, MediaKind
-from keyhall.features.media.service import attach_media
+from keyhall.features.media.service.access import attach_media
 from keyhall.features.messages import schemas
 from keyhall.features.messages.errors import RecipientDeactivatedError
 from keyhall.features.messages.models import Conversation, ConversationMember, Message

@@ -10,7 +10,7 @@ from keyhall.core.database import get_session
 from keyhall.core.interfaces.push import DevicePlatform, DeviceToken
 from keyhall.core.records import acquire_transaction_lock
 from keyhall.features.accounts.models import AuthSession, Profile
-from keyhall.features.accounts.sessions import is_session_live
+from keyhall.features.accounts.service.sessions import is_session_live
 
 
 @dataclass(frozen=True)

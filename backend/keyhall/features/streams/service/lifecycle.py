@@ -14,9 +14,9 @@ from keyhall.core.errors import ConflictError, InvalidInputError
 from keyhall.core.realtime import emit_to_everyone
 from keyhall.core.records import acquire_transaction_lock, add_record, find_repeated_create
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.attachments import attach_video
 from keyhall.features.media.models import is_upload_url
-from keyhall.features.media.service import withdraw_media
+from keyhall.features.media.service.access import withdraw_media
+from keyhall.features.media.service.attachments import attach_video
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service.corrections import withdraw_notifications
 from keyhall.features.notifications.service.sending import NotificationContent, notify_everyone

@@ -10,8 +10,8 @@ from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
 from keyhall.core.records import IdInUseError, add_record, get_record
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.attachments import attach_document, attach_video
 from keyhall.features.media.models import is_upload_url
+from keyhall.features.media.service.attachments import attach_document, attach_video
 from keyhall.features.training import schemas
 from keyhall.features.training.errors import ModuleLimitError
 from keyhall.features.training.models import (

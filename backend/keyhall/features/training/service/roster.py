@@ -13,8 +13,8 @@ from keyhall.core.database import get_session
 from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.errors import InvalidInputError
 from keyhall.core.pagination import Page, fetch_page
-from keyhall.features.accounts.groups import get_selected_group
 from keyhall.features.accounts.models import Profile, Team
+from keyhall.features.accounts.service.groups import get_selected_group
 from keyhall.features.notifications.service.corrections import withdraw_profile_notifications
 from keyhall.features.training import schemas
 from keyhall.features.training.errors import AssignmentCompletedError, CourseNotPublishedError

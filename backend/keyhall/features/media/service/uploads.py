@@ -12,8 +12,8 @@ from keyhall.core.records import add_record, find_repeated_create
 from keyhall.core.services import get_services
 from keyhall.core.threads import run_in_thread
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.images import FORMATS_BY_CONTENT_TYPE, process_image
 from keyhall.features.media.models import Media, MediaKind
+from keyhall.features.media.service.images import FORMATS_BY_CONTENT_TYPE, process_image
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_FILE_BYTES = 50 * 1024 * 1024

@@ -12,16 +12,16 @@ from keyhall.core.pagination import Page, fetch_page
 from keyhall.core.records import find_repeated_create, get_record
 from keyhall.core.services import get_settings
 from keyhall.core.text_search import contains_words, normalize_text
-from keyhall.features.accounts.emails import (
+from keyhall.features.accounts.models import Invitation, Office, OutgoingMail, Profile, Team
+from keyhall.features.accounts.schemas import CreateInvitationRequest, InvitationQuery
+from keyhall.features.accounts.service.emails import (
     find_invitation,
     find_profile,
     lock_email_assignments,
     require_unused_email,
 )
-from keyhall.features.accounts.groups import get_selected_group
-from keyhall.features.accounts.mail import delete_mail, queue_mail
-from keyhall.features.accounts.models import Invitation, Office, OutgoingMail, Profile, Team
-from keyhall.features.accounts.schemas import CreateInvitationRequest, InvitationQuery
+from keyhall.features.accounts.service.groups import get_selected_group
+from keyhall.features.accounts.service.mail import delete_mail, queue_mail
 
 MAIL_RETRY_PERIOD = timedelta(days=3)
 INVITATION_MAIL_BODY = """\

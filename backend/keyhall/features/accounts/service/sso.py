@@ -20,8 +20,8 @@ from keyhall.core.interfaces.identity import (
 )
 from keyhall.core.services import get_services
 from keyhall.features.accounts import errors, schemas
-from keyhall.features.accounts.admission import admit_profile
 from keyhall.features.accounts.models import Profile, SsoAttempt
+from keyhall.features.accounts.service.admission import admit_profile
 
 ATTEMPT_LIFETIME = timedelta(minutes=15)
 

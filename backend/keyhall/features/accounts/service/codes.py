@@ -10,10 +10,10 @@ from sqlalchemy.dialects.postgresql import insert
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.services import get_settings
-from keyhall.features.accounts.admission import is_admitted
-from keyhall.features.accounts.mail import delete_mail, queue_mail
 from keyhall.features.accounts.models import EmailCode, OutgoingMail
 from keyhall.features.accounts.schemas import CODE_LENGTH
+from keyhall.features.accounts.service.admission import is_admitted
+from keyhall.features.accounts.service.mail import delete_mail, queue_mail
 
 CODE_LIFETIME_MINUTES = 15
 MAX_FAILURE_COUNT = 5

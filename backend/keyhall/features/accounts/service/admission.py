@@ -4,9 +4,13 @@ from keyhall.core.audit import FieldChange, record_audit_event
 from keyhall.core.database import get_session
 from keyhall.core.records import add_record
 from keyhall.core.services import get_settings
-from keyhall.features.accounts.emails import find_invitation, find_profile, lock_email_assignments
 from keyhall.features.accounts.errors import NotInvitedError
 from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.service.emails import (
+    find_invitation,
+    find_profile,
+    lock_email_assignments,
+)
 from keyhall.features.accounts.signals import profile_joined
 
 

@@ -9,7 +9,7 @@ from keyhall.core.threads import run_in_thread
 from keyhall.features.accounts.models import Profile
 from keyhall.features.media.models import MediaAudience, MediaKind, is_upload_url
 from keyhall.features.media.schemas import MAX_DURATION_SEC
-from keyhall.features.media.service import attach_media, open_media
+from keyhall.features.media.service.access import attach_media, open_media
 
 # The containers that both iOS and Android play.
 VIDEO_CONTENT_TYPES = frozenset({"video/mp4", "video/quicktime", "video/x-m4v"})
