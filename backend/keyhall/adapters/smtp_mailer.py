@@ -8,6 +8,18 @@ from keyhall.core.interfaces.mail import MailDeliveryError
 from keyhall.core.settings import ProductionSettings
 
 SMTP_TIMEOUT_SECONDS = 20
+IMPLICIT_TLS_PORT = 465
+
+
+def connect_to_server(settings: ProductionSettings) -> smtplib.SMTP:
+    server, port = settings.mail_server, settings.mail_port
+    tls_context = ssl.create_default_context()
+    if settings.mail_use_tls and port == IMPLICIT_TLS_PORT:
+        return smtplib.SMTP_SSL(server, port, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context)
+    host = smtplib.SMTP(server, port, timeout=SMTP_TIMEOUT_SECONDS)
+    if settings.mail_use_tls:
+        host.starttls(context=tls_context)
+    return host
 
 
 class VerifiedConnection(Connection):
@@ -19,9 +31,7 @@ class VerifiedConnection(Connection):
 
     def configure_host(self) -> smtplib.SMTP:
         settings = self.settings
-        host = smtplib.SMTP(settings.mail_server, settings.mail_port, timeout=SMTP_TIMEOUT_SECONDS)
-        if settings.mail_use_tls:
-            host.starttls(context=ssl.create_default_context())
+        host = connect_to_server(settings)
         if settings.mail_username and settings.mail_password:
             host.login(settings.mail_username, settings.mail_password.get_secret_value())
         return host

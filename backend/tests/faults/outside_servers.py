@@ -55,12 +55,17 @@ class PushRelay(Inbox):
 
 
 class MailServer(Inbox):
-    """Its items are recipient addresses."""
+    """Its items are recipient addresses. `tls_options` go to aiosmtpd."""
 
-    def __init__(self):
+    def __init__(self, **tls_options):
         super().__init__()
         self.server = Controller(
-            self, "127.0.0.1", find_free_port(), server_hostname="localhost", ready_timeout=60
+            self,
+            "127.0.0.1",
+            find_free_port(),
+            server_hostname="localhost",
+            ready_timeout=60,
+            **tls_options,
         )
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
