@@ -3,6 +3,16 @@ import shutil
 from pathlib import Path
 from typing import IO
 
+from keyhall.core.threads import run_in_thread
+
+
+def write_file(path: Path, content: IO[bytes]) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with path.open("wb") as file:
+        shutil.copyfileobj(content, file)
+        file.flush()
+        os.fsync(file.fileno())
+
 
 class DirectoryMediaStorage:
     def __init__(self, directory: Path) -> None:
@@ -13,12 +23,7 @@ class DirectoryMediaStorage:
         return self.directory / key[:2] / key
 
     def save(self, key: str, content: IO[bytes]) -> None:
-        path = self.get_path(key)
-        path.parent.mkdir(parents=True, exist_ok=True)
-        with path.open("wb") as file:
-            shutil.copyfileobj(content, file)
-            file.flush()
-            os.fsync(file.fileno())
+        run_in_thread(lambda: write_file(self.get_path(key), content))
 
     def open(self, key: str) -> IO[bytes]:
         return self.get_path(key).open("rb")

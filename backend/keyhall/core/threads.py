@@ -7,7 +7,7 @@ ResultType = TypeVar("ResultType")
 
 
 def run_in_thread(function: Callable[[], ResultType]) -> ResultType:
-    """Run CPU-bound `function` off the gevent loop. It has no app context or database session."""
+    """Run blocking `function` off the gevent loop. It has no app context or database session."""
 
     # The pool prints the traceback of any exception that leaves it, expected ones included.
     def capture_outcome() -> tuple[ResultType] | Exception:
