@@ -9,8 +9,8 @@ import requests
 
 from keyhall.adapters.s3_storage import READ_BLOCK_BYTES, S3MediaStorage
 from keyhall.features.media.service.uploads import MAX_FILE_BYTES
-from tests.faults.deployment import wait_for
 from tests.faults.processes import Process, find_free_port
+from tests.support.sockets import wait_until
 
 pytestmark = pytest.mark.xdist_group("s3")
 
@@ -32,7 +32,7 @@ def endpoint_url(tmp_path_factory):
     server = Process("moto", command, {"PATH": os.environ["PATH"]}, tmp_path_factory.mktemp("s3"))
     server.start()
     try:
-        wait_for(lambda: is_answering(f"http://127.0.0.1:{port}"))
+        wait_until(lambda: is_answering(f"http://127.0.0.1:{port}"))
         yield f"http://127.0.0.1:{port}"
     finally:
         server.kill()

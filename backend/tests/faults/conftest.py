@@ -5,11 +5,11 @@ import pytest
 from dev.database import prepare_database
 from keyhall.core.access import Role
 from keyhall.core.migrations import upgrade_database
-from tests.faults.deployment import Deployment, wait_for
+from tests.faults.deployment import Deployment
 from tests.faults.outside_servers import MailServer, PushRelay
 from tests.faults.users import Conversation, User
 from tests.support.database import get_test_database_url
-from tests.support.sockets import SocketClient
+from tests.support.sockets import SocketClient, wait_until
 
 API_PROCESS_COUNT = 2
 LOG_TAIL_LENGTH = 3000
@@ -70,7 +70,7 @@ def open_sockets(deployment):
     def open_on_both_processes(user):
         for api in (deployment.first_api, deployment.second_api):
             sockets.append(SocketClient(api.url, user.token))
-        wait_for(lambda: deployment.count_subscribers() == API_PROCESS_COUNT)
+        wait_until(lambda: deployment.count_subscribers() == API_PROCESS_COUNT)
         return sockets[-API_PROCESS_COUNT:]
 
     yield open_on_both_processes
@@ -84,7 +84,7 @@ def wait_for_pushes(deployment, push_relay):
 
     def wait_until_delivered(user):
         query = f"SELECT id FROM pending_pushes WHERE profile_id = '{user.id}'"
-        wait_for(lambda: not deployment.execute(query))
+        wait_until(lambda: not deployment.execute(query))
         return [message for token, message in push_relay.received_items if token == user.push_token]
 
     return wait_until_delivered

@@ -14,10 +14,7 @@ from keyhall.core.socket_managers import CHANNEL
 from keyhall.features.accounts.service.mail import DELIVER_MAIL_TASK
 from keyhall.features.notifications.service.sending import DELIVER_PUSHES_TASK
 from tests.faults.processes import Process, find_free_port
-from tests.support.sockets import wait_until
-
-# Reached only when a test fails, so it is generous enough for a loaded machine.
-TIMEOUT_SECONDS = 120
+from tests.support.sockets import WAIT_TIMEOUT_SECONDS, wait_until
 
 
 class Deployment:
@@ -119,13 +116,9 @@ class Deployment:
 
 def is_ready(api):
     with suppress(requests.ConnectionError):
-        return requests.get(f"{api.url}/health/ready", timeout=TIMEOUT_SECONDS).ok
+        return requests.get(f"{api.url}/health/ready", timeout=WAIT_TIMEOUT_SECONDS).ok
     return False
 
 
-def wait_for(predicate):
-    wait_until(predicate, TIMEOUT_SECONDS)
-
-
 def wait_until_ready(api):
-    wait_for(lambda: is_ready(api))
+    wait_until(lambda: is_ready(api))

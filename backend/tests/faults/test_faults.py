@@ -6,7 +6,8 @@ import pytest
 import requests
 
 from keyhall.features.notifications.service.sending import DELIVER_PUSHES_TASK
-from tests.faults.deployment import TIMEOUT_SECONDS, wait_for, wait_until_ready
+from tests.faults.deployment import wait_until_ready
+from tests.support.sockets import WAIT_TIMEOUT_SECONDS, wait_until
 
 pytestmark = pytest.mark.xdist_group("faults")
 
@@ -44,7 +45,7 @@ def send_messages_across_fault(deployment, conversation, cause_fault):
         try:
             connection.exec_driver_sql("LOCK TABLE messages")
             results = executor.map(conversation.send_with_retries, TEXTS)
-            wait_for(lambda: deployment.execute(waiting_query))
+            wait_until(lambda: deployment.execute(waiting_query))
             cause_fault()
         finally:
             connection.invalidate()
@@ -52,7 +53,7 @@ def send_messages_across_fault(deployment, conversation, cause_fault):
 
 
 def wait_until_closed(sockets):
-    wait_for(lambda: not any(socket.is_connected() for socket in sockets))
+    wait_until(lambda: not any(socket.is_connected() for socket in sockets))
 
 
 def test_message_reaches_socket_on_other_process(conversation, open_sockets):
@@ -68,7 +69,7 @@ def test_worker_event_reaches_sockets(admin_user, conversation, open_sockets, wa
 
     admin_user.call("POST", "/posts", type="announcement", body="Office closed")
 
-    wait_for(lambda: conversation.recipient.call("GET", "/notifications")["items"])
+    wait_until(lambda: conversation.recipient.call("GET", "/notifications")["items"])
     assert [socket.receive("notifications:changed") for socket in sockets] == [{}, {}]
     assert wait_for_pushes(conversation.recipient) == ["Office closed"]
 
@@ -130,7 +131,7 @@ def test_beat_delivers_push_of_worker_killed_mid_task(
 ):
     with push_relay.hang():
         conversation.send("Hello")
-        wait_for(push_relay.has_waiting_request.is_set)
+        wait_until(push_relay.has_waiting_request.is_set)
         deployment.push_worker.kill_children()
 
     assert wait_for_pushes(conversation.recipient) == ["Hello"]
@@ -146,12 +147,12 @@ def test_killed_api_process_loses_and_duplicates_nothing(deployment, conversatio
 def test_metrics_include_requests_of_other_gunicorn_worker(deployment):
     api = deployment.second_api
     headers = {"Authorization": f"Bearer {deployment.environment['METRICS_TOKEN']}"}
-    requests.get(f"{api.url}/health", timeout=TIMEOUT_SECONDS)
+    requests.get(f"{api.url}/health", timeout=WAIT_TIMEOUT_SECONDS)
     api.kill_children()
     wait_until_ready(api)
 
-    requests.get(f"{api.url}/health", timeout=TIMEOUT_SECONDS)
-    response = requests.get(f"{api.url}/metrics", headers=headers, timeout=TIMEOUT_SECONDS)
+    requests.get(f"{api.url}/health", timeout=WAIT_TIMEOUT_SECONDS)
+    response = requests.get(f"{api.url}/metrics", headers=headers, timeout=WAIT_TIMEOUT_SECONDS)
 
     assert '_total{endpoint="health.get_health",status_code="200"} 2.0' in response.text
 
@@ -168,11 +169,11 @@ def test_hanging_relay_delays_only_pushes(
 ):
     with push_relay.hang():
         conversation.send(TEXTS[0])
-        wait_for(push_relay.has_waiting_request.is_set)
+        wait_until(push_relay.has_waiting_request.is_set)
         for text in TEXTS[1:]:
             conversation.send(text)
         admin_user.call("POST", "/invitations", email="first@brokerage.example")
-        wait_for(lambda: "first@brokerage.example" in mail_server.received_items)
+        wait_until(lambda: "first@brokerage.example" in mail_server.received_items)
         assert deployment.redis_client.llen(DELIVER_PUSHES_TASK) <= MAX_WAITING_TASK_COUNT
 
     deployment.execute("UPDATE pending_pushes SET due_at = now()")
@@ -184,12 +185,12 @@ def test_hanging_mail_server_delays_only_mail(
 ):
     with mail_server.hang():
         admin_user.call("POST", "/invitations", email="second@brokerage.example")
-        wait_for(mail_server.has_waiting_request.is_set)
+        wait_until(mail_server.has_waiting_request.is_set)
         conversation.send("Hello")
         assert wait_for_pushes(conversation.recipient) == ["Hello"]
 
     # Skips the retry delay. Another invitation then starts the task without waiting for beat.
     deployment.execute("UPDATE outgoing_mail SET due_at = now()")
     admin_user.call("POST", "/invitations", email="third@brokerage.example")
-    wait_for(lambda: not deployment.execute("SELECT id FROM outgoing_mail"))
+    wait_until(lambda: not deployment.execute("SELECT id FROM outgoing_mail"))
     assert mail_server.received_items.count("second@brokerage.example") == 1

@@ -4,8 +4,8 @@ import requests
 from sqlalchemy.orm import Session
 
 from keyhall.features.accounts.models import Profile
-from tests.faults.deployment import TIMEOUT_SECONDS, wait_for
 from tests.features.accounts.factories import PASSWORD, get_password_hash
+from tests.support.sockets import WAIT_TIMEOUT_SECONDS, wait_until
 
 
 class User:
@@ -29,7 +29,7 @@ class User:
             f"{self.api.url}{path}",
             json=body or None,
             headers={"Authorization": f"Bearer {self.token}"},
-            timeout=TIMEOUT_SECONDS,
+            timeout=WAIT_TIMEOUT_SECONDS,
         )
         response.raise_for_status()
         return response.json() if response.content else None
@@ -62,7 +62,7 @@ class Conversation:
                     raise
                 return None
 
-        wait_for(try_sending)
+        wait_until(try_sending)
 
     def list_texts(self):
         page = self.recipient.call("GET", f"{self.path}?limit=200")

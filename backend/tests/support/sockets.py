@@ -9,13 +9,14 @@ import pytest
 import socketio
 from werkzeug.serving import make_server
 
-WAIT_TIMEOUT_SECONDS = 20
+# Reached only when a test fails, so it is generous enough for a loaded machine.
+WAIT_TIMEOUT_SECONDS = 120
 
 
-def wait_until(predicate, timeout_seconds=WAIT_TIMEOUT_SECONDS):
-    deadline = time.monotonic() + timeout_seconds
+def wait_until(predicate):
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
     while not predicate():
-        assert time.monotonic() < deadline, f"predicate is false after {timeout_seconds} s"
+        assert time.monotonic() < deadline, f"predicate is false after {WAIT_TIMEOUT_SECONDS} s"
         time.sleep(0.02)
 
 
