@@ -16,12 +16,12 @@ from keyhall.features.assistant.engine.index_cache import load_documents
 from keyhall.features.assistant.engine.policy import NO_ANSWER_TEXT, answer_policy_question
 from keyhall.features.assistant.engine.state import DialogueState
 from keyhall.features.assistant.models import AssistantSession, AssistantTurn, TurnRating
-from keyhall.features.assistant.retrieval import PolicyIndex
+from keyhall.features.assistant.retrieval.index import PolicyIndex
 from keyhall.features.assistant.service.answers import (
     build_answer_values,
     build_question_values,
-    describe_escalation,
 )
+from keyhall.features.assistant.service.escalation import describe_escalation
 from keyhall.features.drafts.service import create_draft
 from keyhall.features.escalations.models import Escalation
 

@@ -5,16 +5,15 @@ from uuid import uuid4
 from dev.sample_data.brokerage import Brokerage, read_seed_data
 from keyhall.core.database import get_session
 from keyhall.core.records import add_record
+from keyhall.features.assistant.engine.policy import NO_ANSWER_TEXT
 from keyhall.features.escalations.models import (
     Escalation,
     EscalationRoute,
     EscalationStatus,
     TranscriptEntry,
 )
-from keyhall.features.escalations.service.reminders import schedule_reminders
+from keyhall.features.escalations.service.reminders import compute_reminder_times
 from keyhall.features.escalations.service.routing import ADMIN_TEAM_NAME, DEFAULT_TOPIC
-
-NO_ANSWER_TEXT = "I couldn’t find this in our policies."
 
 
 def build_escalation(
@@ -23,7 +22,7 @@ def build_escalation(
     requester = brokerage.people[values["requester"]]
     status = EscalationStatus(values["status"])
     created_at = brokerage.now - timedelta(hours=values["hoursAgo"])
-    escalation = Escalation(
+    return Escalation(
         requester=requester,
         session_id=uuid4(),
         turn_id=uuid4(),
@@ -42,9 +41,8 @@ def build_escalation(
         created_at=created_at,
         answered_at=created_at + timedelta(hours=2) if "reply" in values else None,
         resolved_at=created_at + timedelta(days=1) if status == EscalationStatus.RESOLVED else None,
+        **compute_reminder_times(created_at, requester.time_zone),
     )
-    schedule_reminders(escalation, requester.time_zone)
-    return escalation
 
 
 def seed_escalations(brokerage: Brokerage) -> None:

@@ -9,6 +9,9 @@ from pydantic import Field
 
 from keyhall.core.schemas import ResponseModel
 
+# An answer with a lower confidence is escalated.
+CONFIDENCE_THRESHOLD = 0.6
+
 
 class Intent(StrEnum):
     POLICY = "policy"

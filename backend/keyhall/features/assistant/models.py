@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -13,6 +13,10 @@ from keyhall.features.escalations.models import Escalation
 
 HAS_QUESTION = text("first_question_at IS NOT NULL")
 IS_USER_TURN = text("assistant_turns.role = 'user'")
+
+
+def derive_question_id(answer_id: UUID) -> UUID:
+    return uuid5(answer_id, "question")
 
 
 class TurnRole(StrEnum):

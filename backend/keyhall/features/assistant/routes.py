@@ -7,7 +7,7 @@ from keyhall.core.pagination import PageQuery
 from keyhall.core.rate_limits import limiter
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.assistant import schemas
-from keyhall.features.assistant.service import answers, proposals, sessions
+from keyhall.features.assistant.service import answers, escalation, proposals, sessions
 
 QUESTION_RATE_LIMIT = "300/minute"
 
@@ -69,7 +69,7 @@ def rate_turn(id: UUID, body: schemas.RateAssistantTurnRequest) -> schemas.Assis
 def escalate_turn(id: UUID) -> schemas.AssistantTurn:
     user = get_current_profile()
     turn = sessions.get_own_answer(id, user)
-    answers.escalate_turn(turn, user, is_automatic=False)
+    escalation.escalate_turn(turn, user, is_automatic=False)
     return schemas.AssistantTurn.from_record(turn)
 
 

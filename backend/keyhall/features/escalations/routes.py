@@ -10,8 +10,8 @@ from keyhall.features.escalations import schemas
 from keyhall.features.escalations.models import Escalation, EscalationRoute
 from keyhall.features.escalations.service import (
     assignees,
-    escalations,
     handling,
+    reading,
     route_management,
     teaching,
 )
@@ -22,7 +22,7 @@ blueprint = APIBlueprint("escalations", __name__)
 
 def serialize_detail(escalation: Escalation) -> schemas.EscalationDetail:
     detail = schemas.EscalationDetail.model_validate(escalation)
-    detail.can_handle = escalations.can_handle_escalation(get_current_profile(), escalation)
+    detail.can_handle = reading.can_handle_escalation(get_current_profile(), escalation)
     if detail.can_handle and escalation.article:
         detail.taught_article = schemas.EscalationArticle.model_validate(escalation.article)
     return detail
@@ -33,23 +33,21 @@ def serialize_detail(escalation: Escalation) -> schemas.EscalationDetail:
 @blueprint.input(schemas.InboxQuery, location="query", arg_name="query")
 @blueprint.output(schemas.EscalationPage)
 def list_inbox(query: schemas.InboxQuery) -> schemas.EscalationPage:
-    return schemas.EscalationPage.model_validate(
-        escalations.list_inbox(get_current_profile(), query)
-    )
+    return schemas.EscalationPage.model_validate(reading.list_inbox(get_current_profile(), query))
 
 
 @blueprint.get("/me/escalations")
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(schemas.EscalationPage)
 def list_requested_escalations(query: PageQuery) -> schemas.EscalationPage:
-    page = escalations.list_requested_escalations(get_current_profile(), query)
+    page = reading.list_requested_escalations(get_current_profile(), query)
     return schemas.EscalationPage.model_validate(page)
 
 
 @blueprint.get("/escalations/<uuid:id>")
 @blueprint.output(schemas.EscalationDetail)
 def get_escalation(id: UUID) -> schemas.EscalationDetail:
-    return serialize_detail(escalations.get_readable_escalation(id, get_current_profile()))
+    return serialize_detail(reading.get_readable_escalation(id, get_current_profile()))
 
 
 @blueprint.post("/escalations/<uuid:id>/reply")
@@ -88,7 +86,7 @@ def reassign_escalation(
 @blueprint.output(schemas.EscalationDetail)
 def attach_question(id: UUID, body: schemas.AttachQuestionRequest) -> schemas.EscalationDetail:
     handler = get_current_profile()
-    escalation = escalations.lock_handled_escalation(id, handler)
+    escalation = reading.lock_handled_escalation(id, handler)
     article = get_readable_article(body.article_id, handler)
     teaching.attach_question(escalation, article, handler, body.question)
     return serialize_detail(escalation)
@@ -100,7 +98,7 @@ def attach_question(id: UUID, body: schemas.AttachQuestionRequest) -> schemas.Es
 @blueprint.output(schemas.EscalationDetail)
 def create_draft_article(id: UUID, body: schemas.DraftArticleRequest) -> schemas.EscalationDetail:
     handler = get_current_profile()
-    escalation = escalations.lock_handled_escalation(id, handler)
+    escalation = reading.lock_handled_escalation(id, handler)
     teaching.create_draft_article(escalation, handler, body)
     return serialize_detail(escalation)
 

@@ -67,7 +67,7 @@ def test_automatic_escalation_names_the_routed_team(chat, staff):
 
     answer = chat.ask("I got a subpoena")
 
-    assert answer["text"].endswith("Sent to the Compliance team; you'll be notified.")
+    assert answer["text"].endswith("Sent to the Compliance team; you'll be notified")
     assert answer["escalation"]["assigneeId"] == str(staff.id)
 
 
@@ -102,6 +102,13 @@ def test_manual_escalation_follows_the_cited_topic(chat, agent_client, staff):
     response = agent_client.post(f"/assistant/turns/{answer['id']}/escalation")
 
     assert response.json["escalation"]["teamName"] == "Accounting"
+
+
+def test_manual_escalation_query_count(chat, agent_client, admin):
+    path = f"/assistant/turns/{chat.ask('splits')['id']}/escalation"
+
+    with assert_max_queries(10):
+        assert agent_client.post(path).status_code == 200
 
 
 def test_transcript_ends_at_the_escalated_turn(chat, agent_client, admin):

@@ -4,7 +4,7 @@ import pytest
 
 from keyhall.core.database import open_transaction
 from keyhall.features.accounts.models import Profile
-from keyhall.features.escalations.service import escalations
+from keyhall.features.escalations.service import creation
 from tests.features.escalations.factories import create_escalation, create_route, create_staff
 
 
@@ -22,7 +22,7 @@ def escalate(app, agent):
         }
         with open_transaction(app) as session:
             profile = session.get_one(Profile, requester.id)
-            return escalations.create_escalation(profile, question=question, **defaults | values)
+            return creation.create_escalation(profile, question=question, **defaults | values)
 
     return escalate_question
 

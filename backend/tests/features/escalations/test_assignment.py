@@ -4,7 +4,10 @@ from uuid import uuid4
 import pytest
 
 from keyhall.core.audit import AuditEvent
+from keyhall.core.database import open_transaction
 from keyhall.features.escalations.models import Escalation, EscalationStatus, UnavailableAssignee
+from keyhall.features.escalations.service import creation
+from keyhall.features.escalations.service.assignment import lock_route_assignments
 from keyhall.features.notifications.models import Notification
 from tests.features.escalations.factories import create_escalation, create_route, create_staff
 from tests.support.concurrency import run_concurrently
@@ -39,6 +42,28 @@ def test_turn_has_one_escalation_under_concurrency(escalate):
     run_concurrently([lambda: escalate(turn_id=turn_id)] * 4)
 
     assert len(list_records(Escalation)) == 1
+
+
+@pytest.mark.usefixtures("route")
+def test_escalation_does_not_wait_for_another_route(app, escalate, staff):
+    with open_transaction(app):
+        lock_route_assignments(uuid4())
+
+        assert escalate().assignee_id == staff.id
+
+
+def test_route_deleted_during_escalation_falls_back_to_admins(
+    escalate, route, admin, admin_client, monkeypatch
+):
+    def delete_route_and_lock(route_id):
+        run_concurrently([lambda: admin_client.delete(f"/escalation-routes/{route.id}")])
+        lock_route_assignments(route_id)
+
+    monkeypatch.setattr(creation, "lock_route_assignments", delete_route_and_lock)
+
+    escalation = escalate()
+
+    assert (escalation.route_id, escalation.assignee_id) == (None, admin.id)
 
 
 @pytest.mark.usefixtures("route")

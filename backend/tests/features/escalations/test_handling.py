@@ -67,7 +67,14 @@ def test_concurrent_replies_accept_one(create_client, staff, teammate, escalatio
 
 
 def test_replying_teammate_becomes_assignee(create_client, teammate, escalation):
-    assert send_reply(create_client(teammate), escalation).json["assigneeId"] == str(teammate.id)
+    detail = send_reply(create_client(teammate), escalation).json
+
+    assert detail["assigneeId"] == detail["assignee"]["id"] == str(teammate.id)
+
+
+def test_reply_query_count(staff_client, escalation):
+    with assert_max_queries(10):
+        assert send_reply(staff_client, escalation).status_code == 200
 
 
 def test_reply_to_deactivated_requester_is_refused(staff_client, staff):

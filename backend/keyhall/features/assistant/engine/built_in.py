@@ -1,66 +1,33 @@
 """The assistant engine that needs no outside service."""
 
+from functools import cached_property
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from keyhall.core.interfaces.assistant import AssistantAnswer, LanguageModel
 from keyhall.core.records import get_record
-from keyhall.features.accounts.authentication import get_current_profile
-from keyhall.features.assistant.engine.app_guides import (
-    answer_app_question,
-    attach_app_guide,
-    mentions_app,
-)
-from keyhall.features.assistant.engine.booking_dialogue import answer_booking
-from keyhall.features.assistant.engine.copy_dialogue import answer_copy_request
-from keyhall.features.assistant.engine.index_cache import PolicyIndexCache
-from keyhall.features.assistant.engine.policy import answer_policy_question
-from keyhall.features.assistant.engine.small_talk import answer_small_talk, is_dismissal
-from keyhall.features.assistant.engine.state import DialogueState
-from keyhall.features.assistant.intent import is_elliptical
 from keyhall.features.assistant.models import AssistantSession
+
+if TYPE_CHECKING:
+    from keyhall.features.assistant.engine.dispatch import MessageDispatcher
 
 
 class BuiltInAssistantEngine:
     def __init__(self, language_model: LanguageModel | None = None) -> None:
         self._language_model = language_model
-        self._index_cache = PolicyIndexCache()
+
+    @cached_property
+    def _dispatcher(self) -> "MessageDispatcher":
+        # Imported here because NumPy, RapidFuzz and the parsers would add to every idle worker.
+        from keyhall.features.assistant.engine.dispatch import MessageDispatcher
+
+        return MessageDispatcher(self._language_model)
 
     def answer(self, session_id: UUID | None, text: str) -> AssistantAnswer:
         if session_id is None:
-            return self._dispatch_message(text, DialogueState())
+            return self._dispatcher.answer_message(text, {})[0]
         session = get_record(AssistantSession, session_id)
-        state = DialogueState.model_validate(session.dialogue_state)
-        answer = self._dispatch_message(text, state)
-        session.dialogue_state = state.model_dump(mode="json", exclude_defaults=True)
+        answer, session.dialogue_state = self._dispatcher.answer_message(
+            text, session.dialogue_state
+        )
         return answer
-
-    def _dispatch_message(self, text: str, state: DialogueState) -> AssistantAnswer:
-        """A message ends the dialogues of other kinds, but a booking outlasts one question."""
-        user = get_current_profile()
-        if answer := answer_booking(text, user, state):
-            state.brief, state.is_booking_interrupted = None, False
-            return answer
-        if answer := answer_small_talk(text):
-            if is_dismissal(text):
-                state.booking = state.brief = None
-            return answer
-        if answer := answer_copy_request(text, user, state, self._language_model):
-            state.booking = None
-            return answer
-        if state.is_booking_interrupted:
-            state.booking = None
-        state.brief, state.is_booking_interrupted = None, state.booking is not None
-        return self._answer_question(text, state)
-
-    def _answer_question(self, text: str, state: DialogueState) -> AssistantAnswer:
-        app_answer = answer_app_question(text)
-        if app_answer and mentions_app(text):
-            return app_answer
-        index = self._index_cache.get_index()
-        answer = answer_policy_question(index, text, state.previous_question, self._language_model)
-        # A run of follow-ups keeps the subject that its first question named.
-        if not (state.previous_question and is_elliptical(text)):
-            state.previous_question = text
-        if app_answer is None or answer.guide:
-            return answer
-        return attach_app_guide(answer, app_answer) if answer.citations else app_answer

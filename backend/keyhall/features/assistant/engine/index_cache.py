@@ -6,7 +6,8 @@ from uuid import UUID
 
 from keyhall.core.database import release_connection
 from keyhall.core.threads import run_in_thread
-from keyhall.features.assistant.retrieval import ArticleDocument, PolicyIndex
+from keyhall.features.assistant.retrieval.index import PolicyIndex
+from keyhall.features.assistant.retrieval.types import ArticleDocument
 from keyhall.features.knowledge.service.corpus import (
     get_knowledge_version,
     load_glossary_groups,

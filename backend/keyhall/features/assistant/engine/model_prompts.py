@@ -13,7 +13,7 @@ from keyhall.core.database import release_connection
 from keyhall.core.interfaces.assistant import CopyKind, LanguageModel, LanguageModelUnavailableError
 from keyhall.features.assistant.marketing.brief import CopyBrief
 from keyhall.features.assistant.marketing.facts import CONTACT_DETAILS
-from keyhall.features.assistant.retrieval import Passage
+from keyhall.features.assistant.retrieval.types import Passage
 from keyhall.features.drafts.wording import check_wording
 
 # A rewrite and an answer together end before the app's timeout of 15 seconds.

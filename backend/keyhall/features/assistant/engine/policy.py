@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 
 from keyhall.core.interfaces.assistant import (
+    CONFIDENCE_THRESHOLD,
     AssistantAnswer,
     Guide,
     Intent,
@@ -12,12 +13,8 @@ from keyhall.core.interfaces.assistant import (
 )
 from keyhall.features.assistant.engine.model_prompts import rewrite_query, word_answer
 from keyhall.features.assistant.intent import is_how_to_question
-from keyhall.features.assistant.retrieval import (
-    CONFIDENCE_THRESHOLD,
-    Passage,
-    PolicyIndex,
-    SearchResult,
-)
+from keyhall.features.assistant.retrieval.index import PolicyIndex
+from keyhall.features.assistant.retrieval.types import Passage, SearchResult
 
 MAX_RELATED_ARTICLE_COUNT = 3
 # Below this confidence the closest articles share only stray words with the question.

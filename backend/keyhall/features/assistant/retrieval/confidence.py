@@ -9,8 +9,6 @@ import numpy as np
 from keyhall.features.assistant.retrieval.answer_types import AnswerType
 from keyhall.features.assistant.retrieval.ranking import Ranking
 
-CONFIDENCE_THRESHOLD = 0.6
-
 _MAX_TYPE_SHORTFALL = 0.5
 _MAX_MARGIN = 0.4
 _MAX_UNKNOWN_WEIGHT = 1.5

@@ -7,9 +7,9 @@ from uuid import UUID
 
 import numpy as np
 
+from keyhall.core.interfaces.assistant import CONFIDENCE_THRESHOLD
 from keyhall.features.assistant.retrieval.answer_types import AnswerType
 from keyhall.features.assistant.retrieval.confidence import (
-    CONFIDENCE_THRESHOLD,
     Evidence,
     collect_evidence,
     estimate_confidence,

@@ -1,17 +1,17 @@
-"""Asking the engine, storing both turns, and escalating."""
+"""Asks the engine, and stores the question and its answer as turns."""
 
 import logging
 from collections.abc import Mapping
 from datetime import datetime, timedelta
-from uuid import UUID, uuid5
+from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import set_committed_value
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.interfaces.assistant import (
+    CONFIDENCE_THRESHOLD,
     AnswerDetails,
     AssistantAnswer,
     AssistantRefusalError,
@@ -21,36 +21,20 @@ from keyhall.core.interfaces.assistant import (
 from keyhall.core.records import IdInUseError, get_record
 from keyhall.core.services import get_services
 from keyhall.features.accounts.models import Profile
-from keyhall.features.assistant.models import AssistantSession, AssistantTurn, TurnRole
-from keyhall.features.assistant.retrieval import CONFIDENCE_THRESHOLD
-from keyhall.features.assistant.schemas import AssistantTrial
-from keyhall.features.escalations.models import Escalation, TranscriptEntry
-from keyhall.features.escalations.schemas import EscalationRouteSummary
-from keyhall.features.escalations.service.escalations import (
-    MAX_TRANSCRIPT_ENTRY_COUNT,
-    create_escalation,
+from keyhall.features.assistant.models import (
+    AssistantSession,
+    AssistantTurn,
+    TurnRole,
+    derive_question_id,
 )
+from keyhall.features.assistant.schemas import AssistantTrial
+from keyhall.features.assistant.service.escalation import describe_escalation, escalate_turn
 from keyhall.features.escalations.service.routing import ADMIN_TEAM_NAME, find_route
 
 MAX_TITLE_LENGTH = 200
 # An answer sorts directly after its question, however long the engine took.
 ANSWER_SORT_OFFSET = timedelta(microseconds=1)
 INSERT_NEW_TURN = insert(AssistantTurn).on_conflict_do_nothing().returning(AssistantTurn)
-SELECT_LATEST_TURNS = (
-    select(AssistantTurn.role, AssistantTurn.text)
-    .where(
-        AssistantTurn.session_id == bindparam("session_id"),
-        AssistantTurn.created_at <= bindparam("end_time"),
-    )
-    .order_by(AssistantTurn.created_at.desc())
-    .limit(MAX_TRANSCRIPT_ENTRY_COUNT)
-)
-MARK_SESSION_ESCALATED = (
-    update(AssistantSession)
-    .where(AssistantSession.id == bindparam("session_id"))
-    .values(is_escalated=True)
-    .execution_options(synchronize_session=False)
-)
 FAILED_ANSWER = AssistantAnswer(
     text="I couldn't answer that. Tap Escalate and I’ll send your question to the right team.",
     intent=Intent.OTHER,
@@ -58,10 +42,6 @@ FAILED_ANSWER = AssistantAnswer(
 )
 
 logger = logging.getLogger(__name__)
-
-
-def derive_question_id(answer_id: UUID) -> UUID:
-    return uuid5(answer_id, "question")
 
 
 def request_answer(session_id: UUID | None, text: str) -> AssistantAnswer:
@@ -154,34 +134,6 @@ def create_turn(
     return turn
 
 
-def describe_escalation(escalation: Escalation) -> str:
-    team_name = escalation.team_name.removesuffix(" team").removesuffix(" Team")
-    return f"Sent to the {team_name} team; you'll be notified."
-
-
-def list_transcript(turn: AssistantTurn) -> list[TranscriptEntry]:
-    parameters = {"session_id": turn.session_id, "end_time": turn.created_at}
-    rows = get_session().execute(SELECT_LATEST_TURNS, parameters)
-    return [TranscriptEntry(role=role.value, text=text) for role, text in reversed(rows.all())]
-
-
-def escalate_turn(turn: AssistantTurn, user: Profile, *, is_automatic: bool) -> Escalation:
-    """Return the turn's escalation, which is created if it has none."""
-    # The session row is locked before the assignment lock, in the same order as in `create_turn`.
-    get_session().execute(MARK_SESSION_ESCALATED, {"session_id": turn.session_id})
-    escalation = create_escalation(
-        user,
-        session_id=turn.session_id,
-        turn_id=turn.id,
-        question=get_record(AssistantTurn, derive_question_id(turn.id)).text,
-        topic_hint=AnswerDetails.model_validate(turn.details).topic,
-        transcript=list_transcript(turn),
-        is_automatic=is_automatic,
-    )
-    set_committed_value(turn, "escalation", escalation)
-    return escalation
-
-
 def run_trial(text: str) -> AssistantTrial:
     answer = request_answer(None, text)
     would_escalate = requires_escalation(answer)
@@ -189,6 +141,6 @@ def run_trial(text: str) -> AssistantTrial:
     return AssistantTrial(
         **dict(answer),
         would_escalate=would_escalate,
-        route=EscalationRouteSummary.model_validate(route) if route else None,
+        route=route,
         team_name=route.team_name if route else ADMIN_TEAM_NAME,
     )

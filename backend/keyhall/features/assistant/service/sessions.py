@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
+from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
 from keyhall.core.pagination import EntityPager, Page, PageQuery
 from keyhall.core.records import add_record, find_repeated_create, get_record
@@ -22,12 +23,18 @@ SESSION_PAGER = EntityPager(
     [AssistantSession.last_question_at, AssistantSession.id],
     descending=True,
 )
+SELECT_TURNS = select(AssistantTurn).options(
+    joinedload(AssistantTurn.escalation), joinedload(AssistantTurn.booking)
+)
 TURN_PAGER = EntityPager(
-    select(AssistantTurn)
-    .where(AssistantTurn.session_id == bindparam("session_id"))
-    .options(joinedload(AssistantTurn.escalation), joinedload(AssistantTurn.booking)),
+    SELECT_TURNS.where(AssistantTurn.session_id == bindparam("session_id")),
     [AssistantTurn.created_at, AssistantTurn.id],
     descending=True,
+)
+SELECT_OWN_ANSWER = SELECT_TURNS.join(AssistantSession).where(
+    AssistantTurn.id == bindparam("turn_id"),
+    AssistantTurn.role == TurnRole.ASSISTANT,
+    AssistantSession.user_id == bindparam("user_id"),
 )
 
 
@@ -52,9 +59,8 @@ def list_turns(session: AssistantSession, query: PageQuery) -> Page[AssistantTur
 
 
 def get_own_answer(turn_id: UUID, user: Profile) -> AssistantTurn:
-    turn = get_record(AssistantTurn, turn_id)
-    session = get_record(AssistantSession, turn.session_id)
-    if session.user_id != user.id or turn.role != TurnRole.ASSISTANT:
+    turn = get_session().scalar(SELECT_OWN_ANSWER, {"turn_id": turn_id, "user_id": user.id})
+    if turn is None:
         raise NotFoundError(f"AssistantTurn id={turn_id} does not exist")
     return turn
 

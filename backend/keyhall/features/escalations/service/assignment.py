@@ -1,15 +1,15 @@
 """Chooses and notifies the assignee of an escalation."""
 
 from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, Text, bindparam, exists, func, select
 
 from keyhall.core.access import STAFF_ROLES, Role
 from keyhall.core.audit import FieldChange, record_audit_event
 from keyhall.core.database import get_session
 from keyhall.core.realtime import emit_to_profiles
-from keyhall.core.records import acquire_transaction_lock, get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.escalations.models import (
     IS_OPEN,
@@ -32,13 +32,28 @@ IS_ACTIVE_STAFF = Profile.active & Profile.role.in_(sorted(STAFF_ROLES))
 IS_AVAILABLE = ~exists().where(UnavailableAssignee.profile_id == Profile.id)
 OPEN_COUNT = select(func.count()).where(Escalation.assignee_id == Profile.id, IS_OPEN)
 
+ASSIGNMENTS_LOCK_ID = func.hashtextextended("escalation_assignments", 0)
+LOCK_ASSIGNMENTS = select(func.pg_advisory_xact_lock(ASSIGNMENTS_LOCK_ID))
+LOCK_ROUTE_ASSIGNMENTS = select(
+    func.pg_advisory_xact_lock_shared(ASSIGNMENTS_LOCK_ID),
+    func.pg_advisory_xact_lock(func.hashtextextended(bindparam("route_key", type_=Text), 0)),
+)
+
+
+class Assignment(NamedTuple):
+    assignee_id: UUID | None
+    team_name: str
+
 
 def lock_assignments() -> None:
-    """Serialize every change of assignee or route. Take it before any escalation's row lock.
+    """Exclude every other change of assignee or route. Take it before any escalation's row lock."""
+    get_session().execute(LOCK_ASSIGNMENTS)
 
-    One lock covers all routes because a person may belong to several.
-    """
-    acquire_transaction_lock("escalation_assignments")
+
+def lock_route_assignments(route_id: UUID | None) -> None:
+    """Exclude `lock_assignments`, and new escalations of `route_id`. Other routes proceed."""
+    parameters = {"route_key": f"escalation_route:{route_id}"}
+    get_session().connection().execute(LOCK_ROUTE_ASSIGNMENTS, parameters)
 
 
 def build_notification(escalation: Escalation, title: str) -> NotificationContent:
@@ -60,58 +75,61 @@ def is_route_member(route_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]
     )
 
 
-SELECT_ASSIGNEE = (
-    select(Profile)
+SELECT_ASSIGNEE_ID = (
+    select(Profile.id)
     .where(IS_ACTIVE_STAFF, IS_AVAILABLE, Profile.id != bindparam("requester_id"))
     .order_by(OPEN_COUNT.scalar_subquery(), Profile.created_at, Profile.id)
     .limit(1)
 )
-SELECT_ADMIN_ASSIGNEE = SELECT_ASSIGNEE.where(Profile.role == Role.ADMIN)
-SELECT_ROUTE_ASSIGNEE = SELECT_ASSIGNEE.where(is_route_member(bindparam("route_id")))
+SELECT_ADMIN_ASSIGNEE_ID = SELECT_ASSIGNEE_ID.where(Profile.role == Role.ADMIN)
+SELECT_ROUTE_ASSIGNMENT = SELECT_ASSIGNEE_ID.add_columns(
+    select(EscalationRoute.team_name)
+    .where(EscalationRoute.id == bindparam("route_id"))
+    .scalar_subquery()
+).where(is_route_member(bindparam("route_id")))
 
 
-def find_assignee(condition: ColumnElement[bool], requester_id: UUID) -> Profile | None:
+def find_assignee_id(condition: ColumnElement[bool], requester_id: UUID) -> UUID | None:
     """Return the eligible profile under `condition` that has the fewest open escalations."""
-    return get_session().scalar(SELECT_ASSIGNEE.where(condition), {"requester_id": requester_id})
+    return get_session().scalar(SELECT_ASSIGNEE_ID.where(condition), {"requester_id": requester_id})
 
 
-def replace_assignee(escalation: Escalation, assignee: Profile | None) -> None:
-    """The previous assignee's notifications hold the question, which they may no longer open."""
+def choose_assignment(route_id: UUID | None, requester_id: UUID) -> Assignment:
+    """Choose within the route, else an admin, else nobody. The caller holds an assignment lock."""
+    connection = get_session().connection()
+    parameters = {"route_id": route_id, "requester_id": requester_id}
+    if route_id and (row := connection.execute(SELECT_ROUTE_ASSIGNMENT, parameters).first()):
+        return Assignment(*row)
+    return Assignment(connection.scalar(SELECT_ADMIN_ASSIGNEE_ID, parameters), ADMIN_TEAM_NAME)
+
+
+def announce_assignment(escalation: Escalation) -> None:
+    """Notify the assignee, or the admins if there is none."""
+    requester_name = escalation.requester.name
+    if escalation.assignee_id is None:
+        notify_admins(escalation, f"Nobody is available to answer {requester_name}")
+        return
+    content = build_notification(escalation, f"Question from {requester_name}")
+    notify_profiles([escalation.assignee_id], content)
+    event = EscalationEvent(escalation_id=escalation.id)
+    emit_to_profiles("escalation:assigned", event, [escalation.assignee_id])
+
+
+def replace_assignee(escalation: Escalation, assignee_id: UUID | None) -> None:
+    if assignee_id == escalation.assignee_id:
+        return
+    # The previous assignee's notifications hold the question, which they may no longer open.
     if escalation.assignee_id:
         withdraw_profile_notifications(escalation.assignee_id, escalation.path)
-    escalation.assignee = assignee
+    escalation.assignee_id = assignee_id
     get_session().flush()
+    announce_assignment(escalation)
 
 
-def assign_to_profile(escalation: Escalation, assignee: Profile) -> None:
-    replace_assignee(escalation, assignee)
-    title = f"Question from {escalation.requester.name}"
-    notify_profiles([assignee.id], build_notification(escalation, title))
-    event = EscalationEvent(escalation_id=escalation.id)
-    emit_to_profiles("escalation:assigned", event, [assignee.id])
-
-
-def assign_automatically(escalation: Escalation) -> None:
-    """Assign within the route, else to an admin, else to nobody. Needs `lock_assignments`."""
-    session = get_session()
-    parameters = {"route_id": escalation.route_id, "requester_id": escalation.requester_id}
-    if escalation.route_id:
-        assignee = session.scalar(SELECT_ROUTE_ASSIGNEE, parameters)
-        if assignee:
-            escalation.team_name = get_record(EscalationRoute, escalation.route_id).team_name
-            assign_to_profile(escalation, assignee)
-            return
-    escalation.team_name = ADMIN_TEAM_NAME
-    if admin := session.scalar(SELECT_ADMIN_ASSIGNEE, parameters):
-        assign_to_profile(escalation, admin)
-    else:
-        replace_assignee(escalation, None)
-
-
-def assign_or_notify_admins(escalation: Escalation) -> None:
-    assign_automatically(escalation)
-    if escalation.assignee is None:
-        notify_admins(escalation, f"Nobody is available to answer {escalation.requester.name}")
+def reassign_automatically(escalation: Escalation) -> None:
+    assignment = choose_assignment(escalation.route_id, escalation.requester_id)
+    escalation.team_name = assignment.team_name
+    replace_assignee(escalation, assignment.assignee_id)
 
 
 def lock_open_escalations(condition: ColumnElement[bool]) -> Sequence[Escalation]:
@@ -127,7 +145,7 @@ def lock_open_escalations(condition: ColumnElement[bool]) -> Sequence[Escalation
 
 def assign_waiting_escalations() -> None:
     for escalation in lock_open_escalations(Escalation.assignee_id.is_(None)):
-        assign_automatically(escalation)
+        reassign_automatically(escalation)
 
 
 def remove_from_routes(profile: Profile) -> None:
@@ -151,5 +169,5 @@ def release_assignee(profile: Profile) -> None:
     if profile.active and profile.is_staff:
         return
     for escalation in lock_open_escalations(Escalation.assignee_id == profile.id):
-        assign_or_notify_admins(escalation)
+        reassign_automatically(escalation)
     remove_from_routes(profile)

@@ -3,7 +3,6 @@
 from uuid import UUID
 
 from keyhall.core.clock import get_current_time
-from keyhall.core.database import get_session
 from keyhall.core.errors import ConflictError
 from keyhall.core.realtime import emit_to_profiles
 from keyhall.core.records import get_record
@@ -11,13 +10,13 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.escalations.models import Escalation, EscalationRoute, EscalationStatus
 from keyhall.features.escalations.schemas import EscalationEvent
 from keyhall.features.escalations.service.assignment import (
-    assign_to_profile,
     build_notification,
-    find_assignee,
+    find_assignee_id,
     is_route_member,
     lock_assignments,
+    replace_assignee,
 )
-from keyhall.features.escalations.service.escalations import lock_handled_escalation
+from keyhall.features.escalations.service.reading import lock_handled_escalation
 from keyhall.features.messages.service.sending import send_direct_message
 from keyhall.features.notifications.service.sending import notify_profiles, shorten_text
 
@@ -47,11 +46,10 @@ def reply_to_escalation(escalation_id: UUID, handler: Profile, text: str) -> Esc
     message_text = f"You asked: “{shorten_text(escalation.question)}”\n\n{text}"
     # The message brings its own push, and refuses a requester who is the handler or deactivated.
     send_direct_message(handler, escalation.requester_id, message_text)
-    escalation.assignee = handler
+    escalation.assignee_id = handler.id
     escalation.reply = text
     escalation.status = EscalationStatus.ANSWERED
     escalation.answered_at = get_current_time()
-    get_session().flush()
     event = EscalationEvent(escalation_id=escalation.id)
     emit_to_profiles("escalation:answered", event, [escalation.requester_id])
     return escalation
@@ -80,8 +78,8 @@ def reassign_escalation(
     require_open(escalation)
     route = get_record(EscalationRoute, route_id) if route_id else None
     is_candidate = is_route_member(route.id) if route else Profile.id == assignee_id
-    assignee = find_assignee(is_candidate, escalation.requester_id)
-    if assignee is None:
+    new_assignee_id = find_assignee_id(is_candidate, escalation.requester_id)
+    if new_assignee_id is None:
         raise AssigneeUnavailableError(
             f"assigneeId={assignee_id}, routeId={route_id} names no available staff member "
             "other than the requester"
@@ -90,6 +88,5 @@ def reassign_escalation(
         escalation.route_id = route.id
         escalation.topic = route.topic
         escalation.team_name = route.team_name
-    if assignee.id != escalation.assignee_id:
-        assign_to_profile(escalation, assignee)
+    replace_assignee(escalation, new_assignee_id)
     return escalation

@@ -34,9 +34,12 @@ def add_business_days(start: datetime, day_count: int, time_zone: ZoneInfo) -> d
     return local_time.astimezone(UTC)
 
 
-def schedule_reminders(escalation: Escalation, time_zone: ZoneInfo) -> None:
-    escalation.assignee_reminder_at = add_business_days(escalation.created_at, 1, time_zone)
-    escalation.admin_reminder_at = add_business_days(escalation.created_at, 2, time_zone)
+def compute_reminder_times(created_at: datetime, time_zone: ZoneInfo) -> dict[str, datetime]:
+    """Return the values of a new escalation's reminder columns."""
+    return {
+        "assignee_reminder_at": add_business_days(created_at, 1, time_zone),
+        "admin_reminder_at": add_business_days(created_at, 2, time_zone),
+    }
 
 
 def lock_due_escalations(

@@ -1,11 +1,13 @@
 """Maps a question to the route of the team that should answer it."""
 
 from functools import cache
+from uuid import UUID
 
 from sqlalchemy import Select, Text, bindparam, func, literal_column, select
 
 from keyhall.core.database import get_session
 from keyhall.features.escalations.models import EscalationRoute
+from keyhall.features.escalations.schemas import EscalationRouteSummary
 
 # Reads as "Sent to the Admin team".
 ADMIN_TEAM_NAME = "Admin"
@@ -13,7 +15,7 @@ DEFAULT_TOPIC = "general"
 
 
 @cache
-def select_best_route(*, is_topic_certain: bool) -> Select[EscalationRoute]:
+def select_best_route(*, is_topic_certain: bool) -> Select[UUID, str, str]:
     language = literal_column("'english'::regconfig", EscalationRoute.topic.type)
     keyword = func.unnest(
         func.array_append(EscalationRoute.keywords, EscalationRoute.topic)
@@ -31,7 +33,7 @@ def select_best_route(*, is_topic_certain: bool) -> Select[EscalationRoute]:
     is_hinted = func.lower(EscalationRoute.topic) == func.lower(bindparam("topic_hint", type_=Text))
     criteria = (is_hinted, keyword_score) if is_topic_certain else (keyword_score, is_hinted)
     return (
-        select(EscalationRoute)
+        select(EscalationRoute.id, EscalationRoute.topic, EscalationRoute.team_name)
         .where(is_hinted | (keyword_score > 0))
         .order_by(*(criterion.desc() for criterion in criteria), EscalationRoute.topic)
         .limit(1)
@@ -39,8 +41,8 @@ def select_best_route(*, is_topic_certain: bool) -> Select[EscalationRoute]:
 
 
 def find_route(
-    question: str, topic_hint: str | None, *, is_topic_certain: bool = False
-) -> EscalationRoute | None:
+    question: str, topic_hint: str | None, *, is_topic_certain: bool
+) -> EscalationRouteSummary | None:
     """Return the best route, or None for the admins.
 
     `topic_hint` is the topic of the closest article. It outranks keywords if `is_topic_certain`,
@@ -48,4 +50,6 @@ def find_route(
     A route's topic counts as a keyword, words match by stem, and a phrase outweighs a word.
     """
     statement = select_best_route(is_topic_certain=is_topic_certain)
-    return get_session().scalar(statement, {"question": question, "topic_hint": topic_hint or ""})
+    parameters = {"question": question, "topic_hint": topic_hint or ""}
+    row = get_session().connection().execute(statement, parameters).first()
+    return EscalationRouteSummary.model_validate(row) if row else None

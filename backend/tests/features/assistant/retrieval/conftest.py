@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from keyhall.features.assistant.retrieval import ArticleDocument
+from keyhall.features.assistant.retrieval.types import ArticleDocument
 
 HANDBOOK = {
     "Commission splits": (

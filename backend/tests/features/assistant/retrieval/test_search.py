@@ -5,7 +5,9 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from keyhall.features.assistant.retrieval import CONFIDENCE_THRESHOLD, PolicyIndex, SearchResult
+from keyhall.core.interfaces.assistant import CONFIDENCE_THRESHOLD
+from keyhall.features.assistant.retrieval.index import PolicyIndex
+from keyhall.features.assistant.retrieval.types import SearchResult
 
 
 def get_answer(index, question, previous_question=None):

@@ -4,12 +4,12 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from keyhall.features.assistant.retrieval import ArticleDocument
 from keyhall.features.assistant.retrieval.segmentation import (
     MAX_LIST_LENGTH,
     MAX_PARAGRAPH_LENGTH,
     segment_article,
 )
+from keyhall.features.assistant.retrieval.types import ArticleDocument
 
 MARKDOWN_FRAGMENTS = ["# ", "- ", "1. ", "> ", "**", "```", "\n", "\r\n", "\n\n", "  ", ":", "---"]
 TEXT_FRAGMENTS = ["Fees apply. ", "é", "\x00", "\u00a0", "\x0c", "word " * 130]

@@ -26,7 +26,7 @@ export function AnswerActions({ turn }: { turn: Turn }) {
       {/* The text of an automatically escalated answer already says this. */}
       {escalation && !escalation.isAutomatic && (
         <Text variant="bodySmall" tone="neutral" aria-live="polite">
-          {`Sent to the ${escalation.teamName.replace(/ team$/i, '')} team; you'll be notified.`}
+          {`Sent to the ${escalation.teamName} team; you'll be notified`}
         </Text>
       )}
       <Row justify="space-between" style={styles.actions}>

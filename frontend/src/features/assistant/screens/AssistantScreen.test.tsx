@@ -95,7 +95,7 @@ test('names the team after Escalate', async () => {
   await pressButton('Escalate');
 
   expect(
-    await screen.findByText("Sent to the Compliance team; you'll be notified."),
+    await screen.findByText("Sent to the Compliance team; you'll be notified"),
   ).toBeOnTheScreen();
 });
 
