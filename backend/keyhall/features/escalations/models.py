@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from keyhall.core.models import Base, CreationTime, Entity
 from keyhall.features.accounts.models import Profile
-from keyhall.features.knowledge.models import Article
+from keyhall.features.knowledge.models import QUESTION_KEY_SQL, Article
 
 
 class EscalationStatus(StrEnum):
@@ -62,7 +62,8 @@ class Escalation(Entity):
         Index(None, "route_id", "status", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "requester_id", "created_at", "id"),
-        Index(None, "created_at"),
+        Index(None, "created_at", postgresql_include=["question_key", "article_id"]),
+        Index(None, "question_key", "created_at"),
     )
 
     requester_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id"))
@@ -70,9 +71,8 @@ class Escalation(Entity):
     session_id: Mapped[UUID] = mapped_column(index=True)
     turn_id: Mapped[UUID] = mapped_column(unique=True)
     question: Mapped[str]
-    # Equal for questions that differ only in case, accents and punctuation.
     question_key: Mapped[str] = mapped_column(
-        Computed("md5(split_words(question))", persisted=True), deferred=True
+        Computed(QUESTION_KEY_SQL.format("question"), persisted=True), deferred=True
     )
     transcript: Mapped[list[TranscriptEntry]] = mapped_column(JSONB, deferred=True)
     is_automatic: Mapped[bool]

@@ -14,6 +14,7 @@ from keyhall.features.escalations.service import (
     reading,
     route_management,
     teaching,
+    unanswered,
 )
 from keyhall.features.knowledge.service.articles import get_readable_article
 
@@ -108,7 +109,9 @@ def create_draft_article(id: UUID, body: schemas.DraftArticleRequest) -> schemas
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(schemas.UnansweredQuestionPage)
 def list_unanswered_questions(query: PageQuery) -> schemas.UnansweredQuestionPage:
-    return schemas.UnansweredQuestionPage.model_validate(teaching.list_unanswered_questions(query))
+    return schemas.UnansweredQuestionPage.model_validate(
+        unanswered.list_unanswered_questions(query)
+    )
 
 
 @blueprint.get("/escalation-routes")

@@ -8,6 +8,9 @@ from keyhall.core.models import Base, CreationTime, Entity
 from keyhall.core.text_search import SEARCH_VECTOR_SQL
 from keyhall.features.accounts.models import Profile
 
+# Equal for questions that differ only in case, accents and punctuation.
+QUESTION_KEY_SQL = "md5(split_words({}))"
+
 
 class Article(Entity):
     __tablename__ = "articles"
@@ -69,6 +72,9 @@ class Phrasing(Entity):
 
     article_id: Mapped[UUID] = mapped_column(ForeignKey("articles.id"))
     text: Mapped[str]
+    question_key: Mapped[str] = mapped_column(
+        Computed(QUESTION_KEY_SQL.format("text"), persisted=True), deferred=True
+    )
     created_at: Mapped[CreationTime]
 
 
@@ -82,7 +88,7 @@ class GlossaryEntry(Entity):
 
 
 class KnowledgeVersion(Base):
-    """One row. Triggers replace `version` on any write to articles, phrasings or the glossary."""
+    """One row. Triggers replace `version` when a write to the knowledge tables commits."""
 
     __tablename__ = "knowledge_version"
     __table_args__ = (CheckConstraint("id", name="single_row"),)

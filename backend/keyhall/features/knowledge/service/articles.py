@@ -151,11 +151,11 @@ def update_article(
         )
     if changes.keys() & REVISED_FIELDS:
         changes |= apply_changes(article, {"revision": article.revision + 1})
-        article.excerpt = build_excerpt(article.body)
         article.updated_at = get_current_time()
         add_revision(article, editor)
     # The revision numbers identify both bodies, which are too long for the audit log.
-    changes.pop("body", None)
+    if changes.pop("body", None):
+        article.excerpt = build_excerpt(article.body)
     record_article_event(editor, "updated", article, changes)
     if "archived" in changes and article.archived:
         withdraw_notifications(article.path)

@@ -14,7 +14,7 @@ from keyhall.features.knowledge.service.articles import record_article_event
 
 
 def lock_phrasings() -> None:
-    """Take it before any knowledge write, whose trigger locks the version row, or they deadlock."""
+    """Serialize changes, because adding a question removes it from another article."""
     acquire_transaction_lock("article_phrasings")
 
 
