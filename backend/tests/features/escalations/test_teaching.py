@@ -1,8 +1,10 @@
+from datetime import timedelta
 from functools import partial
 from uuid import uuid4
 
 import pytest
 
+from keyhall.core.clock import get_current_time
 from keyhall.features.escalations.models import Escalation
 from keyhall.features.knowledge.models import Article, Phrasing
 from keyhall.features.notifications.models import Notification
@@ -130,6 +132,12 @@ def test_unanswered_questions_are_grouped_most_frequent_first(admin_client, agen
         ("Is parking free?", 2),
         ("Can I bring a dog?", 1),
     ]
+
+
+def test_question_older_than_90_days_is_not_unanswered(admin_client, agent, staff):
+    create_escalation(agent, staff, created_at=get_current_time() - timedelta(days=91))
+
+    assert list_unanswered_questions(admin_client) == []
 
 
 def test_question_with_published_phrasing_is_answered(admin_client, escalation):

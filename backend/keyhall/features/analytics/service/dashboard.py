@@ -12,7 +12,7 @@ from keyhall.features.analytics.schemas import AdminDashboard, SetupStep
 from keyhall.features.analytics.service.completion import select_overdue_assignments
 from keyhall.features.bookings.models import Space
 from keyhall.features.escalations.models import IS_OPEN, Escalation, EscalationRoute
-from keyhall.features.escalations.service.teaching import select_unanswered_questions
+from keyhall.features.escalations.service.unanswered import SELECT_UNANSWERED_KEYS
 from keyhall.features.knowledge.models import Article
 from keyhall.features.knowledge.schemas import ArticleStatus
 from keyhall.features.knowledge.service.articles import STATUS_CONDITIONS
@@ -35,7 +35,7 @@ def load_counts() -> dict[str, int]:
     statements: dict[str, Select[*tuple[Any, ...]]] = {
         "open_escalation_count": open_escalations,
         "old_escalation_count": open_escalations.where(is_old),
-        "unanswered_question_count": select_unanswered_questions(),
+        "unanswered_question_count": SELECT_UNANSWERED_KEYS,
         "draft_article_count": select(Article.id).where(STATUS_CONDITIONS[ArticleStatus.DRAFT]),
         "overdue_assignment_count": select_overdue_assignments(),
         "invitation_count": select(Invitation.id),

@@ -12,6 +12,7 @@ from keyhall.features.knowledge.models import Article, Phrasing
 
 UNANSWERED_PERIOD = timedelta(days=90)
 
+PERIOD_START = bindparam("period_start", callable_=lambda: get_current_time() - UNANSWERED_PERIOD)
 IS_UNTAUGHT = Escalation.article_id.is_(None) | ~exists().where(
     Article.id == Escalation.article_id, Article.published
 )
@@ -21,12 +22,15 @@ QUESTION_GROUPS = (
         func.count().label("ask_count"),
         func.max(Escalation.created_at).label("last_asked_at"),
     )
-    .where(Escalation.created_at >= bindparam("period_start"), IS_UNTAUGHT)
+    .where(Escalation.created_at >= PERIOD_START, IS_UNTAUGHT)
     .group_by(Escalation.question_key)
     .subquery()
 )
 PUBLISHED_PHRASING_KEYS = (
     select(Phrasing.question_key).join_from(Phrasing, Article).where(Article.published)
+)
+SELECT_UNANSWERED_KEYS = select(QUESTION_GROUPS.c.question_key).where(
+    QUESTION_GROUPS.c.question_key.not_in(PUBLISHED_PHRASING_KEYS)
 )
 # PostgreSQL evaluates these subqueries after the limit, for the rows of the page only.
 LATEST_ID, LATEST_QUESTION = (
@@ -41,9 +45,9 @@ LATEST_ID, LATEST_QUESTION = (
     for column in (Escalation.id, Escalation.question)
 )
 UNANSWERED_PAGER = RowPager(
-    select(
+    SELECT_UNANSWERED_KEYS.add_columns(
         LATEST_ID, LATEST_QUESTION, QUESTION_GROUPS.c.ask_count, QUESTION_GROUPS.c.last_asked_at
-    ).where(QUESTION_GROUPS.c.question_key.not_in(PUBLISHED_PHRASING_KEYS)),
+    ),
     [QUESTION_GROUPS.c.ask_count, QUESTION_GROUPS.c.last_asked_at, QUESTION_GROUPS.c.question_key],
     descending=True,
 )
@@ -51,4 +55,4 @@ UNANSWERED_PAGER = RowPager(
 
 def list_unanswered_questions(query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
     """List the most asked first."""
-    return UNANSWERED_PAGER.fetch_page(query, period_start=get_current_time() - UNANSWERED_PERIOD)
+    return UNANSWERED_PAGER.fetch_page(query)
