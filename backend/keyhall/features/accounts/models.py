@@ -29,6 +29,20 @@ from keyhall.core.text_search import SEARCH_VECTOR_SQL
 NAME_AND_TITLE_SQL = "name || ' ' || title"
 
 
+def build_partial_unique_index(column_name: str) -> Index:
+    """Under a full unique index, PostgreSQL locks the row FOR UPDATE when the column changes.
+
+    That lock blocks every insert that refers to the profile. It would deadlock with a course or
+    escalation assignment, whose advisory lock the profile change then waits for.
+    """
+    return Index(
+        f"uq_profiles_{column_name}",
+        column_name,
+        unique=True,
+        postgresql_where=text(f"{column_name} IS NOT NULL"),
+    )
+
+
 class Office(Entity):
     __tablename__ = "offices"
     __table_args__ = (Index("uq_offices_name", text("lower(name)"), unique=True),)
@@ -48,6 +62,8 @@ class Profile(Entity):
     __tablename__ = "profiles"
     __table_args__ = (
         CheckConstraint("email = lower(email)", name="email_is_lower_case"),
+        build_partial_unique_index("email"),
+        build_partial_unique_index("auth_subject"),
         Index(None, "active", "sort_name", "id"),
         Index(None, "role", "sort_name", "id"),
         Index(
@@ -59,9 +75,9 @@ class Profile(Entity):
         Index(None, "search_vector", postgresql_using="gin"),
     )
 
-    email: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str]
     password_hash: Mapped[str | None] = mapped_column(deferred=True)
-    auth_subject: Mapped[str | None] = mapped_column(unique=True)
+    auth_subject: Mapped[str | None]
     name: Mapped[str]
     title: Mapped[str] = mapped_column(default="")
     phone: Mapped[str | None]
