@@ -8,6 +8,16 @@ from sqlalchemy.orm import Mapped, mapped_column
 from keyhall.core.models import CreationTime, Entity
 
 MEDIA_URL_PREFIX = "/media/"
+# The values are Pillow's format names.
+IMAGE_FORMATS_BY_CONTENT_TYPE = {
+    "image/jpeg": "JPEG",
+    "image/png": "PNG",
+    "image/apng": "PNG",
+    "image/gif": "GIF",
+    "image/webp": "WEBP",
+    "image/heic": "HEIF",
+    "image/avif": "AVIF",
+}
 
 
 def is_upload_url(url: str) -> bool:

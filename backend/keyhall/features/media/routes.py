@@ -6,7 +6,7 @@ from flask import Response, request
 from werkzeug.wsgi import FileWrapper
 
 from keyhall.core.access import allow_anonymous
-from keyhall.core.database import commit_transaction
+from keyhall.core.database import release_connection
 from keyhall.core.downloads import set_file_name
 from keyhall.core.errors import NotFoundError
 from keyhall.core.openapi import describe_file_response
@@ -14,6 +14,7 @@ from keyhall.core.services import get_services
 from keyhall.features.accounts.authentication import get_current_profile, get_current_session_id
 from keyhall.features.accounts.service.sessions import load_identity
 from keyhall.features.media import schemas
+from keyhall.features.media.cooperative_input import CooperativeInput
 from keyhall.features.media.models import Media, MediaKind
 from keyhall.features.media.service import access, links, uploads
 
@@ -29,8 +30,9 @@ blueprint = APIBlueprint("media", __name__)
 def prepare_upload() -> None:
     if request.endpoint == "media.upload_media":
         request.max_content_length = uploads.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
-        # The body can take minutes on a poor signal; the session check's connection is freed first.
-        commit_transaction()
+        request.environ["wsgi.input"] = CooperativeInput(request.input_stream)
+        # The body can take minutes on a poor signal.
+        release_connection()
 
 
 def build_file_response(media: Media, storage_key: str) -> Response:

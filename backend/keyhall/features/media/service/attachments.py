@@ -1,8 +1,9 @@
-"""Attaches an uploaded video or document, and reads its length from the file itself."""
+"""Attaches an uploaded video or document, and reads its length from the file itself.
+
+The parsers are imported on first use: only admins' uploads need them, and most workers never do.
+"""
 
 from typing import IO, BinaryIO, cast
-
-from tinytag import TinyTag, TinyTagException
 
 from keyhall.core.errors import InvalidInputError
 from keyhall.core.threads import run_in_thread
@@ -32,6 +33,8 @@ class UnreadableDocumentError(InvalidInputError):
 
 
 def read_duration_sec(content: IO[bytes]) -> int:
+    from tinytag import TinyTag, TinyTagException
+
     try:
         # tinytag only reads and seeks, but declares BinaryIO, a subclass of IO[bytes].
         duration = TinyTag.get("video.mp4", cast(BinaryIO, content), tags=False).duration
@@ -44,7 +47,6 @@ def read_duration_sec(content: IO[bytes]) -> int:
 
 
 def read_page_count(content: IO[bytes]) -> int:
-    # Imported here because only admins' uploads need it, and it adds to every worker's memory.
     from pypdf import PdfReader
 
     try:

@@ -8,20 +8,12 @@ from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from keyhall.core.errors import InvalidInputError, PayloadTooLargeError
+from keyhall.features.media.models import IMAGE_FORMATS_BY_CONTENT_TYPE
 
 MAX_PIXEL_COUNT = 50_000_000
 MAX_SIZE = (4096, 4096)
 THUMBNAIL_SIZE = (720, 720)
 JPEG_QUALITY = 85
-FORMATS_BY_CONTENT_TYPE = {
-    "image/jpeg": "JPEG",
-    "image/png": "PNG",
-    "image/apng": "PNG",
-    "image/gif": "GIF",
-    "image/webp": "WEBP",
-    "image/heic": "HEIF",
-    "image/avif": "AVIF",
-}
 
 register_heif_opener()
 
@@ -49,7 +41,7 @@ class ProcessedImage:
 
 def decode_image(content: IO[bytes], content_type: str) -> Image.Image:
     try:
-        image = Image.open(content, formats=[FORMATS_BY_CONTENT_TYPE[content_type]])
+        image = Image.open(content, formats=[IMAGE_FORMATS_BY_CONTENT_TYPE[content_type]])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise TooManyPixelsError
         image.thumbnail(MAX_SIZE)

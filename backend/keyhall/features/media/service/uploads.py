@@ -12,8 +12,7 @@ from keyhall.core.records import add_record, find_repeated_create
 from keyhall.core.services import get_services
 from keyhall.core.threads import run_in_thread
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.models import Media, MediaKind
-from keyhall.features.media.service.images import FORMATS_BY_CONTENT_TYPE, process_image
+from keyhall.features.media.models import IMAGE_FORMATS_BY_CONTENT_TYPE, Media, MediaKind
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_FILE_BYTES = 50 * 1024 * 1024
@@ -28,7 +27,7 @@ class EmptyFileError(InvalidInputError):
 
 
 def get_media_kind(content_type: str) -> MediaKind:
-    if content_type in FORMATS_BY_CONTENT_TYPE:
+    if content_type in IMAGE_FORMATS_BY_CONTENT_TYPE:
         return MediaKind.IMAGE
     if content_type.startswith("video/"):
         return MediaKind.VIDEO
@@ -42,6 +41,9 @@ def clean_file_name(file_name: str) -> str:
 
 
 def store_image(media: Media, content: IO[bytes]) -> None:
+    # Imported here because Pillow and pillow-heif would add 9 MB to every worker.
+    from keyhall.features.media.service.images import process_image
+
     uploaded_type = media.content_type
     image = run_in_thread(lambda: process_image(content, uploaded_type))
     media.content_type = image.content_type
