@@ -2,16 +2,19 @@ from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
+from sqlalchemy import CheckConstraint, Date, ForeignKey, Index, bindparam, func, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from keyhall.core.clock import get_current_time
 from keyhall.core.models import CreationTime, Entity
-from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.models import PROFILE_CURRENT_DATE, Profile
 from keyhall.features.media.models import MediaKind
 
 EXPIRING_PERIOD = timedelta(days=90)
 LICENSE_TITLE_SUFFIX = " real estate license"
 INSURANCE_TITLE = "E&O insurance"
+# An office's date differs from the UTC date by one day at most.
+TIME_ZONE_MARGIN = timedelta(days=1)
 
 
 class LicenseKind(StrEnum):
@@ -82,4 +85,15 @@ class License(Entity):
 
 
 IS_CURRENT = License.removed_at.is_(None)
+# Excludes most rows before the holder's date is computed, which costs more than reading a row.
+MAY_NEED_RENEWAL = License.expires_on <= bindparam(
+    "last_expiring_day",
+    type_=Date,
+    callable_=lambda: get_current_time().date() + EXPIRING_PERIOD + TIME_ZONE_MARGIN,
+)
+# These two need a join to the holder's Profile and an outer join to its Office.
+IS_EXPIRED = MAY_NEED_RENEWAL & (License.expires_on < PROFILE_CURRENT_DATE)
+IS_EXPIRING = MAY_NEED_RENEWAL & License.expires_on.between(
+    PROFILE_CURRENT_DATE, PROFILE_CURRENT_DATE + EXPIRING_PERIOD.days
+)
 TITLE_SQL = func.coalesce(License.state + LICENSE_TITLE_SUFFIX, INSURANCE_TITLE)

@@ -5,18 +5,14 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, Text, func, select
+from sqlalchemy.exc import IntegrityError
 
 from keyhall.core.audit import FieldChange, apply_changes, record_audit_event
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from keyhall.core.pagination import Page, PageQuery, SortColumn, fetch_page
-from keyhall.core.records import (
-    acquire_transaction_lock,
-    add_record,
-    find_repeated_create,
-    get_record,
-)
+from keyhall.core.records import add_record, find_repeated_create, get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.licenses.models import IS_CURRENT, License, LicenseKind, LicenseStatus
 from keyhall.features.media.models import MediaAudience, MediaKind
@@ -99,11 +95,13 @@ def validate_issuer(kind: LicenseKind, state: str | None, insurer: str | None) -
         raise InvalidInputError(f"Invalid fields for kind={kind}: {list(errors)}", fields=errors)
 
 
-def reject_duplicate(holder: Profile, state: str | None) -> None:
-    acquire_transaction_lock(f"licenses:{holder.id}")
-    statement = select_current_licenses(holder).where(License.state.is_not_distinct_from(state))
-    if get_session().scalar(statement):
-        raise DuplicateLicenseError(f"profile_id={holder.id} has an entry with state={state}")
+def save_license(entry: License) -> None:
+    """Write `entry` now. The unique index also refuses the duplicate of a concurrent request."""
+    description = f"profile_id={entry.profile.id} has an entry with state={entry.state}"
+    try:
+        add_record(entry)
+    except IntegrityError:
+        raise DuplicateLicenseError(description) from None
 
 
 def attach_proof(url: str | None, holder: Profile) -> MediaKind | None:
@@ -125,11 +123,11 @@ def create_license(
     if entry := find_repeated_create(License, license_id, License.profile_id, holder.id):
         return entry
     validate_issuer(kind, values["state"], values["insurer"])
-    reject_duplicate(holder, values["state"])
     proof_kind = attach_proof(values["proof_url"], holder)
     entry = License(id=license_id, profile=holder, kind=kind, proof_kind=proof_kind)
     changes = apply_changes(entry, values)
-    record_license_event(add_record(entry), holder, "added", changes)
+    save_license(entry)
+    record_license_event(entry, holder, "added", changes)
     return entry
 
 
@@ -144,19 +142,18 @@ def set_verifier(entry: License, verifier: Profile | None) -> dict[str, FieldCha
 
 def update_license(license_id: UUID, holder: Profile, values: Mapping[str, Any]) -> License:
     entry = lock_own_license(license_id, holder)
-    state = values.get("state", entry.state)
-    validate_issuer(entry.kind, state, values.get("insurer"))
-    if state != entry.state:
-        reject_duplicate(holder, state)
+    validate_issuer(entry.kind, values.get("state", entry.state), values.get("insurer"))
+    if values.get("proof_url", entry.proof_url) != entry.proof_url:
+        entry.proof_kind = attach_proof(values["proof_url"], holder)
     changes = apply_changes(entry, values)
     if not changes:
         return entry
-    if "proof_url" in changes:
-        entry.proof_kind = attach_proof(entry.proof_url, holder)
     if "expires_on" in changes:
         entry.reminded_day_count = None
     entry.revision += 1
-    record_license_event(entry, holder, "updated", changes | set_verifier(entry, None))
+    changes |= set_verifier(entry, None)
+    save_license(entry)
+    record_license_event(entry, holder, "updated", changes)
     return entry
 
 

@@ -47,6 +47,19 @@ def test_repeated_create_returns_first_entry(agent_client):
     assert post_license(agent_client, id=license_id).json["id"] == license_id
 
 
+def test_create_query_count(agent_client):
+    with assert_max_queries(6):
+        assert post_license(agent_client).status_code == 201
+
+
+def test_second_insurance_conflicts(agent_client, agent):
+    create_insurance(agent)
+
+    response = post_license(agent_client, kind="insurance", state=None)
+
+    assert response.json["code"] == "duplicate_license"
+
+
 def test_concurrent_entries_for_one_state_conflict(create_client, agent):
     requests = [partial(post_license, create_client(agent)) for _ in range(3)]
 

@@ -10,15 +10,16 @@ from keyhall.core.access import Role
 from keyhall.core.database import get_session
 from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.pagination import fetch_page
-from keyhall.features.accounts.models import PROFILE_CURRENT_DATE, Office, Profile
+from keyhall.features.accounts.models import Office, Profile
 from keyhall.features.accounts.schemas import Profile as ProfileSchema
 from keyhall.features.compliance import schemas
 from keyhall.features.compliance.schemas import LicenseProblem
 from keyhall.features.compliance.service import people
 from keyhall.features.licenses.models import (
-    EXPIRING_PERIOD,
     INSURANCE_TITLE,
     IS_CURRENT,
+    IS_EXPIRED,
+    IS_EXPIRING,
     License,
     LicenseKind,
 )
@@ -41,13 +42,10 @@ def build_problem_conditions(
     match_any_entry: Callable[[ColumnElement[bool]], ColumnElement[bool]],
 ) -> dict[LicenseProblem, ColumnElement[bool]]:
     """The conditions need an outer join to Office, whose zone decides the date."""
-    today = PROFILE_CURRENT_DATE
     lacks_kind = or_(*(~match_any_entry(License.kind == kind) for kind in LicenseKind))
     return {
-        LicenseProblem.EXPIRED: match_any_entry(License.expires_on < today),
-        LicenseProblem.EXPIRING: match_any_entry(
-            License.expires_on.between(today, today + EXPIRING_PERIOD)
-        ),
+        LicenseProblem.EXPIRED: match_any_entry(IS_EXPIRED),
+        LicenseProblem.EXPIRING: match_any_entry(IS_EXPIRING),
         LicenseProblem.MISSING: IS_AGENT & lacks_kind,
         LicenseProblem.UNVERIFIED: match_any_entry(License.verified_at.is_(None)),
     }
@@ -58,10 +56,16 @@ def match_grouped_holder(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     return func.bool_or(License.id.is_not(None) & condition)
 
 
+PROBLEM_CONDITIONS = build_problem_conditions(match_holder)
+PROBLEM_FLAGS = [
+    condition.label(problem)
+    for problem, condition in build_problem_conditions(match_grouped_holder).items()
+]
+
+
 def count_problems(groups: schemas.GroupFilter) -> schemas.LicenseRosterCounts:
-    conditions = build_problem_conditions(match_grouped_holder)
     flags = (
-        select(*(condition.label(problem) for problem, condition in conditions.items()))
+        select(*PROBLEM_FLAGS)
         .outerjoin_from(Profile, Office)
         .outerjoin(License, (License.profile_id == Profile.id) & IS_CURRENT)
         .where(Profile.active, *people.match_groups(groups))
@@ -75,9 +79,7 @@ def count_problems(groups: schemas.GroupFilter) -> schemas.LicenseRosterCounts:
 def select_holders(roster_filter: schemas.LicenseRosterFilter) -> Select[Profile]:
     """Staff and admins need no license, so they appear only with an entry."""
     problem = roster_filter.problem
-    condition = (
-        build_problem_conditions(match_holder)[problem] if problem else IS_AGENT | match_holder()
-    )
+    condition = PROBLEM_CONDITIONS[problem] if problem else IS_AGENT | match_holder()
     return (
         select(Profile)
         .outerjoin(Office)
