@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, SQLColumnExpression, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, SQLColumnExpression, bindparam, select
 
 from keyhall.core.audit import FieldChange, record_audit_event
 from keyhall.core.clock import get_current_time
@@ -16,6 +16,8 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.confirmations.models import Confirmation, MustRead, MustReadKind
 from keyhall.features.confirmations.schemas import MustReadState
 from keyhall.features.notifications.models import NotificationKind
+from keyhall.features.notifications.service.corrections import replace_broadcast_body
+from keyhall.features.notifications.service.inbox import mark_notifications_read
 from keyhall.features.notifications.service.sending import NotificationContent, notify_everyone
 
 ProfileId = SQLColumnExpression[UUID] | UUID
@@ -57,7 +59,7 @@ def select_confirmation_time(profile_id: ProfileId) -> ScalarSelect[datetime]:
 
 
 def select_state(
-    subject_id: SQLColumnExpression[UUID] | UUID, reader_id: ProfileId
+    subject_id: SQLColumnExpression[UUID], reader_id: ProfileId
 ) -> Select[*tuple[Any, ...]]:
     """Select the fields of MustReadState; no row unless confirmation is required."""
     return select(
@@ -67,14 +69,20 @@ def select_state(
     ).where(MustRead.id == subject_id, MustRead.is_required)
 
 
+SELECT_STATE = select_state(bindparam("subject_id"), bindparam("reader_id"))
+
+
 def find_state(subject_id: UUID, reader: Profile) -> MustReadState | None:
-    row = get_session().execute(select_state(subject_id, reader.id)).first()
+    parameters = {"subject_id": subject_id, "reader_id": reader.id}
+    row = get_session().execute(SELECT_STATE, parameters).first()
     return MustReadState.model_validate(row) if row else None
 
 
 def get_state(must_read: MustRead, reader: Profile) -> MustReadState:
-    row = get_session().execute(select_state(must_read.id, reader.id)).one()
-    return MustReadState.model_validate(row)
+    state = find_state(must_read.id, reader)
+    if state is None:
+        raise NotFoundError(f"MustRead id={must_read.id} has is_required=False")
+    return state
 
 
 def record_must_read_event(
@@ -90,6 +98,16 @@ def record_must_read_event(
     )
 
 
+def build_request(must_read: MustRead, *, is_repeated: bool = False) -> NotificationContent:
+    return NotificationContent(
+        NotificationKind.COMPLIANCE,
+        "Updated: please confirm again" if is_repeated else "Please read and confirm",
+        must_read.title,
+        must_read.path,
+        deduplication_key=f"must-read:{must_read.id}:{must_read.required_revision}",
+    )
+
+
 def request_confirmations(must_read: MustRead, requester: Profile) -> None:
     """Ask everyone but `requester` to confirm the current revision."""
     previous_revision = must_read.required_revision if must_read.requested_at else None
@@ -102,13 +120,7 @@ def request_confirmations(must_read: MustRead, requester: Profile) -> None:
         "requested_again" if previous_revision else "requested",
         revision=FieldChange(before=previous_revision, after=must_read.revision),
     )
-    content = NotificationContent(
-        NotificationKind.COMPLIANCE,
-        "Updated: please confirm again" if previous_revision else "Please read and confirm",
-        must_read.title,
-        must_read.path,
-        deduplication_key=f"must-read:{must_read.id}:{must_read.revision}",
-    )
+    content = build_request(must_read, is_repeated=previous_revision is not None)
     notify_everyone(content, excluded_profile_id=requester.id)
 
 
@@ -130,7 +142,7 @@ def synchronize_must_read(
     elif must_read.kind != subject.kind:
         raise IdInUseError(f"id={subject.id} belongs to a {must_read.kind}")
 
-    was_active = must_read.is_active
+    was_active, previous_title = must_read.is_active, must_read.title
     # Staff read this title, and must not learn that of an unpublished edit.
     if subject.is_published or must_read.requested_at is None:
         must_read.title = subject.title
@@ -143,6 +155,8 @@ def synchronize_must_read(
         request_confirmations(must_read, actor)
     elif was_active and not must_read.is_active:
         record_must_read_event(must_read, actor, "requirement_ended")
+    if was_active and must_read.title != previous_title:
+        replace_broadcast_body(build_request(must_read))
 
 
 def lock_active_must_read(must_read_id: UUID) -> MustRead:
@@ -163,6 +177,7 @@ def confirm_reading(must_read_id: UUID, reader: Profile, revision: int) -> MustR
         must_read=must_read, profile_id=reader.id, revision=revision, title=must_read.title
     )
     state.confirmed_at = add_record(confirmation).confirmed_at
+    mark_notifications_read(reader, path=must_read.path)
     return state
 
 

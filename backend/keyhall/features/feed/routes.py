@@ -28,7 +28,7 @@ blueprint = APIBlueprint("feed", __name__)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(schemas.PostPage)
 def list_posts(query: PageQuery) -> Response:
-    page = listing.list_posts(get_current_profile(), query)
+    page = schemas.PostPage.model_validate(listing.list_posts(get_current_profile(), query))
     # One pass; APIFlask would build dictionaries and then encode them.
     return Response(page.model_dump_json(by_alias=True), mimetype="application/json")
 

@@ -60,6 +60,7 @@ class UpdatePostRequest(PatchRequest, OptionalPostFields):
 class PollOption(ResponseModel):
     id: UUID
     label: str
+    position: int = Field(description="Counts from 0. Options are listed in this order.")
     vote_count: int
 
 

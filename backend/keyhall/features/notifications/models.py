@@ -24,6 +24,7 @@ class Notification(Base):
     __table_args__ = (
         UniqueConstraint("profile_id", "deduplication_key"),
         Index(None, "profile_id", "created_at", "id"),
+        Index(None, "path", "deduplication_key"),
         Index("ix_notifications_unread", "profile_id", postgresql_where=text("read_at IS NULL")),
     )
 
@@ -33,7 +34,7 @@ class Notification(Base):
     kind: Mapped[NotificationKind]
     title: Mapped[str]
     body: Mapped[str]
-    path: Mapped[str] = mapped_column(index=True)
+    path: Mapped[str]
     deduplication_key: Mapped[str | None]
     created_at: Mapped[CreationTime]
     read_at: Mapped[datetime | None]

@@ -29,7 +29,7 @@ def count_unread_notifications() -> schemas.UnreadNotificationCount:
 @blueprint.input(schemas.MarkNotificationsReadRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def mark_notifications_read(body: schemas.MarkNotificationsReadRequest) -> None:
-    inbox.mark_notifications_read(get_current_profile(), body.ids)
+    inbox.mark_notifications_read(get_current_profile(), notification_ids=body.ids, path=body.path)
 
 
 @blueprint.put("/me/push-token")

@@ -31,6 +31,9 @@ class MarkNotificationsReadRequest(RequestModel):
     ids: list[UUID] | None = Field(
         default=None, max_length=MAX_PAGE_SIZE, description="Omit to mark all as read."
     )
+    path: str | None = Field(
+        default=None, max_length=2000, description="Marks only those that open this app route."
+    )
 
 
 class PushTokenRequest(RequestModel):

@@ -12,7 +12,7 @@ from tests.features.confirmations.factories import (
     create_must_read_article,
     publish_must_read,
 )
-from tests.features.feed.factories import list_notification_titles
+from tests.features.feed.factories import list_notification_bodies, list_notification_titles
 from tests.support.concurrency import run_concurrently
 from tests.support.database import list_records, open_session
 
@@ -164,3 +164,19 @@ def test_archiving_article_withdraws_its_notifications(admin_client, agent_clien
     admin_client.patch(f"/articles/{article_id}", json={"archived": True})
 
     assert list_notification_titles(agent_client) == []
+
+
+def test_edit_replaces_text_of_request(agent_client, staff_client, run_tasks, post_id):
+    run_tasks()
+
+    edit_post(staff_client, post_id)
+
+    assert list_notification_bodies(agent_client) == ["Corrected agreement"]
+
+
+def test_confirming_marks_request_read(agent_client, run_tasks, post_id):
+    run_tasks()
+
+    confirm_reading(agent_client, post_id)
+
+    assert agent_client.get("/notifications/unread-count").json["count"] == 0

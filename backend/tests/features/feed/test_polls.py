@@ -1,4 +1,5 @@
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -114,3 +115,17 @@ def test_admin_cannot_see_voter(agent_client, admin_client, agent, poll):
     cast_vote(agent_client, poll, 0)
 
     assert str(agent.id) not in admin_client.get(poll.path).text
+
+
+def test_rejected_option_leaves_previous_vote(agent_client, poll):
+    cast_vote(agent_client, poll, 0)
+
+    agent_client.put(f"{poll.path}/vote", json={"optionId": str(uuid4())})
+
+    assert list_vote_counts(agent_client.get(poll.path).json) == [1, 0, 0]
+
+
+def test_repeated_vote_keeps_poll_version(agent_client, poll):
+    cast_vote(agent_client, poll, 1)
+
+    assert cast_vote(agent_client, poll, 1).json["pollVersion"] == 1

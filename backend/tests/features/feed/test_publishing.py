@@ -40,7 +40,8 @@ def test_poll_options_keep_their_order(staff_client):
 
     response = staff_client.post("/posts", json=POLL | {"pollOptions": labels})
 
-    assert [option["label"] for option in response.json["pollOptions"]] == labels
+    options = response.json["pollOptions"]
+    assert [(option["position"], option["label"]) for option in options] == list(enumerate(labels))
 
 
 def test_body_of_maximum_length_is_accepted(staff_client):

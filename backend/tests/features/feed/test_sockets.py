@@ -19,7 +19,7 @@ def test_poll_update_names_no_voter(agent_client, staff_client, staff, connect_s
 
     update = socket.receive("poll:update")
     assert set(update) == {"postId", "pollOptions", "pollClosesAt", "pollVersion"}
-    assert set(update["pollOptions"][1]) == {"id", "label", "voteCount"}
+    assert set(update["pollOptions"][1]) == {"id", "label", "position", "voteCount"}
 
 
 def test_poll_version_increases_with_each_vote(agent_client, staff, connect_socket):

@@ -6,8 +6,9 @@ import pytest
 
 from keyhall.core.database import open_transaction
 from keyhall.core.interfaces.push import PushDeliveryError, PushGatewayUnavailableError
-from keyhall.features.notifications.models import NotificationKind, PendingPush
+from keyhall.features.notifications.models import Notification, NotificationKind, PendingPush
 from keyhall.features.notifications.service import corrections, sending
+from keyhall.features.notifications.service.inbox import RETENTION_PERIOD
 from tests.features.accounts.factories import create_profile
 from tests.support.database import assert_max_queries, list_records
 
@@ -58,6 +59,27 @@ def test_marking_read_leaves_other_notifications_unread(notify_profile, agent, a
     agent_client.post("/notifications/read", json={"ids": [notification_id]})
 
     assert get_unread_count(agent_client) == 1
+
+
+def test_marking_path_read_leaves_other_paths_unread(notify_profile, agent, agent_client):
+    notify_profile(agent)
+    notify_profile(agent, replace(CONTENT, path="/training"))
+
+    agent_client.post("/notifications/read", json={"path": "/training"})
+
+    items = agent_client.get("/notifications").json["items"]
+    assert [item["path"] for item in items if not item["readAt"]] == [CONTENT.path]
+
+
+def test_old_notifications_are_deleted(notify_profile, agent, run_tasks, clock):
+    notify_profile(agent, replace(CONTENT, title="Old"))
+    clock.shift(RETENTION_PERIOD)
+    notify_profile(agent, replace(CONTENT, title="Recent"))
+    clock.shift(timedelta(days=1))
+
+    run_tasks("notifications.delete_old")
+
+    assert [notification.title for notification in list_records(Notification)] == ["Recent"]
 
 
 def test_notification_reaches_only_its_recipients_socket(

@@ -1,15 +1,15 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
-from sqlalchemy.orm import Bundle
+from sqlalchemy import bindparam, select
 
 from keyhall.core.audit import record_audit_event
 from keyhall.core.clock import get_current_time
 from keyhall.core.errors import ForbiddenError, NotFoundError
-from keyhall.core.pagination import Page, PageQuery, RowPager
+from keyhall.core.json_rows import JsonPager, nest_row
+from keyhall.core.pagination import Page, PageQuery
 from keyhall.core.records import add_record, find_repeated_create, get_record
 from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
+from keyhall.features.feed import schemas
 from keyhall.features.feed.models import Comment, Post
 from keyhall.features.feed.service.lookup import can_manage_post, get_headline, get_post
 from keyhall.features.notifications.models import NotificationKind
@@ -19,23 +19,25 @@ from keyhall.features.notifications.service.corrections import (
 )
 from keyhall.features.notifications.service.sending import NotificationContent, notify_profiles
 
-COMMENT_PAGER = RowPager(
+SELECT_AUTHOR = (
+    select(*PERSON_SUMMARY_COLUMNS).where(Profile.id == Comment.author_id).correlate(Comment)
+)
+COMMENT_PAGER = JsonPager(
+    schemas.Comment,
     select(
         Comment.id,
         Comment.post_id,
         Comment.author_id,
-        Bundle[Any]("author", *PERSON_SUMMARY_COLUMNS),
+        nest_row(SELECT_AUTHOR).label("author"),
         Comment.body,
         Comment.created_at,
         Comment.edited_at,
-    )
-    .join(Comment.author)
-    .where(Comment.post_id == bindparam("post_id"), Comment.deleted_at.is_(None)),
-    [Comment.created_at, Comment.id],
+    ).where(Comment.post_id == bindparam("post_id"), Comment.deleted_at.is_(None)),
+    ["created_at", "id"],
 )
 
 
-def list_comments(post_id: UUID, query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
+def list_comments(post_id: UUID, query: PageQuery) -> Page[schemas.Comment]:
     get_post(post_id)
     return COMMENT_PAGER.fetch_page(query, post_id=post_id)
 

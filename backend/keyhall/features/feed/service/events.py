@@ -1,15 +1,16 @@
 """RSVPs, and the notifications to an event's attendees."""
 
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import bindparam, select
 
 from keyhall.core.clock import format_time_range, get_current_time
 from keyhall.core.database import get_session
-from keyhall.core.pagination import Page, PageQuery, fetch_row_page
+from keyhall.core.json_rows import JsonPager
+from keyhall.core.pagination import Page, PageQuery
 from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
+from keyhall.features.accounts.schemas import PersonSummary
 from keyhall.features.feed import schemas
 from keyhall.features.feed.errors import EventEndedError
 from keyhall.features.feed.models import Post, PostType, Rsvp, RsvpStatus
@@ -23,6 +24,14 @@ from keyhall.features.notifications.service.sending import (
 REMINDER_LEAD_TIME = timedelta(hours=1)
 SCHEDULE_FIELD_NAMES = frozenset({"event_start", "event_end", "location"})
 FEED_PATH = "/"
+
+ATTENDEE_PAGER = JsonPager(
+    PersonSummary,
+    select(*PERSON_SUMMARY_COLUMNS, Rsvp.created_at, Rsvp.user_id)
+    .join(Rsvp, Rsvp.user_id == Profile.id)
+    .where(Rsvp.post_id == bindparam("post_id"), Rsvp.status == bindparam("status")),
+    ["created_at", "user_id"],
+)
 
 
 def get_event_times(post: Post) -> tuple[datetime, datetime]:
@@ -75,16 +84,9 @@ def withdraw_rsvps(profile: Profile) -> None:
         session.delete(rsvp)
 
 
-def list_attendees(
-    post_id: UUID, status: RsvpStatus, query: PageQuery
-) -> Page[Row[*tuple[Any, ...]]]:
+def list_attendees(post_id: UUID, status: RsvpStatus, query: PageQuery) -> Page[PersonSummary]:
     get_post(post_id, PostType.EVENT)
-    statement = (
-        select(*PERSON_SUMMARY_COLUMNS)
-        .join(Rsvp, Rsvp.user_id == Profile.id)
-        .where(Rsvp.post_id == post_id, Rsvp.status == status)
-    )
-    return fetch_row_page(statement, [Rsvp.created_at, Rsvp.user_id], query)
+    return ATTENDEE_PAGER.fetch_page(query, post_id=post_id, status=status)
 
 
 def notify_attendees(

@@ -29,7 +29,7 @@ from keyhall.features.media.models import MediaAudience, MediaKind
 from keyhall.features.media.service.access import attach_media, set_media_audience
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service.corrections import (
-    replace_content_body,
+    replace_broadcast_body,
     withdraw_notifications,
 )
 from keyhall.features.notifications.service.sending import NotificationContent, notify_everyone
@@ -161,7 +161,7 @@ def edit_post(
     if post.type == PostType.POLL:
         polls.publish_poll_update(post)
     if post.type == PostType.ANNOUNCEMENT:
-        replace_content_body(build_announcement(post))
+        replace_broadcast_body(build_announcement(post))
     if changes.keys() & events.SCHEDULE_FIELD_NAMES:
         events.notify_event_moved(post, editor)
 

@@ -6,16 +6,16 @@ from sqlalchemy.dialects.postgresql import insert
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.realtime import emit_to_profiles
-from keyhall.core.records import IdInUseError, get_record
+from keyhall.core.records import IdInUseError
 from keyhall.features.accounts.models import Profile
 from keyhall.features.media.models import MediaAudience, MediaKind
 from keyhall.features.media.service.access import attach_media
 from keyhall.features.messages import schemas
 from keyhall.features.messages.errors import RecipientDeactivatedError
 from keyhall.features.messages.models import Conversation, ConversationMember, Message
-from keyhall.features.messages.service.listing import build_message, get_conversation
+from keyhall.features.messages.service.listing import find_message
 from keyhall.features.messages.service.membership import lock_conversation, start_conversation
-from keyhall.features.notifications.service.sending import queue_pushes
+from keyhall.features.notifications.service.sending import queue_push
 
 PHOTO_PUSH_BODY = "Sent a photo"
 
@@ -58,11 +58,10 @@ APPEND_MESSAGE = select(INSERTED_MESSAGE.c.sequence).add_cte(UPDATE_CONVERSATION
 def get_repeated_message(
     message_id: UUID, conversation_id: UUID, sender: Profile
 ) -> schemas.Message:
-    message = get_record(Message, message_id)
-    if message.sender_id != sender.id or message.conversation_id != conversation_id:
+    message = find_message(conversation_id, message_id)
+    if message is None or message.sender_id != sender.id:
         raise IdInUseError(f"Message id={message_id} has another sender or conversation")
-    conversation = get_conversation(conversation_id, sender)
-    return build_message(message, {conversation.peer.id: conversation.peer_read_sequence})
+    return message
 
 
 def send_message(
@@ -102,7 +101,7 @@ def send_message(
     message = schemas.Message.model_validate({**values, "read_by": [sender.id]})
     emit_to_profiles("message:new", message, [sender.id, recipient_id])
     path = f"/conversations/{conversation_id}"
-    queue_pushes([recipient_id], sender.name, text or PHOTO_PUSH_BODY, path)
+    queue_push(recipient_id, sender.name, text or PHOTO_PUSH_BODY, path)
     return message
 
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import commit_transaction, get_session
@@ -69,13 +69,15 @@ def reschedule_or_delete_pushes(
 ) -> None:
     """Schedule a retry for `unreached_profile_ids` and delete the other pushes."""
     now = get_current_time()
+    finished_ids = []
     for push in pushes:
         if push.profile_id in unreached_profile_ids and push.failure_count < MAX_PUSH_FAILURE_COUNT:
             multiplier = min(2**push.failure_count, MAX_RETRY_DELAY / FIRST_RETRY_DELAY)
             push.due_at = now + FIRST_RETRY_DELAY * multiplier
             push.failure_count += 1
         else:
-            get_session().delete(push)
+            finished_ids.append(push.id)
+    get_session().execute(delete(PendingPush).where(PendingPush.id.in_(finished_ids)))
 
 
 def deliver_pushes() -> None:

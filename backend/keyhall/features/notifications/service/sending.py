@@ -57,30 +57,40 @@ def emit_notifications_changed(profile_ids: Collection[UUID]) -> None:
     emit_to_profiles("notifications:changed", NotificationsChangedEvent(), profile_ids)
 
 
-def queue_pushes(profile_ids: Collection[UUID], title: str, body: str, path: str) -> None:
+def queue_push(profile_id: UUID, title: str, body: str, path: str) -> None:
     """Push without an entry in the notification list, as for a message."""
-    if not profile_ids:
-        return
-    content = {
+    values = {
+        "profile_id": profile_id,
         "title": shorten_text(title),
         "body": shorten_text(body),
         "path": path,
         "due_at": get_current_time(),
     }
-    get_session().connection().execute(
-        INSERT_PUSH, [{"profile_id": profile_id, **content} for profile_id in profile_ids]
-    )
+    get_session().connection().execute(INSERT_PUSH, values)
     enqueue_task(DELIVER_PUSHES_TASK)
 
 
 def build_notification_insert(condition: ColumnElement[bool]) -> ReturningInsert[UUID]:
+    """Insert a notification and its push for each matching profile that lacks the notification."""
     values = [bindparam(f"new_{column.key}", type_=column.type) for column in CONTENT_COLUMNS]
     rows = select(Profile.id, *values).where(Profile.active, condition)
-    return (
+    notifications = (
         insert(Notification)
         .from_select([Notification.profile_id, *CONTENT_COLUMNS], rows)
         .on_conflict_do_nothing()
-        .returning(Notification.profile_id)
+        .returning(
+            Notification.profile_id,
+            Notification.title,
+            Notification.body,
+            Notification.path,
+            Notification.created_at.label("due_at"),
+        )
+        .cte()
+    )
+    return (
+        insert(PendingPush)
+        .from_select(notifications.c.keys(), select(notifications))
+        .returning(PendingPush.profile_id)
     )
 
 
@@ -103,7 +113,8 @@ def insert_notifications(
     session = get_session()
     session.flush()
     profile_ids = session.connection().scalars(statement, parameters).all()
-    queue_pushes(profile_ids, content.title, content.body, content.path)
+    if profile_ids:
+        enqueue_task(DELIVER_PUSHES_TASK)
     emit_notifications_changed(profile_ids)
     return len(profile_ids)
 
