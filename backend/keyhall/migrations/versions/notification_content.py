@@ -3,7 +3,7 @@
 from alembic import op
 
 revision = "notification_content"
-down_revision = "compliance"
+down_revision = "question_keys"
 
 
 def upgrade() -> None:

@@ -62,7 +62,7 @@ SELECT_CONVERSATIONS = (
     .where(IS_OWN_MEMBERSHIP)
 )
 
-CONVERSATION_ID = bindparam("conversation_id")
+CONVERSATION_ID = bindparam("conversation_id", type_=Conversation.id.type)
 SELECT_MEMBERSHIP = select(ConversationMember.read_sequence).where(
     ConversationMember.conversation_id == CONVERSATION_ID, IS_OWN_MEMBERSHIP
 )

@@ -25,6 +25,9 @@ LOCK_CONVERSATION = (
     .where(Conversation.id == bindparam("conversation_id"), IS_OWN_MEMBERSHIP)
     .with_for_update(key_share=True, of=Conversation)
 )
+SELECT_CONVERSATION_ID = select(ConversationMember.conversation_id).where(
+    IS_OWN_MEMBERSHIP, ConversationMember.peer_id == bindparam("peer_id")
+)
 
 
 class LockedConversation(NamedTuple):
@@ -43,18 +46,18 @@ def lock_conversation(conversation_id: UUID, member: Profile) -> LockedConversat
 
 
 def find_conversation_id(profile_id: UUID, peer_id: UUID) -> UUID | None:
-    return get_session().scalar(
-        select(ConversationMember.conversation_id).where(
-            ConversationMember.profile_id == profile_id, ConversationMember.peer_id == peer_id
-        )
-    )
+    parameters = {"profile_id": profile_id, "peer_id": peer_id}
+    return get_session().scalar(SELECT_CONVERSATION_ID, parameters)
 
 
 def start_conversation(profile: Profile, peer_id: UUID) -> UUID:
     """Return the ID of the pair's one conversation, creating it if they have none."""
     if peer_id == profile.id:
         raise SelfConversationError(f"profile_id={peer_id} cannot message itself")
+    if conversation_id := find_conversation_id(profile.id, peer_id):
+        return conversation_id
     acquire_transaction_lock(f"conversation:{min(profile.id, peer_id)}:{max(profile.id, peer_id)}")
+    # The previous holder of the lock may have created it.
     if conversation_id := find_conversation_id(profile.id, peer_id):
         return conversation_id
     if not get_record(Profile, peer_id).active:
