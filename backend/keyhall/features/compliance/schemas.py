@@ -194,3 +194,5 @@ class TodayItem(ResponseModel):
 
 class Today(ResponseModel):
     items: list[TodayItem]
+    # What an agent must have on file and has not.
+    missing_license_kinds: list[LicenseKind]

@@ -27,6 +27,10 @@ def list_items(client, field_name="title"):
     return [item[field_name] for item in client.get("/today").json["items"]]
 
 
+def list_missing_license_kinds(client):
+    return client.get("/today").json["missingLicenseKinds"]
+
+
 @pytest.fixture
 def _staff_tasks(office, staff, agent, admin, admin_client):
     book_room(office, staff, "Boardroom", 2)
@@ -38,8 +42,8 @@ def _staff_tasks(office, staff, agent, admin, admin_client):
 
 
 @pytest.mark.usefixtures("_staff_tasks")
-def test_one_query_loads_every_kind(staff_client):
-    with assert_max_queries(2):
+def test_every_kind_is_listed_in_order(staff_client):
+    with assert_max_queries(3):
         kinds = list_items(staff_client, "kind")
 
     assert kinds == ["booking", "escalation", "training", "post", "article", "license"]
@@ -94,3 +98,19 @@ def test_expiring_period_starts_on_office_date(create_client, agent, clock):
     save(entry)
 
     assert list_items(create_client(agent)) == []
+
+
+def test_agent_is_asked_for_kind_that_is_not_on_file(agent, agent_client):
+    create_license(agent)
+
+    assert list_missing_license_kinds(agent_client) == ["insurance"]
+
+
+def test_removed_license_counts_as_missing(agent, agent_client):
+    agent_client.delete(f"/licenses/{create_license(agent).id}")
+
+    assert list_missing_license_kinds(agent_client) == ["real_estate", "insurance"]
+
+
+def test_staff_are_asked_for_no_license(staff_client):
+    assert list_missing_license_kinds(staff_client) == []

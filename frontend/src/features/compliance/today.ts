@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/Icon';
-import { describeExpiry } from '@/features/licenses/labels';
+import { describeExpiry, LICENSE_KINDS, type LicenseKind } from '@/features/licenses/labels';
 import {
   countDaysUntil,
   formatClockTime,
@@ -18,7 +18,16 @@ import {
 import { formatCount } from '@/lib/text';
 import type { Accent } from '@/theme/tokens';
 
-export type TodayItem = Schemas['TodayItem'];
+interface MissingLicenseItem {
+  kind: 'missing_license';
+  id: LicenseKind;
+  title: string;
+  kindCount: number;
+}
+
+type RecordItem = Schemas['TodayItem'];
+
+export type TodayItem = RecordItem | MissingLicenseItem;
 
 export interface TodayLine {
   sectionTitle: string;
@@ -31,7 +40,18 @@ export interface TodayLine {
   summary: string;
 }
 
-function describeBooking({ title, time, timeZone }: TodayItem): TodayLine {
+/** A response that an earlier app version cached has no `missingLicenseKinds`. */
+export function listTodayItems({ items, missingLicenseKinds = [] }: Schemas['Today']): TodayItem[] {
+  const missingItems = missingLicenseKinds.map((licenseKind): MissingLicenseItem => ({
+    kind: 'missing_license',
+    id: licenseKind,
+    title: LICENSE_KINDS[licenseKind].label,
+    kindCount: missingLicenseKinds.length,
+  }));
+  return [...items, ...missingItems];
+}
+
+function describeBooking({ title, time, timeZone }: RecordItem): TodayLine {
   const start = time ?? Date.now();
   const zone = timeZone ?? undefined;
   const clockTime = formatClockTime(start, zone);
@@ -47,7 +67,7 @@ function describeBooking({ title, time, timeZone }: TodayItem): TodayLine {
   };
 }
 
-function describeTraining({ id, kindCount }: TodayItem, day: string, dayCount: number): TodayLine {
+function describeTraining({ id, kindCount }: RecordItem, day: string, dayCount: number): TodayLine {
   const dueText = formatUpcomingDay(day, dayCount);
   const isOverdue = dayCount < 0;
   const courseSummary = isOverdue ? '1 course overdue' : `1 course due ${dueText}`;
@@ -61,7 +81,7 @@ function describeTraining({ id, kindCount }: TodayItem, day: string, dayCount: n
   };
 }
 
-function describeLicense({ id, title }: TodayItem, day: string, dayCount: number): TodayLine {
+function describeLicense({ id, title }: RecordItem, day: string, dayCount: number): TodayLine {
   return {
     sectionTitle: 'Licenses',
     icon: 'award',
@@ -72,8 +92,23 @@ function describeLicense({ id, title }: TodayItem, day: string, dayCount: number
   };
 }
 
+function describeMissingLicense({ id, kindCount }: MissingLicenseItem): TodayLine {
+  const name = id === 'insurance' ? 'E&O insurance' : 'license';
+  return {
+    sectionTitle: 'Licenses',
+    icon: LICENSE_KINDS[id].icon,
+    tone: 'warning',
+    href: `/licenses/new?kind=${id}`,
+    detail: 'Not on file yet. Add it to be reminded before it expires.',
+    summary: `Add your ${kindCount > 1 ? 'license and E&O insurance' : name}`,
+  };
+}
+
 /** `timeZone` is that of the reader's office, which decides what day it is. */
 export function describeItem(item: TodayItem, timeZone: string): TodayLine {
+  if (item.kind === 'missing_license') {
+    return describeMissingLicense(item);
+  }
   const { kind, id, kindCount } = item;
   const day = item.day ?? getDateKey(Date.now(), timeZone);
   const age = formatRelativeTime(item.time ?? Date.now());
@@ -126,7 +161,7 @@ export function summarizeToday(items: readonly TodayItem[], timeZone: string) {
   }
   const { icon, summary, detail } = describeItem(firstItem, timeZone);
   const otherSummaries = otherItems.map((item) => describeItem(item, timeZone).summary);
-  const isTitleInSummary = firstItem.kind === 'booking' || firstItem.kind === 'license';
+  const isTitleInSummary = ['booking', 'license', 'missing_license'].includes(firstItem.kind);
   const ownSubtitle = isTitleInSummary ? detail : firstItem.title;
   return { icon, title: summary, subtitle: otherSummaries.join(' · ') || ownSubtitle };
 }

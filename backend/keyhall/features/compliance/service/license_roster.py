@@ -1,7 +1,7 @@
 """Whose licenses and insurance are expired, expiring, missing or unverified."""
 
 from collections import defaultdict
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Collection, Iterator, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, exists, func, or_, select
@@ -88,13 +88,16 @@ def select_holders(roster_filter: schemas.LicenseRosterFilter) -> Select[Profile
     )
 
 
-def build_holder(profile: Profile, entries: Sequence[License]) -> schemas.LicenseHolder:
+def list_missing_kinds(profile: Profile, held_kinds: Collection[LicenseKind]) -> list[LicenseKind]:
     required_kinds = list(LicenseKind) if profile.role == Role.AGENT else []
-    held_kinds = {entry.kind for entry in entries}
+    return [kind for kind in required_kinds if kind not in held_kinds]
+
+
+def build_holder(profile: Profile, entries: Sequence[License]) -> schemas.LicenseHolder:
     return schemas.LicenseHolder(
         profile=ProfileSchema.from_model(profile),
         licenses=list(map(LicenseSummary.model_validate, entries)),
-        missing_kinds=[kind for kind in required_kinds if kind not in held_kinds],
+        missing_kinds=list_missing_kinds(profile, {entry.kind for entry in entries}),
     )
 
 

@@ -1,4 +1,4 @@
-"""What needs one person now. Every feed load runs this, so it is one prebuilt statement."""
+"""What needs one person now. Every feed load runs this, so its statements are prebuilt."""
 
 from datetime import timedelta
 from typing import Any
@@ -25,6 +25,7 @@ from keyhall.features.accounts.models import PROFILE_CURRENT_DATE, Office, Profi
 from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space
 from keyhall.features.bookings.slots import MAX_BOOKING_DURATION
 from keyhall.features.compliance.schemas import Today, TodayItem, TodayItemKind
+from keyhall.features.compliance.service.license_roster import list_missing_kinds
 from keyhall.features.confirmations.models import MustRead, MustReadKind
 from keyhall.features.confirmations.service import select_confirmation_time
 from keyhall.features.escalations.models import IS_OPEN, Escalation
@@ -124,10 +125,16 @@ ITEMS = union_all(
     ),
 ).subquery()
 SELECT_ITEMS = select(ITEMS).order_by(ITEMS.c.day, ITEMS.c.time, ITEMS.c.id)
+SELECT_HELD_KINDS = select(License.kind).where(IS_CURRENT, License.profile_id == PROFILE_ID)
 KIND_INDEXES = {kind: index for index, kind in enumerate(TodayItemKind)}
 
 
 def load_today(profile: Profile) -> Today:
     parameters = {"profile_id": profile.id, "is_staff": profile.is_staff, "now": get_current_time()}
-    items = map(TodayItem.model_validate, get_session().execute(SELECT_ITEMS, parameters))
-    return Today(items=sorted(items, key=lambda item: KIND_INDEXES[item.kind]))
+    session = get_session()
+    items = map(TodayItem.model_validate, session.execute(SELECT_ITEMS, parameters))
+    held_kinds = set(session.scalars(SELECT_HELD_KINDS, parameters))
+    return Today(
+        items=sorted(items, key=lambda item: KIND_INDEXES[item.kind]),
+        missing_license_kinds=list_missing_kinds(profile, held_kinds),
+    )

@@ -20,7 +20,11 @@ export function TodayCard({ items = [] }: { items?: readonly TodayItem[] }) {
       accessibilityLabel={`Today: ${summary.title}, ${summary.subtitle}`}
       onPress={() => router.push('/today')}
     >
-      <ListItem {...summary} trailing={<Icon name="chevron-right" tone="muted" />} />
+      <ListItem
+        {...summary}
+        subtitleLineCount={3}
+        trailing={<Icon name="chevron-right" tone="muted" />}
+      />
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { useToday } from '../useToday';
 export function TodayScreen() {
   const { timeZone } = useCurrentProfile();
   const today = useToday();
-  const items = today.data?.items ?? [];
+  const items = today.data ?? [];
   const unlistedCount = countUnlistedItems(items);
 
   return (
@@ -43,7 +43,7 @@ export function TodayScreen() {
         icon: 'check-circle',
         tone: 'success',
         title: 'You’re all caught up',
-        message: 'Bookings, training, must-reads and expiring licenses appear here.',
+        message: 'Bookings, training, must-reads and license reminders appear here.',
       }}
     />
   );

@@ -61,7 +61,7 @@ export function FeedScreen() {
       floatingAction={canPublish ? NEW_POST_ACTION : undefined}
       header={
         <>
-          <TodayCard items={today.data?.items} />
+          <TodayCard items={today.data} />
           <LiveBanner />
         </>
       }

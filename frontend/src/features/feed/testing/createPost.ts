@@ -38,8 +38,8 @@ export function createPost(overrides: Partial<Post> = {}): Post {
 
 export function createPollOptions(mondayCount: number, fridayCount: number) {
   return [
-    { id: 'monday', label: 'Monday', voteCount: mondayCount },
-    { id: 'friday', label: 'Friday', voteCount: fridayCount },
+    { id: 'monday', label: 'Monday', position: 0, voteCount: mondayCount },
+    { id: 'friday', label: 'Friday', position: 1, voteCount: fridayCount },
   ];
 }
 
