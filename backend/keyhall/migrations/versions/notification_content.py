@@ -3,7 +3,7 @@
 from alembic import op
 
 revision = "notification_content"
-down_revision = "question_keys"
+down_revision = "profile_unique_indexes"
 
 
 def upgrade() -> None:
