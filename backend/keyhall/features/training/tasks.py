@@ -1,9 +1,9 @@
 from datetime import time
 
 from keyhall.core.tasks import BackgroundTask
-from keyhall.features.training.service.completion import mark_overdue
 from keyhall.features.training.service.enrollment import renew_yearly_assignments
 from keyhall.features.training.service.notifications import send_reminders
+from keyhall.features.training.service.overdue import mark_overdue
 
 # The two that notify run in the morning, so that no push is sent at night.
 TASKS = [

@@ -36,7 +36,7 @@ def test_learner_route_query_count(agent_client, agent, admin, assignment, path)
     for _ in range(4):
         create_assignment(create_course(admin, [build_video()]), agent)
 
-    with assert_max_queries(4):
+    with assert_max_queries(3):
         assert agent_client.get(path.format(id=assignment.id)).status_code == 200
 
 
@@ -44,6 +44,14 @@ def test_list_marks_lapsed_assignment_overdue(clock, agent_client, assignment):
     clock.shift(timedelta(days=15))
 
     assert agent_client.get("/assignments").json["items"][0]["status"] == "overdue"
+
+
+def test_detail_marks_lapsed_assignment_overdue(clock, agent_client, assignment):
+    clock.shift(timedelta(days=15))
+
+    response = agent_client.get(f"/assignments/{assignment.id}")
+
+    assert response.json["status"] == reload(assignment).status == "overdue"
 
 
 def test_nightly_task_marks_lapsed_assignment_overdue(clock, run_tasks, assignment):
@@ -73,6 +81,20 @@ def test_learner_responses_omit_correct_index(agent_client, assignment, quiz):
 
     assert {response.status_code for response in responses} == {200}
     assert not any("correctIndex" in response.text for response in responses)
+
+
+def test_video_is_not_found_as_quiz(agent_client, assignment, video):
+    assert agent_client.get(f"/assignments/{assignment.id}/quizzes/{video.id}").status_code == 404
+
+
+def test_quiz_of_unpublished_course_is_not_found_after_completion(
+    admin_client, agent_client, course, assignment, quiz, complete_course
+):
+    complete_course()
+
+    admin_client.patch(f"/courses/{course.id}", json={"published": False})
+
+    assert agent_client.get(f"/assignments/{assignment.id}/quizzes/{quiz.id}").status_code == 404
 
 
 @pytest.mark.parametrize("suffix", ["", "/attempts", "/certificate"])

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -181,8 +182,21 @@ def test_course_list_query_count(admin_client, admin, assignment):
     for _ in range(4):
         create_course(admin, [build_video()])
 
-    with assert_max_queries(4):
+    with assert_max_queries(3):
         assert len(admin_client.get("/courses").json["items"]) == 5
+
+
+def test_course_detail_query_count(admin_client, course, assignment):
+    with assert_max_queries(5):
+        assert admin_client.get(f"/courses/{course.id}").status_code == 200
+
+
+def test_counts_show_lapsed_assignment_as_overdue(clock, admin_client, course, assignment):
+    clock.shift(timedelta(days=15))
+
+    counts = admin_client.get(f"/courses/{course.id}").json["counts"]
+
+    assert (counts["assigned"], counts["overdue"]) == (0, 1)
 
 
 def test_creation_is_audited_with_pass_mark(admin_client):

@@ -16,7 +16,7 @@ from tests.features.training.factories import (
     watch_video,
 )
 from tests.support.concurrency import run_concurrently
-from tests.support.database import list_records, reload
+from tests.support.database import list_records, reload, save
 
 
 def get_module(response, index):
@@ -124,6 +124,41 @@ def test_repeated_attempt_id_is_stored_once(agent_client, assignment, quiz):
     second = answer_quiz(agent_client, assignment, quiz, 2, attemptId=attempt_id)
 
     assert second.json == first.json
+
+
+def test_repeated_attempt_returns_first_result_after_quiz_edit(agent_client, assignment, quiz):
+    fields = {"attemptId": str(uuid4()), "revision": quiz.revision}
+    first = answer_quiz(agent_client, assignment, quiz, 2, **fields)
+    quiz.revision += 1
+    save(quiz)
+
+    second = answer_quiz(agent_client, assignment, quiz, 2, **fields)
+
+    assert second.json["attempt"] == first.json["attempt"]
+
+
+def test_concurrent_repeats_count_as_one_attempt(create_client, agent, assignment, quiz):
+    attempt_id = str(uuid4())
+    requests = [
+        partial(answer_quiz, create_client(agent), assignment, quiz, 2, attemptId=attempt_id)
+        for _ in range(4)
+    ]
+
+    responses = run_concurrently(requests)
+
+    assert [get_module(response, 1)["attempts"] for response in responses] == [1] * 4
+
+
+def test_attempt_id_of_another_assignment_is_refused(
+    agent_client, other_agent_client, other_agent, course, assignment, quiz
+):
+    attempt_id = str(uuid4())
+    answer_quiz(agent_client, assignment, quiz, 5, attemptId=attempt_id)
+    other_assignment = create_assignment(course, other_agent)
+
+    response = answer_quiz(other_agent_client, other_assignment, quiz, 0, attemptId=attempt_id)
+
+    assert response.json["code"] == "id_in_use"
 
 
 def test_attempt_after_completion_is_stored_without_changing_record(

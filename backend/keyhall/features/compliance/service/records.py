@@ -14,7 +14,7 @@ from keyhall.features.compliance import schemas
 from keyhall.features.confirmations.models import Confirmation
 from keyhall.features.training.models import IS_VISIBLE, Assignment, Course, QuizAttempt
 from keyhall.features.training.schemas import QuizAttempt as QuizAttemptSchema
-from keyhall.features.training.service.completion import mark_learner_overdue
+from keyhall.features.training.service.overdue import mark_learner_overdue
 
 MAX_LISTED_ATTEMPTS = 5
 

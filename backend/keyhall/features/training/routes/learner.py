@@ -8,7 +8,7 @@ from keyhall.core.pagination import PageQuery
 from keyhall.core.pdf import build_pdf_response
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.training import schemas
-from keyhall.features.training.service import assignments, certificates, progress
+from keyhall.features.training.service import assignments, attempts, certificates, progress
 
 blueprint = APIBlueprint("training", __name__)
 
@@ -36,7 +36,7 @@ def get_assignment(id: UUID) -> schemas.Assignment:
 @blueprint.get("/assignments/<uuid:id>/quizzes/<uuid:module_id>")
 @blueprint.output(schemas.Quiz)
 def get_quiz(id: UUID, module_id: UUID) -> schemas.Quiz:
-    return schemas.Quiz.model_validate(assignments.get_quiz(id, module_id, get_current_profile()))
+    return assignments.load_quiz(id, module_id, get_current_profile())
 
 
 @blueprint.get("/assignments/<uuid:id>/attempts")
@@ -44,7 +44,7 @@ def get_quiz(id: UUID, module_id: UUID) -> schemas.Quiz:
 @blueprint.output(schemas.QuizAttemptPage)
 def list_attempts(id: UUID, query: PageQuery) -> schemas.QuizAttemptPage:
     assignment = assignments.get_readable_assignment(id, get_current_profile())
-    return schemas.QuizAttemptPage.model_validate(assignments.list_attempts(assignment, query))
+    return schemas.QuizAttemptPage.model_validate(attempts.list_attempts(assignment, query))
 
 
 @blueprint.get("/assignments/<uuid:id>/certificate")

@@ -7,7 +7,7 @@ from sqlalchemy.orm import contains_eager, undefer
 
 from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
-from keyhall.core.pagination import EntityPager, Page, PageQuery, fetch_page
+from keyhall.core.pagination import EntityPager, Page
 from keyhall.features.accounts.models import Profile
 from keyhall.features.training import schemas
 from keyhall.features.training.models import (
@@ -16,15 +16,11 @@ from keyhall.features.training.models import (
     Assignment,
     Course,
     Module,
-    ModuleKind,
     ModuleProgress,
-    QuizAttempt,
+    QuizQuestion,
 )
-from keyhall.features.training.service.completion import (
-    load_learner_modules,
-    mark_assignment_overdue,
-    mark_learner_overdue,
-)
+from keyhall.features.training.service.completion import load_learner_modules
+from keyhall.features.training.service.overdue import mark_loaded_overdue
 
 # Open assignments by due time, then completed ones, the latest first.
 LIST_SORT_COLUMNS = [
@@ -53,6 +49,20 @@ SELECT_OWN_ASSIGNMENTS = (
     .options(contains_eager(Assignment.course).load_only(Course.category))
 )
 ASSIGNMENT_PAGER = EntityPager(SELECT_OWN_ASSIGNMENTS, LIST_SORT_COLUMNS)
+COURSE_ASSIGNMENT_PAGER = EntityPager(
+    SELECT_OWN_ASSIGNMENTS.where(Assignment.course_id == bindparam("course_id")), LIST_SORT_COLUMNS
+)
+SELECT_QUIZ_QUESTIONS = (
+    select(
+        Module.title, Module.revision, QuizQuestion.id, QuizQuestion.prompt, QuizQuestion.options
+    )
+    .join_from(Assignment, Course)
+    .join(Module, Module.course_id == Course.id)
+    .join(Module.questions)
+    .where(Assignment.id == bindparam("assignment_id"), IS_OWN, IS_VISIBLE, Course.published)
+    .where(Module.id == bindparam("module_id"), ~Module.archived)
+    .order_by(QuizQuestion.position)
+)
 IS_MODULE_DONE = exists().where(
     ModuleProgress.assignment_id == Assignment.id,
     ModuleProgress.module_id == Module.id,
@@ -101,22 +111,22 @@ def get_readable_assignment(assignment_id: UUID, reader: Profile) -> Assignment:
 def build_detail(
     assignment: Assignment, modules: list[schemas.LearnerModule]
 ) -> schemas.Assignment:
-    return schemas.Assignment.model_validate(assignment).model_copy(update={"modules": modules})
+    detail = schemas.Assignment.model_validate(assignment)
+    detail.modules = modules
+    return detail
 
 
 def load_detail(assignment_id: UUID, reader: Profile) -> schemas.Assignment:
-    mark_assignment_overdue(assignment_id)
     assignment = get_readable_assignment(assignment_id, reader)
+    mark_loaded_overdue([assignment])
     return build_detail(assignment, load_learner_modules(assignment))
 
 
 def list_assignments(learner: Profile, query: schemas.AssignmentQuery) -> Page[Assignment]:
-    mark_learner_overdue(learner.id)
-    pager = ASSIGNMENT_PAGER
-    if query.course_id:
-        statement = SELECT_OWN_ASSIGNMENTS.where(Assignment.course_id == query.course_id)
-        pager = EntityPager(statement, LIST_SORT_COLUMNS)
-    return pager.fetch_page(query, learner_id=learner.id)
+    pager = COURSE_ASSIGNMENT_PAGER if query.course_id else ASSIGNMENT_PAGER
+    page = pager.fetch_page(query, learner_id=learner.id, course_id=query.course_id)
+    mark_loaded_overdue(page.items)
+    return page
 
 
 def find_next_module(learner: Profile) -> schemas.NextModule | None:
@@ -141,27 +151,14 @@ def summarize_training(learner: Profile) -> schemas.TrainingSummary:
     )
 
 
-def get_quiz(assignment_id: UUID, module_id: UUID, learner: Profile) -> Module:
-    assignment = get_visible_assignment(assignment_id, learner)
-    if not assignment.course.published:
-        raise NotFoundError(f"Assignment id={assignment_id} does not exist")
-    module = get_session().scalar(
-        select(Module).where(
-            Module.id == module_id,
-            Module.course_id == assignment.course_id,
-            Module.kind == ModuleKind.QUIZ,
-            ~Module.archived,
-        )
-    )
-    if module is None:
-        raise NotFoundError(f"Module id={module_id} is not a quiz of this assignment")
-    return module
-
-
-def list_attempts(assignment: Assignment, query: PageQuery) -> Page[QuizAttempt]:
-    return fetch_page(
-        select(QuizAttempt).where(QuizAttempt.assignment_id == assignment.id),
-        [QuizAttempt.created_at, QuizAttempt.id],
-        query,
-        descending=True,
+def load_quiz(assignment_id: UUID, module_id: UUID, learner: Profile) -> schemas.Quiz:
+    parameters = {"assignment_id": assignment_id, "module_id": module_id, "learner_id": learner.id}
+    rows = get_session().execute(SELECT_QUIZ_QUESTIONS, parameters).all()
+    # Each quiz of a published course has a question.
+    if not rows:
+        raise NotFoundError(f"Module id={module_id} is not a quiz of assignment_id={assignment_id}")
+    return schemas.Quiz(
+        title=rows[0].title,
+        revision=rows[0].revision,
+        questions=list(map(schemas.LearnerQuestion.model_validate, rows)),
     )

@@ -1,10 +1,9 @@
-"""Derives an assignment's status and counters from its modules and the clock."""
+"""Derives an assignment's status and counters from its modules."""
 
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Update, bindparam, func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
@@ -85,48 +84,6 @@ def refresh_assignment(assignment: Assignment, states: Sequence[ModuleState]) ->
         assignment.status = AssignmentStatus.IN_PROGRESS
     else:
         assignment.status = AssignmentStatus.ASSIGNED
-
-
-def build_overdue_update(*conditions: ColumnElement[bool]) -> Update:
-    # A locked row belongs to a write that derives the status itself, or is marked on the next load.
-    overdue_ids = (
-        select(Assignment.id)
-        .where(
-            Assignment.is_current,
-            (Assignment.status == AssignmentStatus.ASSIGNED)
-            | (Assignment.status == AssignmentStatus.IN_PROGRESS),
-            Assignment.due_at < bindparam("now"),
-            *conditions,
-        )
-        .with_for_update(key_share=True, skip_locked=True)
-    )
-    return (
-        update(Assignment)
-        .where(Assignment.id.in_(overdue_ids))
-        .values(status=AssignmentStatus.OVERDUE)
-    )
-
-
-MARK_ASSIGNMENT_OVERDUE = build_overdue_update(Assignment.id == bindparam("assignment_id"))
-MARK_LEARNER_OVERDUE = build_overdue_update(Assignment.user_id == bindparam("learner_id"))
-
-
-def run_overdue_update(statement: Update, **parameters: object) -> None:
-    session = get_session()
-    session.flush()
-    session.connection().execute(statement, {"now": get_current_time(), **parameters})
-
-
-def mark_overdue(*conditions: ColumnElement[bool]) -> None:
-    run_overdue_update(build_overdue_update(*conditions))
-
-
-def mark_assignment_overdue(assignment_id: UUID) -> None:
-    run_overdue_update(MARK_ASSIGNMENT_OVERDUE, assignment_id=assignment_id)
-
-
-def mark_learner_overdue(learner_id: UUID) -> None:
-    run_overdue_update(MARK_LEARNER_OVERDUE, learner_id=learner_id)
 
 
 def synchronize_open_assignments(course: Course) -> None:

@@ -1,23 +1,40 @@
 """Creating, listing and editing courses."""
 
 from collections import defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 
 from keyhall.core.audit import FieldChange, apply_changes, record_audit_event
 from keyhall.core.database import get_session
-from keyhall.core.pagination import fetch_page
+from keyhall.core.pagination import EntityPager
 from keyhall.core.records import add_record, find_repeated_create, get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.training import schemas
 from keyhall.features.training.errors import CourseIncompleteError
 from keyhall.features.training.models import IS_OPEN, Assignment, Course, Module, ModuleKind
 from keyhall.features.training.service import completion, enrollment
+from keyhall.features.training.service.overdue import CURRENT_STATUS
 
 Ordered = TypeVar("Ordered", Course, Module)
+
+COURSE_PAGER = EntityPager(
+    select(Course).where(Course.archived == bindparam("archived")), [Course.position, Course.id]
+)
+SELECT_MODULES = (
+    select(Module)
+    .where(Module.course_id == bindparam("course_id"), ~Module.archived)
+    .order_by(Module.position)
+)
+COUNT_BY_STATUS = (
+    select(Assignment.course_id, CURRENT_STATUS.label("current_status"), func.count())
+    .join(Assignment.user)
+    .where(Assignment.course_id == any_(bindparam("course_ids", type_=ARRAY(Uuid))))
+    .where(Assignment.is_current, Profile.active)
+    .group_by(Assignment.course_id, "current_status")
+)
 
 
 def record_course_event(
@@ -50,13 +67,7 @@ def lock_course_for_edit(course_id: UUID) -> Course:
 
 
 def list_modules(course: Course) -> list[Module]:
-    return list(
-        get_session().scalars(
-            select(Module)
-            .where(Module.course_id == course.id, ~Module.archived)
-            .order_by(Module.position)
-        )
-    )
+    return list(get_session().scalars(SELECT_MODULES, {"course_id": course.id}))
 
 
 def find_publish_problem(modules: Sequence[Module]) -> str | None:
@@ -90,15 +101,9 @@ def move_record(records: Sequence[Ordered], moved_record: Ordered, index: int) -
         record.position = position
 
 
-def count_assignments(course_ids: Collection[UUID]) -> defaultdict[UUID, schemas.AssignmentCounts]:
+def count_assignments(course_ids: list[UUID]) -> defaultdict[UUID, schemas.AssignmentCounts]:
     """Count the current assignments of active people by status."""
-    completion.mark_overdue(Assignment.course_id.in_(course_ids))
-    rows = get_session().execute(
-        select(Assignment.course_id, Assignment.status, func.count())
-        .join(Assignment.user)
-        .where(Assignment.course_id.in_(course_ids), Assignment.is_current, Profile.active)
-        .group_by(Assignment.course_id, Assignment.status)
-    )
+    rows = get_session().execute(COUNT_BY_STATUS, {"course_ids": course_ids})
     counts: defaultdict[UUID, schemas.AssignmentCounts] = defaultdict(schemas.AssignmentCounts)
     for course_id, status, assignment_count in rows:
         setattr(counts[course_id], status, assignment_count)
@@ -106,9 +111,8 @@ def count_assignments(course_ids: Collection[UUID]) -> defaultdict[UUID, schemas
 
 
 def list_courses(query: schemas.CourseQuery) -> schemas.CoursePage:
-    statement = select(Course).where(Course.archived == query.archived)
     page = schemas.CoursePage.model_validate(
-        fetch_page(statement, [Course.position, Course.id], query)
+        COURSE_PAGER.fetch_page(query, archived=query.archived)
     )
     counts = count_assignments([course.id for course in page.items])
     for course in page.items:

@@ -4,8 +4,7 @@ from datetime import datetime
 
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
-from keyhall.core.errors import InvalidInputError, NotFoundError
-from keyhall.core.records import add_record, find_repeated_create
+from keyhall.core.errors import ApiError, InvalidInputError, NotFoundError
 from keyhall.features.accounts.models import Profile
 from keyhall.features.training import grading, schemas
 from keyhall.features.training.errors import ModuleChangedError
@@ -15,10 +14,8 @@ from keyhall.features.training.models import (
     Module,
     ModuleKind,
     ModuleProgress,
-    QuizAttempt,
-    RecordedAnswer,
 )
-from keyhall.features.training.service import assignments, completion
+from keyhall.features.training.service import assignments, attempts, completion
 
 
 def convert_to_milliseconds(seconds: float) -> int:
@@ -58,53 +55,11 @@ def record_resume_position(
         progress.resume_recorded_at = recorded_at
 
 
-def grade_answers(module: Module, answers: list[int]) -> list[RecordedAnswer]:
-    questions = module.questions
-    if len(answers) != len(questions) or not all(
-        0 <= answer < len(question.options)
-        for question, answer in zip(questions, answers, strict=True)
-    ):
-        raise InvalidInputError(
-            f"answers must hold one option index for each of question_count={len(questions)}",
-            fields={"answers": "Answer every question."},
-        )
-    return [
-        RecordedAnswer(
-            prompt=question.prompt,
-            answer=question.options[answer],
-            is_correct=answer == question.correct_index,
-        )
-        for question, answer in zip(questions, answers, strict=True)
-    ]
-
-
-def record_attempt(
-    assignment: Assignment, module: Module, report: schemas.ProgressRequest
-) -> QuizAttempt:
-    answers = grade_answers(module, report.answers or [])
-    correct_count = sum(answer["is_correct"] for answer in answers)
-    score = grading.calculate_score(correct_count, len(answers))
-    return add_record(
-        QuizAttempt(
-            id=report.attempt_id,
-            assignment_id=assignment.id,
-            module_id=module.id,
-            module_title=module.title,
-            answers=answers,
-            correct_count=correct_count,
-            question_count=len(answers),
-            score=score,
-            pass_mark=assignment.pass_mark,
-            passed=score >= assignment.pass_mark,
-        )
-    )
-
-
 def apply_report(
     progress: ModuleProgress,
     module: Module,
     report: schemas.ProgressRequest,
-    attempt: QuizAttempt | None,
+    attempt: schemas.QuizAttempt | None,
 ) -> None:
     now = get_current_time()
     if attempt:
@@ -134,24 +89,18 @@ def create_progress(assignment: Assignment, module: Module) -> ModuleProgress:
 
 
 def build_result(
-    assignment: Assignment, modules: list[schemas.LearnerModule], attempt: QuizAttempt | None
+    assignment: Assignment,
+    modules: list[schemas.LearnerModule],
+    attempt: schemas.QuizAttempt | None,
 ) -> schemas.ProgressResult:
     return schemas.ProgressResult(
-        assignment=assignments.build_detail(assignment, modules),
-        attempt=schemas.QuizAttempt.model_validate(attempt) if attempt else None,
+        assignment=assignments.build_detail(assignment, modules), attempt=attempt
     )
 
 
-def record_progress(learner: Profile, report: schemas.ProgressRequest) -> schemas.ProgressResult:
-    assignment = assignments.get_visible_assignment(report.assignment_id, learner, lock=True)
-    if report.answers is not None and (
-        repeated_attempt := find_repeated_create(
-            QuizAttempt, report.attempt_id, QuizAttempt.assignment_id, assignment.id
-        )
-    ):
-        modules = completion.load_learner_modules(assignment)
-        return build_result(assignment, modules, repeated_attempt)
-
+def record_new_report(
+    assignment: Assignment, report: schemas.ProgressRequest
+) -> schemas.ProgressResult:
     states = {state[0].id: state for state in completion.load_module_states(assignment)}
     # The content of an unpublished course is a draft, also for those who completed it.
     if report.module_id not in states or not assignment.course.published:
@@ -161,7 +110,7 @@ def record_progress(learner: Profile, report: schemas.ProgressRequest) -> schema
         raise ModuleChangedError(f"revision={report.revision}, expected {module.revision}")
 
     is_attempt = module.kind == ModuleKind.QUIZ and report.answers is not None
-    attempt = record_attempt(assignment, module, report) if is_attempt else None
+    attempt = attempts.record_attempt(assignment, module, report) if is_attempt else None
     if assignment.completed_at:
         return build_result(assignment, completion.load_learner_modules(assignment), attempt)
 
@@ -171,3 +120,16 @@ def record_progress(learner: Profile, report: schemas.ProgressRequest) -> schema
     completion.refresh_assignment(assignment, list(states.values()))
     modules = [completion.build_learner_module(*state) for state in states.values()]
     return build_result(assignment, modules, attempt)
+
+
+def record_progress(learner: Profile, report: schemas.ProgressRequest) -> schemas.ProgressResult:
+    assignment = assignments.get_visible_assignment(report.assignment_id, learner, lock=True)
+    try:
+        return record_new_report(assignment, report)
+    except ApiError:
+        # A repeated attempt is refused before any write: its ID is in use, or its quiz has changed.
+        repeated_attempt = attempts.find_attempt(assignment, report.attempt_id)
+        if repeated_attempt is None:
+            raise
+        modules = completion.load_learner_modules(assignment)
+        return build_result(assignment, modules, repeated_attempt)

@@ -31,6 +31,7 @@ from keyhall.features.training.service import (
     courses,
     enrollment,
     notifications,
+    overdue,
 )
 
 STATUS_LABELS = {
@@ -91,7 +92,7 @@ def remove_audience(course_id: UUID, actor: Profile, team_id: UUID | None) -> No
 def match_roster(course: Course, status: AssignmentStatus | None) -> ColumnElement[bool]:
     """Mark the overdue assignments of `course` and return the condition for `status`."""
     is_in_course = Assignment.course_id == course.id
-    completion.mark_overdue(is_in_course)
+    overdue.mark_overdue(is_in_course)
     return is_in_course & (Assignment.status == status) if status else is_in_course
 
 
