@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import Row, Select, SQLColumnExpression, select, true
 from sqlalchemy.orm import aliased
 
-from keyhall.core.pagination import Page, PageQuery, fetch_row_page
+from keyhall.core.pagination import Page, PageQuery, RowPager
 from keyhall.features.analytics.schemas import ChatQuery
-from keyhall.features.analytics.service.periods import Period
+from keyhall.features.analytics.service.periods import Period, is_in_period
 from keyhall.features.assistant.models import (
     HAS_QUESTION,
     IS_USER_TURN,
@@ -60,23 +60,42 @@ def join_outcome(
     )
 
 
-def list_questions(period: Period, query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
-    asked_at = AssistantTurn.created_at
-    questions = select(AssistantTurn.id).select_from(AssistantTurn)
-    statement = join_outcome(
-        questions.where(IS_USER_TURN, period.contains(asked_at)),
+QUESTION_PAGER = RowPager(
+    join_outcome(
+        select(AssistantTurn.id)
+        .select_from(AssistantTurn)
+        .where(IS_USER_TURN, is_in_period(AssistantTurn.created_at)),
         AssistantTurn.session_id,
-        asked_at,
+        AssistantTurn.created_at,
         covers_whole_session=False,
+    ),
+    [AssistantTurn.created_at, AssistantTurn.id],
+    descending=True,
+)
+SELECT_CHATS = join_outcome(
+    select(AssistantSession.id)
+    .select_from(AssistantSession)
+    .where(HAS_QUESTION, is_in_period(AssistantSession.first_question_at)),
+    AssistantSession.id,
+    AssistantSession.first_question_at,
+    covers_whole_session=True,
+)
+# By the value of `ChatQuery.is_escalated`.
+CHAT_PAGERS = {
+    is_escalated: RowPager(
+        statement, [AssistantSession.first_question_at, AssistantSession.id], descending=True
     )
-    return fetch_row_page(statement, [asked_at, AssistantTurn.id], query, descending=True)
+    for is_escalated, statement in [
+        (None, SELECT_CHATS),
+        (True, SELECT_CHATS.where(AssistantSession.is_escalated)),
+        (False, SELECT_CHATS.where(~AssistantSession.is_escalated)),
+    ]
+}
+
+
+def list_questions(period: Period, query: PageQuery) -> Page[Row[*tuple[Any, ...]]]:
+    return QUESTION_PAGER.fetch_page(query, **period.parameters)
 
 
 def list_chats(period: Period, query: ChatQuery) -> Page[Row[*tuple[Any, ...]]]:
-    asked_at = AssistantSession.first_question_at
-    chats = select(AssistantSession.id).select_from(AssistantSession)
-    chats = chats.where(HAS_QUESTION, period.contains(asked_at))
-    if query.is_escalated is not None:
-        chats = chats.where(AssistantSession.is_escalated == query.is_escalated)
-    statement = join_outcome(chats, AssistantSession.id, asked_at, covers_whole_session=True)
-    return fetch_row_page(statement, [asked_at, AssistantSession.id], query, descending=True)
+    return CHAT_PAGERS[query.is_escalated].fetch_page(query, **period.parameters)

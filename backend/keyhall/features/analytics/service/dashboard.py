@@ -9,7 +9,7 @@ from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.features.accounts.models import Invitation, Office, Profile
 from keyhall.features.analytics.schemas import AdminDashboard, SetupStep
-from keyhall.features.analytics.service.completion import select_overdue_assignments
+from keyhall.features.analytics.service.completion import SELECT_OVERDUE_ASSIGNMENTS
 from keyhall.features.bookings.models import Space
 from keyhall.features.escalations.models import IS_OPEN, Escalation, EscalationRoute
 from keyhall.features.escalations.service.unanswered import SELECT_UNANSWERED_KEYS
@@ -37,7 +37,7 @@ def load_counts() -> dict[str, int]:
         "old_escalation_count": open_escalations.where(is_old),
         "unanswered_question_count": SELECT_UNANSWERED_KEYS,
         "draft_article_count": select(Article.id).where(STATUS_CONDITIONS[ArticleStatus.DRAFT]),
-        "overdue_assignment_count": select_overdue_assignments(),
+        "overdue_assignment_count": SELECT_OVERDUE_ASSIGNMENTS,
         "invitation_count": select(Invitation.id),
         "unpublished_recording_count": select(Stream.id).where(
             Stream.status == StreamStatus.ARCHIVED, Stream.recording_url.is_(None)
