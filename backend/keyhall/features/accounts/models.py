@@ -133,13 +133,13 @@ PROFILE_TIME_ZONE = func.coalesce(
     Office.time_zone,
     bindparam("default_time_zone", type_=Text, callable_=lambda: get_settings().default_time_zone),
 )
-PROFILE_CURRENT_DATE = func.date(
-    func.timezone(
-        PROFILE_TIME_ZONE,
-        bindparam("current_time", type_=DateTime(timezone=True), callable_=get_current_time),
-    ),
-    type_=Date,
+PROFILE_LOCAL_TIME = func.timezone(
+    PROFILE_TIME_ZONE,
+    bindparam("current_time", type_=DateTime(timezone=True), callable_=get_current_time),
 )
+PROFILE_CURRENT_DATE = func.date(PROFILE_LOCAL_TIME, type_=Date)
+# From 10:00 to 17:59, when a scheduled task may send a push.
+IS_PROFILE_DAYTIME = func.date_part("hour", PROFILE_LOCAL_TIME).between(10, 17)
 
 
 class AuthSession(Entity):

@@ -5,8 +5,9 @@ from uuid import uuid4
 from fpdf import FPDF
 
 from keyhall.core.clock import get_current_time
+from keyhall.features.notifications.models import Notification
 from keyhall.features.training.models import Assignment, Course, Module, ModuleKind, QuizQuestion
-from tests.support.database import save
+from tests.support.database import list_records, save
 
 VIDEO_CONTENT = (Path(__file__).parent / "four_seconds.mp4").read_bytes()
 
@@ -63,6 +64,19 @@ def create_assignment(course, learner, **values):
         "module_count": course.module_count,
     }
     return save(Assignment(course_id=course.id, user_id=learner.id, **defaults | values))
+
+
+def assign_course(client, course, **audience):
+    return client.post(f"/courses/{course.id}/assignments", json=audience)
+
+
+def list_assignments(learner):
+    return list_records(Assignment, Assignment.user_id == learner.id)
+
+
+def list_notification_titles(learner):
+    notifications = list_records(Notification, Notification.profile_id == learner.id)
+    return [item.title for item in sorted(notifications, key=lambda item: item.created_at)]
 
 
 def put_progress(client, assignment, module, **fields):

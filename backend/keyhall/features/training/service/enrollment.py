@@ -10,7 +10,13 @@ from sqlalchemy.dialects.postgresql import insert
 from keyhall.core.clock import format_day, get_current_date, get_current_time, get_day_end
 from keyhall.core.database import get_session
 from keyhall.core.records import acquire_transaction_lock
-from keyhall.features.accounts.models import PROFILE_TIME_ZONE, Office, Profile, Team
+from keyhall.features.accounts.models import (
+    IS_PROFILE_DAYTIME,
+    PROFILE_TIME_ZONE,
+    Office,
+    Profile,
+    Team,
+)
 from keyhall.features.training.models import Assignment, Course, ReminderStage
 from keyhall.features.training.service import notifications
 
@@ -90,6 +96,9 @@ def enroll_joined_profile(profile: Profile) -> None:
 def renew_yearly_assignments() -> None:
     lock_catalog()
     session = get_session()
+    daytime_profile_ids = (
+        select(Profile.id).outerjoin(Profile.office).where(Profile.active, IS_PROFILE_DAYTIME)
+    )
     courses = session.scalars(select(Course).where(Course.published, Course.repeats_yearly))
     for course in courses.all():
         user_ids = session.scalars(
@@ -98,10 +107,11 @@ def renew_yearly_assignments() -> None:
                 Assignment.course_id == course.id,
                 Assignment.is_current,
                 Assignment.completed_at <= get_current_time() - RENEWAL_PERIOD,
-                Assignment.user.has(Profile.active),
+                Assignment.user_id.in_(daytime_profile_ids),
             )
             .values(is_current=False)
             .returning(Assignment.user_id),
             execution_options={"synchronize_session": False},
-        )
-        enroll_profiles(course, Profile.id.in_(user_ids.all()))
+        ).all()
+        if user_ids:
+            enroll_profiles(course, Profile.id.in_(user_ids))

@@ -2,14 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
 from keyhall.core.clock import format_day, get_current_time
 from keyhall.core.database import get_session
-from keyhall.features.accounts.models import Profile
+from keyhall.features.accounts.models import IS_PROFILE_DAYTIME, PROFILE_CURRENT_DATE, Profile
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service.sending import NotificationContent, notify_profiles
 from keyhall.features.training.models import IS_OUTSTANDING, Assignment, Course, ReminderStage
@@ -41,7 +40,9 @@ def send_stage_reminders(
         select(Assignment.id)
         .join(Course)
         .join(Profile, Profile.id == Assignment.user_id)
-        .where(IS_OUTSTANDING, Profile.active, Assignment.reminder_stage < stage, is_reached)
+        .outerjoin(Profile.office)
+        .where(IS_OUTSTANDING, Assignment.reminder_stage < stage, is_reached)
+        .where(Profile.active, IS_PROFILE_DAYTIME)
         .with_for_update(key_share=True, of=Assignment, skip_locked=True)
     )
     rows = get_session().execute(
@@ -70,6 +71,5 @@ def send_reminders() -> None:
     now = get_current_time()
     # OVERDUE comes first, so that a past-due assignment is not also announced as due soon.
     send_stage_reminders(ReminderStage.OVERDUE, Assignment.due_at < now, "Overdue", "It was due")
-    # `due_at` is at the end of the due date, hence the extra day.
-    is_due_soon = Assignment.due_at < now + timedelta(days=DUE_SOON_DAY_COUNT + 1)
+    is_due_soon = Assignment.due_date <= PROFILE_CURRENT_DATE + DUE_SOON_DAY_COUNT
     send_stage_reminders(ReminderStage.DUE_SOON, is_due_soon, "Due soon", "Finish it by")
