@@ -39,6 +39,8 @@ class Settings(DatabaseSettings):
     language_model_url: HttpUrl | None = None
     language_model_name: str = Field(default="", validate_default=True)
     language_model_api_key: SecretStr | None = None
+    broadcast_host: str | None = Field(default=None, pattern=r"^[a-z0-9.-]+$")
+    broadcast_password: SecretStr | None = Field(default=None, min_length=32, validate_default=True)
     redis_url: RedisDsn | None = None
     metrics_token: SecretStr | None = Field(default=None, min_length=32)
     ratelimit_enabled: bool = True
@@ -73,6 +75,15 @@ class Settings(DatabaseSettings):
         if bool(client_id) != bool(info.data.get("oidc_issuer")):
             raise ValueError("must be set together with OIDC_ISSUER")
         return client_id
+
+    @field_validator("broadcast_password")
+    @classmethod
+    def require_host_with_password(
+        cls, password: SecretStr | None, info: ValidationInfo
+    ) -> SecretStr | None:
+        if bool(password) != bool(info.data.get("broadcast_host")):
+            raise ValueError("must be set together with BROADCAST_HOST")
+        return password
 
 
 class ProductionSettings(Settings):

@@ -4,17 +4,17 @@ from uuid import UUID
 from apiflask import APIBlueprint
 from flask import Response, request
 
-from keyhall.core.access import require_admin
+from keyhall.core.access import allow_anonymous, require_admin
 from keyhall.core.database import release_connection
 from keyhall.core.downloads import build_calendar_response
 from keyhall.core.openapi import describe_file_response
 from keyhall.core.records import get_record
 from keyhall.core.threads import run_in_thread
-from keyhall.features.accounts.authentication import get_current_profile
+from keyhall.features.accounts.authentication import get_current_profile, get_current_session_id
 from keyhall.features.streams import schemas, transcript_text
 from keyhall.features.streams.captions import Caption
-from keyhall.features.streams.models import Stream, StreamStatus
-from keyhall.features.streams.service import lifecycle, listing, transcripts
+from keyhall.features.streams.models import Stream
+from keyhall.features.streams.service import access, lifecycle, listing, transcripts
 
 # A stream has no planned end, which a calendar entry needs.
 CALENDAR_EVENT_DURATION = timedelta(hours=1)
@@ -30,9 +30,12 @@ def prepare_transcript_upload() -> None:
 
 
 def serialize_stream(stream: Stream) -> schemas.Stream:
+    viewer = get_current_profile()
     response = schemas.Stream.model_validate(stream)
-    if stream.status != StreamStatus.LIVE and not get_current_profile().is_admin:
-        response.live_url = None
+    response.playback_url = access.build_playback_url(stream, viewer, get_current_session_id())
+    # An admin edits the stored URL. Others never need it, and older apps play this field.
+    if not viewer.is_admin:
+        response.live_url = response.playback_url
     return response
 
 
@@ -54,6 +57,14 @@ def list_streams(query: schemas.StreamQuery) -> schemas.StreamPage:
 def get_current_stream() -> schemas.CurrentStream:
     stream = listing.find_live_stream()
     return schemas.CurrentStream(stream=serialize_stream(stream) if stream else None)
+
+
+@blueprint.post("/streams/access")
+@allow_anonymous
+@blueprint.input(schemas.AccessRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+def authorize_access(body: schemas.AccessRequest) -> None:
+    access.authorize_access(body)
 
 
 @blueprint.get("/streams/<uuid:id>")

@@ -74,6 +74,14 @@ class TranscriptFileRequest(RequestModel):
     file: UploadFile
 
 
+class AccessRequest(RequestModel):
+    """The fields that are used of what MediaMTX posts to its `authHTTPAddress`."""
+
+    action: str = Field(max_length=20, description="`read` or `publish`.")
+    path: str = Field(max_length=2000)
+    password: str = Field(max_length=2000)
+
+
 class TranscriptLine(ResponseModel):
     position: int
     start_sec: int | None
@@ -107,6 +115,9 @@ class StreamPage(PageResponse[StreamListItem]):
 class Stream(StreamSummary):
     description: str
     live_url: str | None = Field(description="Only admins get it unless the stream is live.")
+    playback_url: str | None = Field(
+        default=None, description="`liveUrl`, with the caller's own password on BROADCAST_HOST."
+    )
     started_at: datetime | None
     recording_url: str | None
     transcript_line_count: int
