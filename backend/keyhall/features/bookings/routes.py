@@ -7,10 +7,9 @@ from keyhall.core.access import require_admin
 from keyhall.core.downloads import build_calendar_response
 from keyhall.core.openapi import describe_file_response
 from keyhall.core.pagination import PageQuery
-from keyhall.core.records import get_record
 from keyhall.features.accounts.authentication import get_current_profile
 from keyhall.features.bookings import schemas
-from keyhall.features.bookings.models import BookingSource, Space
+from keyhall.features.bookings.models import BookingSource
 from keyhall.features.bookings.service import (
     availability,
     bookings,
@@ -51,7 +50,7 @@ def get_day_schedule(query: schemas.ScheduleQuery) -> schemas.DaySchedule:
 @blueprint.get("/spaces/<uuid:id>")
 @blueprint.output(schemas.SpaceDetail)
 def get_space(id: UUID) -> schemas.SpaceDetail:
-    return schemas.SpaceDetail.model_validate(get_record(Space, id))
+    return schemas.SpaceDetail.model_validate(availability.get_space(id))
 
 
 @blueprint.patch("/spaces/<uuid:id>")
@@ -79,7 +78,7 @@ def preview_affected_bookings(id: UUID, body: schemas.SpaceChanges) -> schemas.A
 @blueprint.output(schemas.BookingAlternatives)
 def find_alternatives(id: UUID, query: schemas.TimeRangeQuery) -> schemas.BookingAlternatives:
     alternatives = availability.find_alternatives(
-        get_record(Space, id), TimeRange(query.start, query.end)
+        availability.get_space(id), TimeRange(query.start, query.end)
     )
     return schemas.BookingAlternatives.model_validate(alternatives)
 

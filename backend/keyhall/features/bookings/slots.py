@@ -1,5 +1,7 @@
 """Slot arithmetic. Instants are in UTC; opening hours are wall-clock times in an office's zone."""
 
+import heapq
+from bisect import bisect_left
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -88,14 +90,18 @@ def find_nearest_free_range(
     now: datetime,
 ) -> TimeRange | None:
     """Return the bookable range of equal duration that starts nearest; the later one on a tie."""
-    slot_starts = sorted(
-        (start for start in search_range.list_slot_starts() if not has_slot_ended(start, now)),
-        key=lambda start: (abs(start - requested_range.start), start < requested_range.start),
+    slot_starts = search_range.list_slot_starts()
+    index = bisect_left(slot_starts, requested_range.start)
+    starts_by_distance = heapq.merge(
+        slot_starts[index:],
+        reversed(slot_starts[:index]),
+        key=lambda start: abs(start - requested_range.start),
     )
-    for start in slot_starts:
+    for start in starts_by_distance:
         candidate = TimeRange(start, start + requested_range.duration)
         if (
-            candidate.end <= search_range.end
+            not has_slot_ended(start, now)
+            and candidate.end <= search_range.end
             and hours.includes_range(candidate)
             and not any(map(candidate.overlaps, booked_ranges))
         ):

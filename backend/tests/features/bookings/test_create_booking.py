@@ -20,7 +20,7 @@ from tests.features.bookings.factories import (
     post_booking,
 )
 from tests.support.concurrency import run_concurrently
-from tests.support.database import list_records
+from tests.support.database import assert_max_queries, list_records
 
 TEN, ELEVEN, NOON = get_instant("10:00"), get_instant("11:00"), get_instant("12:00")
 
@@ -132,6 +132,28 @@ def test_concurrent_retries_return_the_same_booking(agent_client, space):
 
     assert [response.status_code for response in responses] == [201] * 5
     assert len(list_records(Booking)) == 1
+
+
+def test_retry_after_the_slot_has_ended_returns_the_booking(agent_client, space, clock):
+    request = partial(post_booking, agent_client, space, TEN, ELEVEN, id=str(uuid4()))
+    first_response = request()
+    clock.move_to(NOON)
+
+    assert request().json == first_response.json
+
+
+def test_retry_with_another_range_returns_the_first_booking(agent_client, space):
+    booking_id = str(uuid4())
+    first_response = post_booking(agent_client, space, TEN, ELEVEN, id=booking_id)
+
+    response = post_booking(agent_client, space, ELEVEN, NOON, id=booking_id)
+
+    assert response.json == first_response.json
+
+
+def test_create_query_count(agent_client, space):
+    with assert_max_queries(5):
+        post_booking(agent_client, space, TEN, ELEVEN)
 
 
 def test_id_of_another_users_booking_is_refused(agent_client, other_agent, space):

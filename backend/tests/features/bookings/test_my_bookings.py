@@ -28,14 +28,14 @@ def booking(space, agent):
 def test_list_has_own_running_and_future_bookings_in_order(
     agent_client, agent, other_agent, space, booking
 ):
-    running = create_booking(space, agent, get_instant("09:00"), TEN)
+    running_booking = create_booking(space, agent, get_instant("09:00"), TEN)
     create_booking(space, agent, get_instant("08:00"), get_instant("09:00"))
     create_booking(space, agent, ELEVEN, NOON, status=BookingStatus.CANCELLED)
     create_booking(space, other_agent, ELEVEN, NOON)
 
     items = list_all_items(agent_client, "/bookings", limit=1)
 
-    assert [item["id"] for item in items] == [str(running.id), str(booking.id)]
+    assert [item["id"] for item in items] == [str(running_booking.id), str(booking.id)]
 
 
 def test_list_query_count(agent_client, agent, office, booking):
@@ -50,6 +50,11 @@ def test_owner_cancels_without_a_notification(agent_client, booking):
 
     assert response.json["status"] == "cancelled"
     assert list_records(Notification) == []
+
+
+def test_cancel_query_count(agent_client, booking):
+    with assert_max_queries(3):
+        agent_client.post(f"/bookings/{booking.id}/cancel")
 
 
 def test_staff_cannot_cancel_another_persons_booking(staff_client, booking):
@@ -119,12 +124,12 @@ def test_cancelled_booking_gets_no_reminder(run_tasks, clock, agent, space):
 def test_deactivation_frees_only_that_persons_future_bookings(
     admin_client, agent, other_agent, space, booking
 ):
-    past = create_booking(space, agent, get_instant("08:00"), get_instant("09:00"))
-    colleagues = create_booking(space, other_agent, ELEVEN, NOON)
+    past_booking = create_booking(space, agent, get_instant("08:00"), get_instant("09:00"))
+    other_booking = create_booking(space, other_agent, ELEVEN, NOON)
 
     admin_client.patch(f"/profiles/{agent.id}", json={"active": False})
 
-    statuses = [reload(item).status for item in (booking, past, colleagues)]
+    statuses = [reload(item).status for item in (booking, past_booking, other_booking)]
     assert statuses == ["cancelled", "confirmed", "confirmed"]
 
 

@@ -124,6 +124,13 @@ def test_other_spaces_that_seat_as_many_come_first(agent_client, office, space):
     assert [item["capacity"] for item in other_spaces] == [8, 20, 5]
 
 
+def test_alternatives_query_count(agent_client, office, space):
+    create_space(office)
+
+    with assert_max_queries(4):
+        get_alternatives(agent_client, space, TEN, ELEVEN)
+
+
 def test_alternatives_refuse_an_overlong_range(agent_client, space):
     result = get_alternatives(agent_client, space, TEN, TEN + timedelta(days=36500))
 

@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import DateTime, and_, bindparam, select
+from sqlalchemy import DateTime, and_, bindparam, func, select
 from sqlalchemy.orm import joinedload
 
 from keyhall.core.clock import get_current_time, get_day_end, get_day_start
 from keyhall.core.database import get_session
+from keyhall.core.errors import NotFoundError
 from keyhall.features.bookings import errors
 from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space, SpaceKind
 from keyhall.features.bookings.slots import (
@@ -35,15 +36,18 @@ IS_CONFIRMED_IN_RANGE = IS_CONFIRMED_AFTER_START & (Booking.start < bindparam("r
 SELECT_BOOKED_RANGES = select(Booking.start, Booking.end).where(
     Booking.space_id == bindparam("space_id"), IS_CONFIRMED_IN_RANGE
 )
-SELECT_ACTIVE_SPACES = (
-    select(Space)
-    .where(Space.office_id == bindparam("office_id"), Space.active)
-    .options(joinedload(Space.office, innerjoin=True))
-    .order_by(Space.name)
+SELECT_SPACES_WITH_OFFICE = select(Space).options(joinedload(Space.office, innerjoin=True))
+SELECT_SPACE = SELECT_SPACES_WITH_OFFICE.where(Space.id == bindparam("space_id"))
+SELECT_ACTIVE_SPACES = SELECT_SPACES_WITH_OFFICE.where(
+    Space.office_id == bindparam("office_id"), Space.active
+).order_by(Space.name)
+# One index lookup for each space. PostgreSQL plans NOT EXISTS as a scan of every office's bookings.
+OVERLAP_COUNT = (
+    select(func.count())
+    .where(Booking.space_id == Space.id, IS_CONFIRMED_IN_RANGE)
+    .scalar_subquery()
 )
-SELECT_UNBOOKED_SPACES = SELECT_ACTIVE_SPACES.where(
-    ~select(Booking.id).where(Booking.space_id == Space.id, IS_CONFIRMED_IN_RANGE).exists()
-)
+SELECT_UNBOOKED_SPACES = SELECT_ACTIVE_SPACES.where(OVERLAP_COUNT == 0)
 
 
 @dataclass(frozen=True)
@@ -55,6 +59,14 @@ class Alternatives:
 def bind_range(time_range: TimeRange) -> dict[str, datetime]:
     """Return the parameters of IS_CONFIRMED_IN_RANGE."""
     return {"range_start": time_range.start, "range_end": time_range.end}
+
+
+def get_space(space_id: UUID) -> Space:
+    """Return the space with its office, or raise 404."""
+    space = get_session().scalar(SELECT_SPACE, {"space_id": space_id})
+    if space is None:
+        raise NotFoundError(f"Space id={space_id} does not exist")
+    return space
 
 
 def list_active_spaces(office_id: UUID) -> list[Space]:

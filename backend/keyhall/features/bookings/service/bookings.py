@@ -11,7 +11,7 @@ from sqlalchemy.orm.attributes import set_committed_value
 from keyhall.core.audit import FieldChange, record_audit_event
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
-from keyhall.core.errors import ForbiddenError
+from keyhall.core.errors import ApiError, ForbiddenError, NotFoundError
 from keyhall.core.pagination import EntityPager, Page, PageQuery
 from keyhall.core.records import find_repeated_create, get_record
 from keyhall.features.accounts.errors import AccountDisabledError
@@ -34,13 +34,14 @@ from keyhall.features.bookings.slots import TimeRange
 LOCK_PROFILE = (
     select(Profile.active).where(Profile.id == bindparam("user_id")).with_for_update(read=True)
 )
-INSERT_UNLESS_TAKEN = (
-    insert(Booking).on_conflict_do_nothing(constraint="ex_bookings_overlap").returning(Booking)
+INSERT_UNLESS_CONFLICTING = insert(Booking).on_conflict_do_nothing().returning(Booking)
+SELECT_BOOKINGS_WITH_SPACE = select(Booking).options(
+    joinedload(Booking.space, innerjoin=True).joinedload(Space.office, innerjoin=True)
 )
-SELECT_UPCOMING_BOOKINGS = (
-    select(Booking)
-    .where(Booking.user_id == bindparam("user_id"), IS_CONFIRMED_AFTER_START)
-    .options(joinedload(Booking.space, innerjoin=True).joinedload(Space.office, innerjoin=True))
+SELECT_BOOKING = SELECT_BOOKINGS_WITH_SPACE.where(Booking.id == bindparam("booking_id"))
+LOCK_BOOKING = SELECT_BOOKING.with_for_update(of=Booking, key_share=True)
+SELECT_UPCOMING_BOOKINGS = SELECT_BOOKINGS_WITH_SPACE.where(
+    Booking.user_id == bindparam("user_id"), IS_CONFIRMED_AFTER_START
 )
 UPCOMING_BOOKING_PAGER = EntityPager(SELECT_UPCOMING_BOOKINGS, [Booking.start, Booking.id])
 
@@ -51,7 +52,7 @@ def lock_active_profile(profile: Profile) -> None:
         raise AccountDisabledError
 
 
-def create_booking(
+def insert_booking(
     booking_id: UUID,
     user: Profile,
     space_id: UUID,
@@ -60,11 +61,9 @@ def create_booking(
 ) -> Booking:
     """Holds the space's row lock: unordered inserts deadlock on the exclusion constraint.
 
-    An overlap skips the insert, so the transaction stays usable after a SlotTakenError.
+    An overlap or a used `booking_id` skips the insert, so the transaction stays usable.
     """
-    if booking := find_repeated_create(Booking, booking_id, Booking.user_id, user.id):
-        return booking
-    lock_active_profile(user)
+    # The office loads after the lock is granted, and so shows a concurrent change of time zone.
     space = get_record(Space, space_id, lock=True)
     validate_booking_rules(space, time_range)
     values = {
@@ -75,11 +74,28 @@ def create_booking(
         "end": time_range.end,
         "created_via": created_via,
     }
-    booking = get_session().scalar(INSERT_UNLESS_TAKEN, values)
+    booking = get_session().scalar(INSERT_UNLESS_CONFLICTING, values)
     if booking is None:
         raise SlotTakenError
     set_committed_value(booking, "space", space)
     return booking
+
+
+def create_booking(
+    booking_id: UUID,
+    user: Profile,
+    space_id: UUID,
+    time_range: TimeRange,
+    created_via: BookingSource,
+) -> Booking:
+    """A retry cannot be inserted, so only a refused request looks for an earlier result."""
+    lock_active_profile(user)
+    try:
+        return insert_booking(booking_id, user, space_id, time_range, created_via)
+    except ApiError:
+        if booking := find_repeated_create(Booking, booking_id, Booking.user_id, user.id):
+            return booking
+        raise
 
 
 def list_upcoming_bookings(user: Profile, query: PageQuery) -> Page[Booking]:
@@ -88,7 +104,10 @@ def list_upcoming_bookings(user: Profile, query: PageQuery) -> Page[Booking]:
 
 
 def get_managed_booking(booking_id: UUID, actor: Profile, *, lock: bool = False) -> Booking:
-    booking = get_record(Booking, booking_id, lock=lock)
+    statement = LOCK_BOOKING if lock else SELECT_BOOKING
+    booking = get_session().scalar(statement, {"booking_id": booking_id})
+    if booking is None:
+        raise NotFoundError(f"Booking id={booking_id} does not exist")
     if booking.user_id != actor.id and not actor.is_admin:
         raise ForbiddenError(f"profile_id={actor.id} does not own booking_id={booking.id}")
     return booking

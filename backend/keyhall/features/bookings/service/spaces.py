@@ -23,6 +23,7 @@ from keyhall.features.accounts.models import Office, Profile
 from keyhall.features.accounts.service.groups import get_selected_group
 from keyhall.features.bookings import errors, schemas
 from keyhall.features.bookings.models import Booking, BookingStatus, Space
+from keyhall.features.bookings.service.availability import get_space
 from keyhall.features.bookings.service.bookings import lock_future_bookings, select_future_bookings
 from keyhall.features.bookings.service.notifications import notify_cancellation
 from keyhall.features.bookings.slots import OpeningHours, format_minute_of_day
@@ -136,7 +137,7 @@ def filter_affected_bookings(
 def preview_affected_bookings(
     space_id: UUID, values: Mapping[str, Any]
 ) -> schemas.AffectedBookings:
-    space = get_record(Space, space_id)
+    space = get_space(space_id)
     future_bookings = get_session().scalars(
         select_future_bookings(Booking.space_id == space.id).options(joinedload(Booking.user))
     )
