@@ -2,14 +2,7 @@ import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { colors } from '@/theme/tokens';
-
-const CANVAS = { width: 390, height: 844 };
-const GLOWS = [
-  { name: 'navy', color: colors.info, opacity: 0.08, cx: 80, cy: 0, r: 520 },
-  { name: 'emerald', color: colors.secondary, opacity: 0.18, cx: 390, cy: -30, r: 420 },
-  { name: 'gold', color: colors.primary, opacity: 0.07, cx: -50, cy: 540, r: 320 },
-] as const;
+import { GLOW_CANVAS, SCREEN_GLOWS } from '@/theme/gradients';
 
 export const BackgroundGlow = memo(function BackgroundGlow() {
   const idPrefix = useId();
@@ -18,11 +11,11 @@ export const BackgroundGlow = memo(function BackgroundGlow() {
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}
+        viewBox={`0 0 ${GLOW_CANVAS.width} ${GLOW_CANVAS.height}`}
         preserveAspectRatio="none"
       >
         <Defs>
-          {GLOWS.map(({ name, color, opacity, ...geometry }) => (
+          {SCREEN_GLOWS.map(({ name, color, opacity, ...geometry }) => (
             <RadialGradient
               key={name}
               id={idPrefix + name}
@@ -34,8 +27,8 @@ export const BackgroundGlow = memo(function BackgroundGlow() {
             </RadialGradient>
           ))}
         </Defs>
-        {GLOWS.map(({ name }) => (
-          <Rect key={name} {...CANVAS} fill={`url(#${idPrefix}${name})`} />
+        {SCREEN_GLOWS.map(({ name }) => (
+          <Rect key={name} {...GLOW_CANVAS} fill={`url(#${idPrefix}${name})`} />
         ))}
       </Svg>
     </View>

@@ -8,10 +8,11 @@ import { Text } from './Text';
 type BadgeProps = { label: string; tone?: Accent; icon?: IconName };
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+  const { container, onContainer } = accents[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: accents[tone].container }]}>
+    <View style={[styles.badge, { backgroundColor: container }]}>
       {icon && <Icon name={icon} size="xs" tone={tone} />}
-      <Text variant="caption" weight="medium" tone={tone} style={styles.label}>
+      <Text variant="caption" weight="medium" style={[styles.label, { color: onContainer }]}>
         {label}
       </Text>
     </View>

@@ -2,16 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { CARD_GRADIENTS } from '@/theme/gradients';
 import { accents, colors, radii, sizes, spacing, type Accent, type Spacing } from '@/theme/tokens';
 
 import { Touchable } from './Touchable';
-
-const SURFACE_GRADIENT = [colors.surfaceRaised, colors.surface] as const;
-const HERO_GRADIENT = [
-  accents.primary.container,
-  accents.success.container,
-  colors.transparent,
-] as const;
 
 type PressProps =
   | { onPress?: undefined; accessibilityLabel?: undefined }
@@ -37,11 +31,7 @@ export function Card({
   ...pressProps
 }: CardProps) {
   const { fill, outline } = accents[tone];
-  const gradients = {
-    surface: SURFACE_GRADIENT,
-    tinted: [fill, fill] as const,
-    hero: HERO_GRADIENT,
-  };
+  const gradients = { ...CARD_GRADIENTS, tinted: [fill, fill] as const };
   const cardStyle = [
     styles.card,
     { borderColor: outline, gap: spacing[gap] },

@@ -31,9 +31,13 @@ export const colors = {
   transparent: 'transparent',
 } as const;
 
-/** `fill` is opaque and suits large areas, where a translucent warm color over navy turns grey. */
-function createAccent(color: string, fill: string) {
-  return { color, fill, container: applyOpacity(color, 0.12), outline: applyOpacity(color, 0.32) };
+/**
+ * `fill` is opaque and suits large areas, where a translucent warm color over navy turns grey.
+ * `onContainer` replaces a `color` that is too dark for text on its own container.
+ */
+function createAccent(color: string, fill: string, onContainer = color) {
+  const container = applyOpacity(color, 0.12);
+  return { color, fill, container, onContainer, outline: applyOpacity(color, 0.32) };
 }
 
 export const accents = {
@@ -41,13 +45,14 @@ export const accents = {
     color: colors.onSurfaceVariant,
     fill: colors.surface,
     container: colors.divider,
+    onContainer: colors.onSurfaceVariant,
     outline: colors.outline,
   },
   primary: createAccent(colors.primary, '#27220F'),
   success: createAccent(colors.success, '#0C2620'),
   warning: createAccent(colors.warning, '#281D0E'),
-  error: createAccent(colors.error, '#2C151B'),
-  info: createAccent(colors.info, '#10213C'),
+  error: createAccent(colors.error, '#2C151B', '#F08585'),
+  info: createAccent(colors.info, '#10213C', '#7AA9EE'),
 } as const;
 
 export type Accent = keyof typeof accents;
