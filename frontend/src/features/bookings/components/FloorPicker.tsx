@@ -2,7 +2,7 @@ import { Column } from '@/components/Column';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
 import { formatFloor } from '../labels';
-import { SelectChip } from './SelectChip';
+import { ToolbarChip } from './ToolbarChip';
 
 const MAX_SEGMENT_COUNT = 2;
 
@@ -11,7 +11,7 @@ type FloorPickerProps = { floors: string[]; value: string; onChange: (floor: str
 export function FloorPicker({ floors, ...pickerProps }: FloorPickerProps) {
   const options = floors.map((floor) => ({ value: floor, label: formatFloor(floor) }));
   if (floors.length > MAX_SEGMENT_COUNT) {
-    return <SelectChip title="Floor" icon="layers" options={options} {...pickerProps} />;
+    return <ToolbarChip title="Floor" icon="layers" options={options} {...pickerProps} />;
   }
   return (
     <Column flex>

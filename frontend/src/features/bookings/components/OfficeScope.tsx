@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryScreen } from '@/components/QueryScreen';
 import { useOffices } from '@/features/directory/groups';
 
-import { SelectChip } from './SelectChip';
+import { ToolbarChip } from './ToolbarChip';
 
 export type Office = Schemas['SpaceOffice'];
 
@@ -51,7 +51,7 @@ export function OfficeScope({ title, children }: OfficeScopeProps) {
 
   const officePicker =
     offices.length > 1 ? (
-      <SelectChip
+      <ToolbarChip
         title="Office"
         icon="map-pin"
         options={offices.map(({ id, name }) => ({ value: id, label: name }))}
