@@ -79,7 +79,6 @@ export function ChatInput({
         )}
         <TextInput
           {...INPUT_COLOR_PROPS}
-
           accessibilityLabel={placeholder}
           placeholder={placeholder}
           value={text}

@@ -1,11 +1,10 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 
-import { colors, sizes } from '@/theme/tokens';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
-import { Card } from './Card';
 import { Column } from './Column';
-import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 
 export type ConfirmOptions = {
@@ -18,7 +17,7 @@ export type ConfirmOptions = {
 
 type ConfirmDialogProps = ConfirmOptions & { onClose: (isConfirmed: boolean) => void };
 
-// Paper's Dialog renders in a portal below native modal screens; a native Modal covers them.
+// A native Modal, unlike Paper's Portal, covers other modals and confines TalkBack to the dialog.
 export function ConfirmDialog({
   title,
   message,
@@ -34,39 +33,42 @@ export function ConfirmDialog({
       navigationBarTranslucent
       onRequestClose={() => onClose(false)}
     >
-      <View style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.content} bounces={false}>
-          <FadeIn>
-            <Card isPadded={false}>
-              <Column gap="xl" padding="xl">
-                <Column gap="sm">
-                  <Text variant="headline" role="heading">
-                    {title}
-                  </Text>
-                  {message ? (
-                    <Text variant="bodySmall" tone="neutral">
-                      {message}
-                    </Text>
-                  ) : null}
-                </Column>
-                <Column gap="sm">
-                  <Button
-                    label={confirmLabel}
-                    variant={isDestructive ? 'destructive' : 'primary'}
-                    onPress={() => onClose(true)}
-                  />
-                  <Button label={cancelLabel} variant="secondary" onPress={() => onClose(false)} />
-                </Column>
-              </Column>
-            </Card>
-          </FadeIn>
+      <Dialog visible onDismiss={() => onClose(false)} style={styles.dialog}>
+        <ScrollView bounces={false} style={styles.scroller} contentContainerStyle={styles.content}>
+          <Column gap="sm">
+            <Text variant="headline" role="heading">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="bodySmall" tone="neutral">
+                {message}
+              </Text>
+            ) : null}
+          </Column>
+          <Column gap="sm">
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              onPress={() => onClose(true)}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={() => onClose(false)} />
+          </Column>
         </ScrollView>
-      </View>
+      </Dialog>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  content: { flexGrow: 1, justifyContent: 'center', padding: sizes.screenMargin },
+  dialog: {
+    maxHeight: '85%',
+    marginHorizontal: sizes.screenMargin,
+    borderRadius: radii.lg,
+    borderWidth: sizes.border,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceRaised,
+  },
+  // Dialog gives its first child a top margin.
+  scroller: { marginTop: 0 },
+  content: { gap: spacing.xl, padding: spacing.xl },
 });

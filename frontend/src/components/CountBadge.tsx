@@ -1,39 +1,33 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
 
-import { colors, radii, spacing } from '@/theme/tokens';
-
-import { Text } from './Text';
+import { colors, spacing } from '@/theme/tokens';
+import { fontFamilies, typography } from '@/theme/typography';
 
 const MAX_DISPLAYED_COUNT = 99;
+const BADGE_SIZE = 18;
 
 /** Renders nothing when `count` is 0. The enclosing control's label must state the count. */
-export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
+export function CountBadge({ count, style }: { count: number; style?: StyleProp<TextStyle> }) {
   if (count <= 0) {
     return null;
   }
   return (
-    <View style={[styles.badge, style]}>
-      <Text
-        variant="micro"
-        weight="semibold"
-        tone="onPrimary"
-        maxFontSizeMultiplier={1.2}
-        isTabular
-      >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
-      </Text>
-    </View>
+    <PaperBadge size={BADGE_SIZE} allowFontScaling={false} style={[styles.badge, style]}>
+      {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+    </PaperBadge>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 18,
-    minHeight: 18,
+    ...typography.micro,
+    fontFamily: fontFamilies.semibold,
+    fontVariant: ['tabular-nums'],
+    lineHeight: BADGE_SIZE,
+    alignSelf: 'auto',
     paddingHorizontal: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
+    color: colors.onPrimary,
     backgroundColor: colors.primary,
   },
 });

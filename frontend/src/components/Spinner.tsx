@@ -1,11 +1,17 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { tones, type Tone } from '@/theme/tokens';
 
-type SpinnerProps = { accessibilityLabel?: string; tone?: Tone; size?: 'small' | 'large' };
+const SPINNER_SIZE = 20;
 
-export function Spinner({ accessibilityLabel = 'Loading', tone = 'primary', size }: SpinnerProps) {
+type SpinnerProps = { accessibilityLabel?: string; tone?: Tone };
+
+export function Spinner({ accessibilityLabel = 'Loading', tone = 'primary' }: SpinnerProps) {
   return (
-    <ActivityIndicator accessibilityLabel={accessibilityLabel} color={tones[tone]} size={size} />
+    <ActivityIndicator
+      accessibilityLabel={accessibilityLabel}
+      color={tones[tone]}
+      size={SPINNER_SIZE}
+    />
   );
 }
