@@ -18,19 +18,24 @@ class FakeVideoPlayer {
     return { remove: () => this.subscriptions.delete(subscription) };
   }
 
-  emit(name: string, payload: unknown) {
+  private notifyListeners(name: string, payload: unknown) {
     const subscriptions = [...this.subscriptions].filter((other) => other.name === name);
-    act(() => subscriptions.forEach(({ listener }) => listener(payload)));
+    subscriptions.forEach(({ listener }) => listener(payload));
+  }
+
+  /** For tests only: an act() inside a component's effect or handler would nest in React's own. */
+  emit(name: string, payload: unknown) {
+    act(() => this.notifyListeners(name, payload));
   }
 
   play() {
     this.playing = true;
-    this.emit('playingChange', { isPlaying: true });
+    this.notifyListeners('playingChange', { isPlaying: true });
   }
 
   pause() {
     this.playing = false;
-    this.emit('playingChange', { isPlaying: false });
+    this.notifyListeners('playingChange', { isPlaying: false });
   }
 
   seekBy(seconds: number) {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
+import { failOnConsoleProblems } from './consoleGuard';
 import { installApiStub } from './stubApi';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -48,6 +49,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // TanStack Query notifies components from a timer, outside the test's own act().
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+failOnConsoleProblems();
 
 beforeEach(async () => {
   installApiStub();

@@ -87,7 +87,7 @@ test('a video reports the played interval without the skipped part', async () =>
   player.advanceBy(1);
   player.seekBy(80);
   player.advanceBy(0.5);
-  player.pause();
+  act(() => player.pause());
 
   await waitFor(() =>
     expect(getReports()).toMatchObject([{ watchedIntervals: [{ start: 0, end: 1 }] }]),
