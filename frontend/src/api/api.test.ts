@@ -17,7 +17,7 @@ import { api, REQUEST_TIMEOUT_MS, unwrapResponse } from './client';
 import { configureApi } from './config';
 import { monitorConnectivity, probeApi } from './connectivity';
 import { ApiError, getErrorMessage, parseErrorResponse } from './errors';
-import { uploadFile } from './files';
+import { createUploadFetch, shareApiFile } from './files';
 import { PERSISTED_QUERY } from './queryClient';
 import { MAX_CACHE_BYTES } from './queryPersistence';
 import { revokeAbandonedToken } from './revocation';
@@ -75,14 +75,35 @@ describe('requests', () => {
       fields: { name: 'Enter a name.' },
     });
   });
+});
 
-  test('never send the token to another host', async () => {
-    const file = { uri: 'file:///a.pdf', fileName: 'a.pdf', mimeType: 'application/pdf' };
+describe('files', () => {
+  const file = { fileName: 'a.pdf', mimeType: 'application/pdf' };
 
-    await expect(
-      uploadFile(services.fileUploader, 'https://example.test/media', { file }),
-    ).rejects.toThrow('path must start');
-    expect(services.fileUploader.uploadFile).not.toHaveBeenCalled();
+  test('an upload goes to its route with the bearer token', async () => {
+    const fetch = createUploadFetch(services.fileUploader, { file: { ...file, uri: 'file:///a' } });
+
+    await api.POST('/media', { fetch });
+
+    expect(services.fileUploader.uploadFile.mock.calls[0][0]).toMatchObject({
+      url: `${services.apiUrl}/media`,
+      headers: { Authorization: 'Bearer token-1' },
+    });
+  });
+
+  test('a download never sends the token to another host', async () => {
+    const result = shareApiFile(services.fileSharer, { ...file, path: 'https://example.test/a' });
+
+    await expect(result).rejects.toThrow('path must start');
+    expect(services.fileSharer.shareRemoteFile).not.toHaveBeenCalled();
+  });
+
+  test('a failed download has its own error code', async () => {
+    services.fileSharer.shareRemoteFile.mockRejectedValue(new Error('Connection lost'));
+
+    const result = shareApiFile(services.fileSharer, { ...file, path: '/media/1' });
+
+    await expect(result).rejects.toMatchObject({ code: 'download_failed' });
   });
 });
 

@@ -8,7 +8,10 @@ interface ApiErrorDetails {
   cause?: unknown;
 }
 
-/** `code` is the server's, or `timeout`, `network_error`, `already_saved` or `unexpected_response`. */
+/**
+ * `code` is the server's, or one of the app's own: `timeout`, `network_error`, `download_failed`,
+ * `already_saved` and `unexpected_response`.
+ */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: string;
@@ -52,6 +55,7 @@ const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 const COMMON_MESSAGES: MessagesByCode = {
   network_error: "Can't reach Keyhall. Check your connection and try again.",
   timeout: 'This is taking too long. Check your connection and try again.',
+  download_failed: 'Couldn’t download the file. Check your connection and try again.',
   unauthorized: 'Your session has ended. Please sign in again.',
   account_disabled: 'Account disabled',
   forbidden: "You don't have access to this.",

@@ -4,6 +4,7 @@ import { detectIgnoredEdits } from './ignoredEdits';
 
 const CREATED = { status: 201, body: '{}' };
 const REPLAYED = { ...CREATED, isReplayed: true };
+const REFUSED = { status: 422, body: '{}' };
 
 function createRequest(id: string, body: string) {
   return new Request('http://localhost/posts', {
@@ -43,4 +44,22 @@ test('accepts an edited retry when the first request was lost', async () => {
   const result = detectIgnoredEdits(createRequest(id, '1 PM'), async () => CREATED);
 
   await expect(result).resolves.toBe(CREATED);
+});
+
+test('still rejects an edited retry after a refusal in between', async () => {
+  const id = await sendUnansweredRequest('Noon');
+  await detectIgnoredEdits(createRequest(id, ''), async () => REFUSED);
+
+  const result = detectIgnoredEdits(createRequest(id, '1 PM'), async () => REPLAYED);
+
+  await expect(result).rejects.toMatchObject({ code: 'already_saved' });
+});
+
+test('does not count a refused request as an earlier version', async () => {
+  const id = await sendUnansweredRequest('Noon');
+  await detectIgnoredEdits(createRequest(id, ''), async () => REFUSED);
+
+  const result = detectIgnoredEdits(createRequest(id, 'Noon'), async () => REPLAYED);
+
+  await expect(result).resolves.toBe(REPLAYED);
 });

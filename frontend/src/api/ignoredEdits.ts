@@ -9,6 +9,14 @@ const createBodySchema = z.object({ id: z.string() });
 /** The bodies of create requests that the server may have saved without the app hearing of it. */
 const unconfirmedBodiesById = new Map<string, string[]>();
 
+function setUnconfirmedBodies(id: string, bodies: string[]): void {
+  if (bodies.length > 0) {
+    unconfirmedBodiesById.set(id, bodies);
+  } else {
+    unconfirmedBodiesById.delete(id);
+  }
+}
+
 function parseCreateId(body: string): string | undefined {
   return body ? createBodySchema.safeParse(JSON.parse(body)).data?.id : undefined;
 }
@@ -28,18 +36,16 @@ export async function detectIgnoredEdits(
     return send();
   }
   const earlierBodies = unconfirmedBodiesById.get(id) ?? [];
-  unconfirmedBodiesById.set(id, [...earlierBodies, body]);
+  setUnconfirmedBodies(id, [...earlierBodies, body]);
 
   const response = await send();
   if (response.isReplayed && earlierBodies.some((earlierBody) => earlierBody !== body)) {
     void useSessionStore.getState().queryClient.invalidateQueries();
     throw new ApiError('already_saved', { status: response.status });
   }
-  if (response.status < 300) {
-    unconfirmedBodiesById.delete(id);
-  } else if (response.status < 500) {
-    // A refusal saved nothing.
-    unconfirmedBodiesById.set(id, earlierBodies);
+  // After a 5xx the outcome is unknown. A refusal saved nothing, but an earlier request may have.
+  if (response.status < 500) {
+    setUnconfirmedBodies(id, response.status < 300 ? [] : earlierBodies);
   }
   return response;
 }

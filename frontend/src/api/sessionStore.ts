@@ -57,7 +57,7 @@ export async function restoreSession(): Promise<void> {
       AsyncStorage.getItem(PROFILE_STORAGE_KEY),
     ]);
     if (token && storedProfile) {
-      await activateSession({ token, profile: JSON.parse(storedProfile) as Profile });
+      await activateSession({ token, profile: JSON.parse(storedProfile) });
     }
   } catch (error) {
     reportError(error);

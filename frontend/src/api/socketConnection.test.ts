@@ -1,7 +1,6 @@
 import { EventEmitter } from 'node:events';
 
 import { onlineManager, QueryClient } from '@tanstack/react-query';
-import type { Socket } from 'socket.io-client';
 
 import { createFakeServices } from '@/testing/fakeServices';
 
@@ -26,7 +25,7 @@ beforeEach(() => {
   queryClient = new QueryClient();
   queryClient.setQueryData(['posts'], []);
   queryClient.setQueryData(CURRENT_PROFILE_QUERY_KEY, {});
-  stopConnection = maintainConnection(socket as unknown as Socket, queryClient);
+  stopConnection = maintainConnection(socket, queryClient);
   socket.connect.mockClear();
 });
 

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
-import { uploadFile } from '@/api/files';
+import { createUploadFetch } from '@/api/files';
 import { usePagedList } from '@/api/paging';
 import { useCurrentProfile } from '@/api/session';
 import { CURRENT_PROFILE_QUERY_KEY } from '@/api/socketConnection';
@@ -75,14 +75,18 @@ export function usePreviewRoster() {
   const { fileUploader } = useServices();
   return useMutation({
     mutationFn: (file: LocalFile) =>
-      uploadFile<RosterReport>(fileUploader, '/roster/preview', { file }),
+      unwrapResponse(
+        api.POST('/roster/preview', { fetch: createUploadFetch(fileUploader, { file }) }),
+      ),
   });
 }
 
 export function useImportRoster() {
   const { fileUploader } = useServices();
   return useAdminMutation((file: LocalFile) =>
-    uploadFile<RosterReport>(fileUploader, '/roster/import', { file }),
+    unwrapResponse(
+      api.POST('/roster/import', { fetch: createUploadFetch(fileUploader, { file }) }),
+    ),
   );
 }
 

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
+import { api, unwrapResponse } from '@/api/client';
 import { createId } from '@/api/createId';
 import { ApiError, getErrorMessage } from '@/api/errors';
-import { uploadFile } from '@/api/files';
+import { createUploadFetch } from '@/api/files';
 import type { Schemas } from '@/api/types';
 import { useServices } from '@/services/ServicesContext';
 
@@ -53,12 +54,13 @@ export function useMediaUpload(
       if ((file.byteCount ?? 0) > MAX_FILE_BYTES) {
         throw new ApiError('payload_too_large');
       }
-      return uploadFile<MediaFile>(fileUploader, '/media', {
+      const fetch = createUploadFetch(fileUploader, {
         file,
         fields: { id },
         signal,
         onProgress: (fraction) => setPercent(Math.round(fraction * 100)),
       });
+      return unwrapResponse(api.POST('/media', { fetch }));
     },
   });
 

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
 import { ApiError } from '@/api/errors';
-import { uploadFile } from '@/api/files';
+import { createUploadFetch } from '@/api/files';
 import type { Schemas } from '@/api/types';
 import type { PickedFile } from '@/features/media/pickers';
 import { useServices } from '@/services/ServicesContext';
@@ -69,7 +69,8 @@ export function useSaveTranscript(id: string) {
     if ((source.byteCount ?? 0) > MAX_TRANSCRIPT_FILE_BYTES) {
       throw new ApiError('payload_too_large');
     }
-    return uploadFile<Stream>(fileUploader, `/streams/${id}/transcript`, { file: source });
+    const fetch = createUploadFetch(fileUploader, { file: source });
+    return unwrapResponse(api.POST('/streams/{id}/transcript', { ...getPathOptions(id), fetch }));
   });
 }
 
