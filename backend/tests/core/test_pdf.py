@@ -6,6 +6,7 @@ import pytest
 from pypdf import PdfReader
 
 from keyhall.core.pdf import render_pdf
+from keyhall.core.pdf_document import TRANSLITERATION_NOTE
 
 
 def render_text(text):
@@ -21,16 +22,41 @@ def test_name_is_extracted_unchanged(name):
     assert render_text(name) == name
 
 
-@pytest.mark.parametrize("name", ["محمد", "אברהם", "สมชาย", "ใจดี"])
+@pytest.mark.parametrize("name", ["محمد", "אברהם", "สมชาย", "ใจดี", "রহমান", "குமார்", "రామ", "សុខ"])
 def test_shaped_name_has_no_missing_glyph(caplog, name):
     assert set(render_text(name)) == set(name)
     assert "missing" not in caplog.text
 
 
-def test_app_import_does_not_load_fpdf():
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("Անի Smith", "[Ani] Smith"),
+        ("ნინო", "[nino]"),
+        ("📢 New form", "[:loudspeaker:] New form"),
+        ("\U000f0001", "[U+F0001]"),
+    ],
+)
+def test_text_without_font_is_transliterated_with_a_note(text, expected_text):
+    assert render_text(text).splitlines() == [expected_text, TRANSLITERATION_NOTE]
+
+
+def test_devanagari_after_latin_text_is_shaped():
+    assert render_text("By क्षितिज").endswith(render_text("क्षितिज"))
+
+
+def test_tab_becomes_a_space():
+    assert render_text("Lead\tpaint") == "Lead paint"
+
+
+def test_page_count_placeholder_stays_text():
+    assert render_text("Form {nb}") == "Form {nb}"
+
+
+def test_app_import_loads_no_document_or_image_library():
     script = (
         "import sys; from keyhall.features import load_features; load_features();"
-        "sys.exit('fpdf' in sys.modules)"
+        "print(*{'fpdf', 'pypdf', 'PIL', 'pillow_heif', 'tinytag'} & sys.modules.keys())"
     )
 
-    assert subprocess.run([sys.executable, "-c", script], check=False).returncode == 0
+    assert subprocess.check_output([sys.executable, "-c", script], text=True).split() == []

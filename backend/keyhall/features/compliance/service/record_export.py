@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from keyhall.core.clock import get_current_time
-from keyhall.core.database import get_session
+from keyhall.core.database import get_session, release_connection
 from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.pdf import BODY_FONT_SIZE, GOLD, GRAY, NAVY, render_pdf
 from keyhall.core.records import get_record
@@ -185,8 +185,11 @@ def render_record(owner: Profile, reader: Profile) -> bytes:
             draw_text(document, caption, BODY_FONT_SIZE, GRAY)
         if not lines:
             draw_text(document, "\nNo licenses, courses or confirmations.", BODY_FONT_SIZE, NAVY)
-        for title, section_lines in groupby(lines, key=lambda line: line.section):
-            draw_section(document, title, section_lines)
+        for section, section_lines in groupby(lines, key=lambda line: line.section):
+            draw_section(document, section, section_lines)
 
     text = "".join(chain([name], captions, *lines))
-    return render_pdf(draw_record, title=f"Compliance record: {name}", text=text)
+    title = f"Compliance record: {name}"
+    # A long record takes seconds to draw.
+    release_connection()
+    return render_pdf(draw_record, title=title, text=text, page_label=title)
