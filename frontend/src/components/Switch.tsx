@@ -1,11 +1,15 @@
-import { Pressable, StyleSheet } from 'react-native';
-import { Switch as PaperSwitch } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { sizes, spacing } from '@/theme/tokens';
+import { colors, radii, sizes, spacing } from '@/theme/tokens';
 
-import { playHaptic } from './haptics';
-import { Row } from './Row';
+import { Column } from './Column';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 3;
 
 export type SwitchProps = {
   label: string;
@@ -17,40 +21,58 @@ export type SwitchProps = {
   isInset?: boolean;
 };
 
-/** The platform's switch, beside a label that also toggles it. */
+/** A labelled row that toggles as a whole. Paper's Switch is stock Material on Android. */
 export function Switch({ label, description, value, onChange, disabled, isInset }: SwitchProps) {
-  function toggleValue() {
-    playHaptic('selection');
-    onChange(!value);
-  }
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+  }));
 
   return (
-    <Row gap="lg" style={isInset && styles.inset}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={toggleValue}
-        style={styles.label}
-      >
+    <Touchable
+      role="switch"
+      accessibilityLabel={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={disabled}
+      haptic="selection"
+      onPress={() => onChange(!value)}
+      style={[styles.row, isInset && styles.inset]}
+    >
+      <Column flex gap="xxs">
         <Text variant="label">{label}</Text>
         {description ? (
           <Text variant="caption" tone="muted">
             {description}
           </Text>
         ) : null}
-      </Pressable>
-      <PaperSwitch
-        accessibilityLabel={label}
-        value={value}
-        disabled={disabled}
-        onValueChange={toggleValue}
-      />
-    </Row>
+      </Column>
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbStyle]} />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: sizes.touchTarget,
+  },
   inset: { paddingHorizontal: sizes.cardPadding, paddingVertical: spacing.md },
-  label: { flex: 1, justifyContent: 'center', gap: spacing.xxs, minHeight: sizes.touchTarget },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.pill,
+    backgroundColor: colors.track,
+  },
+  checkedTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onSurfaceMuted,
+  },
+  checkedThumb: { backgroundColor: colors.onPrimary },
 });
