@@ -1,4 +1,11 @@
-from keyhall.core.errors import ConflictError
+from uuid import UUID
+
+from keyhall.core.errors import ConflictError, NotFoundError
+
+
+class PostNotFoundError(NotFoundError):
+    def __init__(self, post_id: UUID) -> None:
+        super().__init__(f"Post id={post_id} does not exist")
 
 
 class PollClosedError(ConflictError):

@@ -22,6 +22,11 @@ from keyhall.features.accounts.models import Profile
 IS_NOT_DELETED = text("deleted_at IS NULL")
 
 
+def build_post_path(post_id: UUID) -> str:
+    """Return the app route that opens the post."""
+    return f"/posts/{post_id}"
+
+
 class PostType(StrEnum):
     UPDATE = "update"
     ANNOUNCEMENT = "announcement"
@@ -85,8 +90,7 @@ class Post(Entity):
 
     @property
     def path(self) -> str:
-        """The app route that opens this post."""
-        return f"/posts/{self.id}"
+        return build_post_path(self.id)
 
 
 class PostRevision(Entity):

@@ -4,14 +4,15 @@ from collections.abc import Iterator
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from pydantic import TypeAdapter
+from sqlalchemy import BindParameter, Select, Text, bindparam, cast, func, select
 from sqlalchemy.orm import aliased
 
 from keyhall.core.audit import FieldChange
 from keyhall.core.database import get_session
 from keyhall.core.downloads import CSV_BATCH_SIZE, CsvCell
 from keyhall.core.errors import NotFoundError
-from keyhall.core.pagination import PageQuery, fetch_row_page
+from keyhall.core.pagination import PageQuery, RowPager, fetch_row_page
 from keyhall.core.records import get_record
 from keyhall.features.accounts.models import Profile
 from keyhall.features.accounts.schemas import Profile as ProfileSchema
@@ -35,7 +36,9 @@ IS_ASKED = Profile.active & (Profile.id != MustRead.requester_id)
 IS_CONFIRMED = Confirmation.profile_id.is_not(None)
 
 
-def select_readers(must_read_id: UUID, *columns: Any) -> Select[*tuple[Any, ...]]:
+def select_readers(
+    must_read_id: BindParameter[UUID] | UUID, *columns: Any
+) -> Select[*tuple[Any, ...]]:
     """Pair each profile with its valid confirmation; a person has one at most."""
     return (
         select(*columns)
@@ -53,27 +56,48 @@ def get_requested_must_read(must_read_id: UUID) -> MustRead:
     return must_read
 
 
+Requester = aliased(Profile)
+CONFIRMED_COUNT = (
+    select(func.count())
+    .where(
+        Confirmation.must_read_id == MustRead.id,
+        Confirmation.revision >= MustRead.required_revision,
+        Confirmation.profile_id != MustRead.requester_id,
+        # One hashed set for the whole page; a join would read every profile for each row.
+        Confirmation.profile_id.not_in(select(Profile.id).where(~Profile.active)),
+    )
+    .correlate(MustRead)
+    .scalar_subquery()
+)
+ACTIVE_PROFILE_COUNT = select(func.count()).where(Profile.active).scalar_subquery()
+MUST_READ_PAGER = RowPager(
+    select(MustRead, ACTIVE_PROFILE_COUNT, Requester.active, CONFIRMED_COUNT)
+    .join(Requester, Requester.id == MustRead.requester_id)
+    .where(MustRead.requested_at.is_not(None)),
+    [MustRead.requested_at, MustRead.id],
+    descending=True,
+)
+GROUP_COUNTS = (
+    select_readers(
+        bindparam("must_read_id"),
+        Profile.office_id,
+        Profile.team_id,
+        func.count().label("reader_count"),
+        func.count(Confirmation.profile_id).label("confirmed_count"),
+    )
+    .where(IS_ASKED)
+    .group_by(Profile.office_id, Profile.team_id)
+    .subquery()
+)
+# One JSON array, since a large brokerage has hundreds of groups.
+SELECT_GROUP_COUNTS = select(
+    cast(func.to_json(func.array(select(GROUP_COUNTS.table_valued()).scalar_subquery())), Text)
+)
+GROUP_COUNTS_ADAPTER = TypeAdapter(list[schemas.MustReadGroupCount])
+
+
 def list_must_reads(query: PageQuery) -> schemas.MustReadPage:
-    requester = aliased(Profile)
-    active_count = select(func.count()).where(Profile.active).scalar_subquery()
-    confirmed_count = (
-        select(func.count())
-        .where(
-            Confirmation.must_read_id == MustRead.id,
-            Confirmation.revision >= MustRead.required_revision,
-            Confirmation.profile_id != MustRead.requester_id,
-            # One hashed set for the whole page; a join would read every profile for each row.
-            Confirmation.profile_id.not_in(select(Profile.id).where(~Profile.active)),
-        )
-        .correlate(MustRead)
-        .scalar_subquery()
-    )
-    statement = (
-        select(MustRead, active_count, requester.active, confirmed_count)
-        .join(requester, requester.id == MustRead.requester_id)
-        .where(MustRead.requested_at.is_not(None))
-    )
-    page = fetch_row_page(statement, [MustRead.requested_at, MustRead.id], query, descending=True)
+    page = MUST_READ_PAGER.fetch_page(query)
     items = []
     for must_read, profile_count, is_requester_active, confirmation_count, *_ in page.items:
         summary = schemas.MustReadSummary.model_validate(must_read)
@@ -84,19 +108,9 @@ def list_must_reads(query: PageQuery) -> schemas.MustReadPage:
 
 
 def build_report(must_read: MustRead) -> schemas.MustReadReport:
-    rows = get_session().execute(
-        select_readers(
-            must_read.id,
-            Profile.office_id,
-            Profile.team_id,
-            func.count().label("reader_count"),
-            func.count(Confirmation.id).label("confirmed_count"),
-        )
-        .where(IS_ASKED)
-        .group_by(Profile.office_id, Profile.team_id)
-    )
+    document = get_session().scalars(SELECT_GROUP_COUNTS, {"must_read_id": must_read.id}).one()
     report = schemas.MustReadReport.model_validate(must_read)
-    report.groups = list(map(schemas.MustReadGroupCount.model_validate, rows))
+    report.groups = GROUP_COUNTS_ADAPTER.validate_json(document)
     report.reader_count = sum(group.reader_count for group in report.groups)
     report.confirmed_count = sum(group.confirmed_count for group in report.groups)
     return report

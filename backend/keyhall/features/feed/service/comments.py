@@ -1,16 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 
 from keyhall.core.audit import record_audit_event
 from keyhall.core.clock import get_current_time
+from keyhall.core.database import get_session
 from keyhall.core.errors import ForbiddenError, NotFoundError
 from keyhall.core.json_rows import JsonPager, nest_row
 from keyhall.core.pagination import Page, PageQuery
 from keyhall.core.records import add_record, find_repeated_create, get_record
 from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.feed import schemas
-from keyhall.features.feed.models import Comment, Post
+from keyhall.features.feed.errors import PostNotFoundError
+from keyhall.features.feed.models import Comment, Post, build_post_path
 from keyhall.features.feed.service.lookup import can_manage_post, get_headline, get_post
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service.corrections import (
@@ -35,6 +37,12 @@ COMMENT_PAGER = JsonPager(
     ).where(Comment.post_id == bindparam("post_id"), Comment.deleted_at.is_(None)),
     ["created_at", "id"],
 )
+INCREMENT_COUNT = (
+    update(Post)
+    .where(Post.id == bindparam("post_id"), Post.deleted_at.is_(None))
+    .values(comment_count=Post.comment_count + 1)
+    .returning(Post.author_id)
+)
 
 
 def list_comments(post_id: UUID, query: PageQuery) -> Page[schemas.Comment]:
@@ -42,12 +50,12 @@ def list_comments(post_id: UUID, query: PageQuery) -> Page[schemas.Comment]:
     return COMMENT_PAGER.fetch_page(query, post_id=post_id)
 
 
-def build_notification(comment: Comment, post: Post) -> NotificationContent:
+def build_notification(comment: Comment) -> NotificationContent:
     return NotificationContent(
         kind=NotificationKind.COMMENT,
         title=f"{comment.author.name} commented on your post",
         body=comment.body,
-        path=post.path,
+        path=build_post_path(comment.post_id),
         deduplication_key=f"comment:{comment.id}",
     )
 
@@ -55,11 +63,12 @@ def build_notification(comment: Comment, post: Post) -> NotificationContent:
 def create_comment(comment_id: UUID, post_id: UUID, author: Profile, body: str) -> Comment:
     if comment := find_repeated_create(Comment, comment_id, Comment.author_id, author.id):
         return comment
-    post = get_post(post_id, lock=True)
-    post.comment_count += 1
+    post_author_id = get_session().connection().scalar(INCREMENT_COUNT, {"post_id": post_id})
+    if post_author_id is None:
+        raise PostNotFoundError(post_id)
     comment = add_record(Comment(id=comment_id, post_id=post_id, author=author, body=body))
-    if author.id != post.author_id:
-        notify_profiles([post.author_id], build_notification(comment, post))
+    if author.id != post_author_id:
+        notify_profiles([post_author_id], build_notification(comment))
     return comment
 
 
@@ -88,7 +97,7 @@ def edit_comment(comment_id: UUID, editor: Profile, body: str) -> Comment:
     if body != comment.body:
         comment.body = body
         comment.edited_at = get_current_time()
-        replace_content_body(build_notification(comment, post))
+        replace_content_body(build_notification(comment))
         record_moderation_event(comment, post, editor, "updated")
     return comment
 
@@ -99,5 +108,5 @@ def delete_comment(comment_id: UUID, actor: Profile) -> None:
         raise ForbiddenError(f"profile_id={actor.id} cannot delete comment_id={comment_id}")
     comment.deleted_at = get_current_time()
     post.comment_count -= 1
-    withdraw_content(build_notification(comment, post))
+    withdraw_content(build_notification(comment))
     record_moderation_event(comment, post, actor, "deleted")

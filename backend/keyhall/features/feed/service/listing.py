@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import bindparam, case, func, select
 
 from keyhall.core.clock import get_current_time
-from keyhall.core.errors import NotFoundError
 from keyhall.core.json_rows import JsonLoader, JsonPager, nest_row
 from keyhall.core.pagination import Page, PageQuery
 from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.confirmations.service import select_state
 from keyhall.features.feed import schemas
+from keyhall.features.feed.errors import PostNotFoundError
 from keyhall.features.feed.models import PollOption, PollVote, Post, PostType, Reaction, Rsvp
 
 READER_ID = bindparam("reader_id", type_=Profile.id.type)
@@ -71,7 +71,7 @@ FEED_PAGER = JsonPager(schemas.Post, SELECT_POSTS, ["pinned", "created_at", "id"
 def read_post(post_id: UUID, reader: Profile) -> schemas.Post:
     post = POST_LOADER.find_item(post_id=post_id, reader_id=reader.id, now=get_current_time())
     if post is None:
-        raise NotFoundError(f"Post id={post_id} does not exist")
+        raise PostNotFoundError(post_id)
     return post
 
 

@@ -6,6 +6,7 @@ from keyhall.core.database import get_session
 from keyhall.core.errors import NotFoundError
 from keyhall.core.text import truncate_text
 from keyhall.features.accounts.models import Profile
+from keyhall.features.feed.errors import PostNotFoundError
 from keyhall.features.feed.models import Post, PostType
 
 MAX_HEADLINE_LENGTH = 80
@@ -21,7 +22,7 @@ def get_post(post_id: UUID, post_type: PostType | None = None, *, lock: bool = F
     """Return the post, or raise 404 if it is deleted or not of `post_type`."""
     post = get_session().scalar(SELECT_LOCKED_POST if lock else SELECT_POST, {"post_id": post_id})
     if post is None:
-        raise NotFoundError(f"Post id={post_id} does not exist")
+        raise PostNotFoundError(post_id)
     if post_type is not None and post.type != post_type:
         raise NotFoundError(f"Post id={post_id} has type={post.type}, expected {post_type}")
     return post
