@@ -6,7 +6,7 @@ from keyhall.core.database import open_transaction
 from keyhall.features.accounts.models import Profile
 from keyhall.features.assistant.marketing.signature import list_signature_lines
 from keyhall.features.notifications.models import Notification
-from tests.features.accounts.factories import create_profile
+from tests.features.accounts.factories import create_office, create_profile
 from tests.features.licenses.factories import create_insurance, create_license, get_future_day
 from tests.support.database import list_records
 
@@ -27,6 +27,16 @@ def test_each_reminder_is_sent_once(clock, run_tasks, agent):
 
     sent_days = [notification.created_at.date() for notification in list_records(Notification)]
     assert sorted((entry.expires_on - day).days for day in sent_days) == [7, 30, 60, 90]
+
+
+@pytest.mark.parametrize(("utc_hour", "expected_count"), [(19, 0), (20, 1)])
+def test_reminder_waits_for_local_morning(app, clock, run_tasks, utc_hour, expected_count):
+    create_license(create_profile(office_id=create_office(time_zone="Pacific/Honolulu").id), 20)
+    clock.move_to(datetime(2027, 1, 12, utc_hour, tzinfo=UTC))
+
+    run_tasks(REMINDER_TASK)
+
+    assert len(list_records(Notification)) == expected_count
 
 
 def test_late_entry_gets_one_reminder(run_tasks, agent):
