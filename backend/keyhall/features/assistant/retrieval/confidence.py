@@ -7,6 +7,7 @@ from typing import NamedTuple
 import numpy as np
 
 from keyhall.features.assistant.retrieval.answer_types import AnswerType
+from keyhall.features.assistant.retrieval.quotes import find_adjacent_index
 from keyhall.features.assistant.retrieval.ranking import Ranking
 
 _MAX_TYPE_SHORTFALL = 0.5
@@ -59,7 +60,24 @@ _COEFFICIENTS = Evidence(
 )
 
 
-def collect_evidence(ranking: Ranking, passage_index: int, margin: float) -> Evidence:
+def _compute_margin(ranking: Ranking) -> float:
+    """Return the relative lead of the best passage over its best competitor."""
+    scores = ranking.scores
+    best = int(scores.argmax())
+    # The same text in another article gives the same answer, so it does not compete.
+    best_text = ranking.passages[best].text
+    is_competitor = np.array([passage.text != best_text for passage in ranking.passages])
+    if (adjacent := find_adjacent_index(ranking)) is not None:
+        is_competitor[adjacent] = False
+    if ranking.is_overview[best]:
+        article_indexes = ranking.passages_by_article.group_indexes
+        is_competitor &= article_indexes != article_indexes[best]
+    return float(1 - scores[is_competitor].max(initial=0) / scores[best])
+
+
+def collect_evidence(ranking: Ranking) -> Evidence:
+    """Describe the passage with the best score."""
+    passage_index = int(ranking.scores.argmax())
     query, weights = ranking.query, ranking.term_weights
     shares = weights / weights.sum()
     matches = ranking.term_matches[:, passage_index]
@@ -67,7 +85,7 @@ def collect_evidence(ranking: Ranking, passage_index: int, margin: float) -> Evi
         ranking.heading_matches[:, passage_index], ranking.title_matches[:, passage_index]
     )
     is_generic = np.array([term.is_generic for term in query.terms])
-    is_unknown = ~is_generic & (ranking.term_matches.max(axis=1) < _MIN_KNOWN_SIMILARITY)
+    is_unknown = ~is_generic & (ranking.best_similarities < _MIN_KNOWN_SIMILARITY)
     coverage = float(ranking.sentence_coverages[passage_index])
     type_shortfall = 0.0
     if query.expected_types and coverage > 0:
@@ -79,7 +97,7 @@ def collect_evidence(ranking: Ranking, passage_index: int, margin: float) -> Evi
         heading_coverage=float(shares @ heading_matches),
         matched_weight=math.log1p(weights @ matches),
         unknown_weight=min(float(weights @ is_unknown), _MAX_UNKNOWN_WEIGHT),
-        margin=min(margin, _MAX_MARGIN),
+        margin=min(_compute_margin(ranking), _MAX_MARGIN),
         lacks_expected_fact=0.0 if expects_steps else type_shortfall,
         lacks_expected_steps=type_shortfall if expects_steps else 0.0,
         is_statement=float(_QUESTION_START.match(query.text) is None),

@@ -1,4 +1,8 @@
-"""Scores every passage by how much of a question it covers."""
+"""Scores passages by how much of a question they cover.
+
+A cheap estimate for every passage selects the candidate articles. Only their sentences are
+scored, so the work hardly grows with the number of articles.
+"""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -8,9 +12,13 @@ from numpy.typing import NDArray
 
 from keyhall.features.assistant.retrieval.answer_types import detect_stated_types
 from keyhall.features.assistant.retrieval.glossary import Glossary
-from keyhall.features.assistant.retrieval.inverted_index import FloatArray, InvertedIndex
+from keyhall.features.assistant.retrieval.inverted_index import InvertedIndex
+from keyhall.features.assistant.retrieval.partition import FloatArray, IndexArray, Partition
 from keyhall.features.assistant.retrieval.query import Query
 from keyhall.features.assistant.retrieval.segmentation import Segment
+from keyhall.features.assistant.retrieval.types import Passage
+
+CANDIDATE_ARTICLE_COUNT = 20
 
 # The credit for a term that is not in the sentence itself, by where it is.
 HEADING_CREDIT = 0.95
@@ -31,14 +39,20 @@ IDF_SMOOTHING = 20
 
 @dataclass(frozen=True, slots=True)
 class Ranking:
-    """The match of `query` with every passage. The passage is each array's last axis."""
+    """The match of `query` with `passages`. The passage is each array's last axis."""
 
     query: Query
+    article_indexes: IndexArray
+    passages: list[Passage]
+    passages_by_article: Partition
+    sentences_by_passage: Partition
     term_weights: FloatArray
+    # The best similarity of each term in any article, candidate or not.
+    best_similarities: FloatArray
     term_matches: FloatArray
     heading_matches: FloatArray
     title_matches: FloatArray
-    # The coverage of every sentence; the only array whose last axis is not the passage.
+    # The coverage of every sentence of `passages`.
     coverages: FloatArray
     # The coverage of each passage's best sentence.
     sentence_coverages: FloatArray
@@ -55,15 +69,14 @@ class PassageRanker:
         segments = [segment for article in articles for segment in article]
         sentences = [sentence for segment in segments for sentence in segment.sentences]
         titles = [article[0].passage.article_title for article in articles]
+        self._passages = [segment.passage for segment in segments]
         self._sentences = InvertedIndex(sentences, glossary)
         self._headings = InvertedIndex([segment.context for segment in segments], glossary)
         self._titles = InvertedIndex(titles, glossary)
         self.words = self._sentences.words | self._headings.words | self._titles.words
 
-        self._sentence_counts = np.array([len(segment.sentences) for segment in segments], int)
-        self._passage_starts = np.cumsum(self._sentence_counts) - self._sentence_counts
-        self._passage_counts = np.array([len(article) for article in articles], int)
-        self._article_starts = np.cumsum(self._passage_counts) - self._passage_counts
+        self._sentences_by_passage = Partition([len(segment.sentences) for segment in segments])
+        self._passages_by_article = Partition([len(article) for article in articles])
         self._sentence_types = np.array(
             [
                 detect_stated_types(sentence, has_steps=bool(segment.passage.steps))
@@ -73,38 +86,53 @@ class PassageRanker:
             dtype=np.uint8,
         )
 
-    def rank_passages(self, query: Query) -> Ranking:
-        """Score each passage by its best sentence. `query` must have at least one term."""
-        in_sentence = self._sentences.match_terms(query.terms)
+    def rank_passages(self, query: Query, article_indexes: IndexArray | None = None) -> Ranking:
+        """Score the passages of the likeliest articles, or of `article_indexes`.
+
+        A passage scores by its best sentence. `query` must have at least one term.
+        """
+        in_passage = self._sentences.match_groups(query.terms, self._sentences_by_passage)
         in_heading = self._headings.match_terms(query.terms)
-        in_title = np.repeat(self._titles.match_terms(query.terms), self._passage_counts, axis=1)
-        in_passage = np.maximum.reduceat(in_sentence, self._passage_starts, axis=1)
+        in_title = self._passages_by_article.repeat_values(self._titles.match_terms(query.terms))
         term_matches = np.maximum(np.maximum(in_passage, in_heading), in_title)
-        in_article = self.spread_article_maximum(term_matches)
+        term_weights = _compute_term_weights(query, term_matches)
+        best_similarities = term_matches.max(axis=1)
+        shares = term_weights / term_weights.sum()
+        bonuses = HEADING_BONUS * shares @ in_heading + TITLE_BONUS * shares @ in_title
+        if article_indexes is None:
+            article_indexes = self._select_articles(shares @ term_matches + bonuses)
+
+        passage_indexes, articles = self._passages_by_article.select_groups(article_indexes)
+        sentence_indexes, passages = self._sentences_by_passage.select_groups(passage_indexes)
+        in_passage, in_heading, in_title, term_matches = (
+            matrix[:, passage_indexes]
+            for matrix in (in_passage, in_heading, in_title, term_matches)
+        )
+        in_sentence = self._sentences.match_terms(query.terms)[:, sentence_indexes]
+        in_article = articles.spread_maxima(term_matches)
         in_context = np.maximum(
             np.maximum(HEADING_CREDIT * in_heading, TITLE_CREDIT * in_title),
             np.maximum(PASSAGE_CREDIT * in_passage, ARTICLE_CREDIT * in_article),
         )
-
-        term_weights = _compute_term_weights(query, term_matches)
-        shares = term_weights / term_weights.sum()
-        coverages = shares @ np.maximum(
-            in_sentence, np.repeat(in_context, self._sentence_counts, axis=1)
-        )
-        is_expected_type = (self._sentence_types & int(query.expected_types)) > 0
-        sentence_coverages = np.maximum.reduceat(coverages, self._passage_starts)
-        typed_coverages = np.maximum.reduceat(coverages * is_expected_type, self._passage_starts)
+        coverages = shares @ np.maximum(in_sentence, passages.repeat_values(in_context))
+        is_expected_type = (self._sentence_types[sentence_indexes] & int(query.expected_types)) > 0
+        sentence_coverages = passages.compute_maxima(coverages)
+        typed_coverages = passages.compute_maxima(coverages * is_expected_type)
 
         scores = np.maximum(sentence_coverages, (1 + ANSWER_TYPE_BONUS) * typed_coverages)
-        scores += shares @ (HEADING_BONUS * in_heading + TITLE_BONUS * in_title)
-        title_term_counts = (in_title >= MIN_TITLE_SIMILARITY).sum(axis=0)
-        names_article = title_term_counts == len(query.terms)
+        scores += bonuses[passage_indexes]
+        names_article = (in_title >= MIN_TITLE_SIMILARITY).all(axis=0)
         is_overview = names_article & (not query.expected_types)
         has_bonus = is_overview | (names_article & (typed_coverages > 0))
-        scores[self._article_starts] += OVERVIEW_BONUS * has_bonus[self._article_starts]
+        scores[articles.starts] += OVERVIEW_BONUS * has_bonus[articles.starts]
         return Ranking(
             query=query,
+            article_indexes=article_indexes,
+            passages=[self._passages[index] for index in passage_indexes.tolist()],
+            passages_by_article=articles,
+            sentences_by_passage=passages,
             term_weights=term_weights,
+            best_similarities=best_similarities,
             term_matches=term_matches,
             heading_matches=in_heading,
             title_matches=in_title,
@@ -115,15 +143,9 @@ class PassageRanker:
             scores=scores,
         )
 
-    def get_coverages(self, ranking: Ranking, passage_index: int) -> FloatArray:
-        """Return the coverage of each sentence or list item of one passage."""
-        start = self._passage_starts[passage_index]
-        return ranking.coverages[start : start + self._sentence_counts[passage_index]]
-
-    def spread_article_maximum(self, values: FloatArray) -> FloatArray:
-        """Replace each passage's value with the greatest value in its article."""
-        maxima = np.maximum.reduceat(values, self._article_starts, axis=-1)
-        return np.repeat(maxima, self._passage_counts, axis=-1)
+    def _select_articles(self, passage_scores: FloatArray) -> IndexArray:
+        article_scores = self._passages_by_article.compute_maxima(passage_scores)
+        return np.sort(np.argsort(-article_scores, kind="stable")[:CANDIDATE_ARTICLE_COUNT])
 
 
 def _compute_term_weights(query: Query, term_matches: FloatArray) -> FloatArray:

@@ -46,32 +46,6 @@ def segment_article(article: ArticleDocument) -> list[Segment]:
     ]
 
 
-def can_join_passages(first: Passage, second: Passage) -> bool:
-    """Whether two adjacent passages fit one chat bubble. Steps and tables are quoted alone."""
-    length = max(first.end_offset, second.end_offset) - min(first.start_offset, second.start_offset)
-    return (
-        first.article_id == second.article_id
-        and length <= MAX_LIST_LENGTH
-        and not any(passage.steps or passage.text.startswith("|") for passage in (first, second))
-    )
-
-
-def join_passages(best: Passage, adjacent: Passage, body: str) -> Passage:
-    start = min(best.start_offset, adjacent.start_offset)
-    end = max(best.end_offset, adjacent.end_offset)
-    return replace(best, text=body[start:end], start_offset=start, end_offset=end)
-
-
-def select_list_item(passage: Passage, item_index: int, item_count: int) -> Passage:
-    """Reduce a bulleted list to one item. A list with a lead-in ("Never:") must stay whole."""
-    lines = passage.text.splitlines(keepends=True)
-    if len(lines) != item_count or not all(line.startswith(("- ", "* ")) for line in lines):
-        return passage
-    start = passage.start_offset + len("".join(lines[:item_index]))
-    text = lines[item_index].rstrip()
-    return replace(passage, text=text, start_offset=start, end_offset=start + len(text))
-
-
 def _attach_introductions(body: str, blocks: list[Block]) -> list[Block]:
     """Give a paragraph the steps that follow it, and join it to them if it ends in a colon."""
     result: list[Block] = []
