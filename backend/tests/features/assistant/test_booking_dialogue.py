@@ -120,6 +120,8 @@ def test_taken_slot_gets_alternatives_that_can_be_booked(chat, room_a, room_b, o
     ("correction", "expected"),
     [
         ("make it 4pm", ("Room A", "16:00", "17:00")),
+        ("cant do 2 how about 4", ("Room A", "16:00", "17:00")),
+        ("2 is too early, 3pm", ("Room A", "15:00", "16:00")),
         ("until 4", ("Room A", "14:00", "16:00")),
         ("for 90 minutes", ("Room A", "14:00", "15:30")),
         ("no wait, 3ish", ("Room A", "15:00", "16:00")),
@@ -217,5 +219,8 @@ def test_request_to_move_a_booking_links_to_my_bookings(chat, room_a):
     assert chat.ask("move my Room A booking to 4pm")["link"]["path"] == "/bookings/mine"
 
 
-def test_recurring_request_is_told_that_one_date_is_booked(chat, room_a):
-    assert "one date at a time" in chat.ask("book Room A every Tuesday at 9")["text"]
+@pytest.mark.parametrize(
+    "text", ["book Room A every Tuesday at 9", "book Room A Tuesday 2-3 and Wednesday 2-3"]
+)
+def test_request_for_several_dates_is_told_that_one_is_booked(chat, room_a, text):
+    assert "one date at a time" in chat.ask(text)["text"]

@@ -8,8 +8,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from keyhall.features.assistant.booking.formatting import format_range
+from keyhall.features.assistant.booking.intent import is_booking_request
 from keyhall.features.assistant.booking.parser import BookingRequest, parse_booking
-from keyhall.features.assistant.intent import is_booking_request
 from keyhall.features.bookings.slots import TimeRange, format_minute_of_day
 from tests.features.bookings.factories import CHICAGO, TUESDAY
 
@@ -116,6 +116,11 @@ def test_labelled_missing_values(case):
             ("Photo Studio", 1, "13:00-14:30"),
         ),
         ("sign out the drone kit monday 9 to noon", ("Drone Kit", 6, "09:00-12:00")),
+        ("bok rom a tues 10", ("Room A", 0, "10:00-11:00")),
+        ("reserve boardrm weds 2-4", ("Boardroom", 1, "14:00-16:00")),
+        ("book room a 2morrow at lunch", ("Room A", 1, "12:00-13:00")),
+        ("book room a tom 2pm", ("Room A", 1, "14:00-15:00")),
+        ("book room a friday with tom at 2", ("Room A", 3, "14:00-15:00")),
         ("room b wednesday 3pm 45 mins", ("Room B", 1, "15:00-15:45")),
     ],
 )
@@ -134,6 +139,8 @@ def test_other_wordings(text, expected):
         "can I bring lunch into the closing room tomorrow",
         "the projector in room a is not working today",
         "is the office open saturday at 9",
+        "are we open tomorrow",
+        "is parking free",
         "can a lender book the boardroom",
         "can I use the drone kit",
         "can I book a photographer",
@@ -148,6 +155,24 @@ def test_policy_question_is_not_a_booking(text):
 @pytest.mark.parametrize("text", ["book a room a week from today", "book a room for a closing"])
 def test_ordinary_words_name_no_space(text):
     assert parse(text).request.space_id is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "whats open tomorrow morning",
+        "anything free tmrw at 10",
+        "is room a free",
+        "client coming in at 3 tomorrow, any rooms?",
+    ],
+)
+def test_availability_question_is_a_booking(text):
+    assert is_booking_request(parse(text))
+
+
+@pytest.mark.parametrize("text", ["room a tomorrow before noon", "room a tomorrow before 3"])
+def test_latest_time_is_not_the_start(text):
+    assert parse(text).request.start_minute is None
 
 
 def test_weekday_whose_time_has_passed_means_next_week():

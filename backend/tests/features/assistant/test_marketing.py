@@ -4,10 +4,10 @@ from hypothesis import strategies as st
 
 from keyhall.core.interfaces.assistant import CopyKind, CopyTone
 from keyhall.features.assistant.engine.model_prompts import extract_figures
-from keyhall.features.assistant.intent import is_copy_request
 from keyhall.features.assistant.marketing.brief import CopyBrief, Occasion, PropertyFacts
 from keyhall.features.assistant.marketing.facts import extract_facts
 from keyhall.features.assistant.marketing.features import format_noun_phrase
+from keyhall.features.assistant.marketing.intent import is_copy_request
 from keyhall.features.assistant.marketing.writer import write_body
 from keyhall.features.drafts.wording import check_wording
 from tests.features.licenses.factories import create_license

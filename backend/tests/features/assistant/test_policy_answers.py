@@ -1,6 +1,7 @@
 import pytest
 
 from keyhall.features.assistant.engine import index_cache
+from keyhall.features.assistant.engine.unsupported_tasks import DECLINE_TEXT
 from tests.features.knowledge.factories import create_article
 from tests.support.database import assert_max_queries
 
@@ -112,6 +113,9 @@ def test_how_to_question_gets_the_numbered_steps(chat, admin):
     [
         ("How do I book a room?", "/bookings"),
         ("cancel my booking", "/bookings/mine"),
+        ("cancel my 2pm tomorrow", "/bookings/mine"),
+        ("what's my next booking", "/bookings/mine"),
+        ("what courses do I have due", "/training"),
         ("where are my drafts?", "/drafts"),
         ("how do I change my profile photo in Keyhall", "/settings"),
         ("how can I message a colleague", "/conversations/new"),
@@ -139,6 +143,26 @@ def test_small_talk_is_not_escalated(chat, text):
     answer = chat.ask(text)
 
     assert (answer["intent"], answer["escalation"]) == ("other", None)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "schedule a showing tomorrow",
+        "can you book a photographer for Thursday?",
+        "remind me to call the Hendersons at 4",
+        "text my client that I'm running late",
+    ],
+)
+def test_unsupported_task_is_declined_without_escalating(chat, text):
+    answer = chat.ask(text)
+
+    assert (answer["text"], answer["escalation"]) == (DECLINE_TEXT, None)
+
+
+@pytest.mark.parametrize("text", ["schedule an open house", "text my leads on Sunday?"])
+def test_question_that_starts_with_a_verb_is_a_policy_question(chat, text):
+    assert chat.ask(text)["intent"] == "policy"
 
 
 def test_greeting_does_not_hide_a_question(chat, article):

@@ -7,7 +7,7 @@ from importlib.resources import files
 from pydantic import BaseModel
 
 from keyhall.core.interfaces.assistant import AssistantAnswer, Guide, Intent, ScreenLink
-from keyhall.features.assistant.intent import join_words, simplify_text
+from keyhall.features.assistant.message_forms import join_words, simplify_text
 
 OPENING = re.compile(
     r"^(?:(?:hi|hey|so|and|ok) )?(?:(?:how|where) (?:do|can|would|should) (?:i|we|you)|how to"

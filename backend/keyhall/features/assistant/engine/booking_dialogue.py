@@ -8,8 +8,7 @@ from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.interfaces.assistant import AssistantAnswer, Intent, ScreenLink
 from keyhall.features.accounts.models import Office, Profile
-from keyhall.features.assistant import intent
-from keyhall.features.assistant.booking import replies
+from keyhall.features.assistant.booking import intent, replies
 from keyhall.features.assistant.booking.parser import BookingRequest, parse_booking
 from keyhall.features.assistant.engine.state import DialogueState
 from keyhall.features.bookings.models import Space
@@ -19,14 +18,17 @@ MAX_BOOKING_TEXT_LENGTH = 300
 CHANGE_REQUEST = re.compile(
     r"(?:no|change(?: (?:it|that|(?:this|the) (?:booking|time|room|day)))?"
     r"|(?:what|anything) else(?: is)?(?: free| available| open)?|(?:earlier|later)(?: that day)?"
-    r"|(?:any other|another|a different|other) (?:room|time|option|slot)s?)\W*"
+    r"|(?:any other|another|(?:a )?(?:different|bigger|larger|smaller)|other) "
+    r"(?:room|time|option|slot)s?)\W*"
 )
 ORDINALS = ("first", "second", "third", "fourth")
 CHOICE = re.compile(
     rf"(?:the )?(?P<ordinal>{'|'.join(ORDINALS)})(?: one| option)?(?: please)?\W*"
     r"|(?:any|either|whichever|whatever)(?: one| room| time)?(?: is (?:fine|free)| works)?\W*"
 )
-RECURRENCE = re.compile(r"\b(?:every|each|weekly|daily|recurring)\b", re.I)
+SEVERAL_BOOKINGS = re.compile(
+    r"\b(?:every|each|weekly|daily|recurring)\b|\d.*\band\b.*(?:day|tomorrow)\b.*\d", re.I
+)
 VERBAL_CONFIRMATION = re.compile(
     r"(?:yes|yep|yeah|confirm|(?:ok,? )?book it|do it|go ahead|(?:sounds|looks) good|that works)"
     r"(?:,? (?:please|book it))?\W*"
@@ -46,10 +48,13 @@ def list_bookable_spaces(user: Profile) -> list[Space]:
     return list_active_spaces(office_ids[0]) if len(office_ids) == 1 else []
 
 
-def could_be_booking(text: str) -> bool:
+def can_be_booking(text: str) -> bool:
     """A test without the space names, which spares most policy questions their query."""
     parsed = parse_booking(text, {}, get_current_time())
-    return parsed.has_day_or_time or intent.BOOKING_REQUEST.match(parsed.remainder) is not None
+    return parsed.has_day_or_time or bool(
+        intent.BOOKING_REQUEST.match(parsed.remainder)
+        or intent.AVAILABILITY.search(parsed.remainder)
+    )
 
 
 def resolve_choice(text: str, choices: list[str]) -> str:
@@ -64,13 +69,13 @@ def resolve_choice(text: str, choices: list[str]) -> str:
 def answer_booking(text: str, user: Profile, state: DialogueState) -> AssistantAnswer | None:
     answer = reply_to_message(resolve_choice(text, state.booking_choices), user, state)
     state.booking_choices = [reply.text for reply in answer.suggested_replies] if answer else []
-    if answer and answer.booking_proposal and RECURRENCE.search(text):
-        answer.text = f"I can only book one date at a time. {answer.text}"
+    if answer and answer.booking_proposal and SEVERAL_BOOKINGS.search(text):
+        answer.text = f"I can only book one room and one date at a time. {answer.text}"
     return answer
 
 
 def reply_to_message(text: str, user: Profile, state: DialogueState) -> AssistantAnswer | None:
-    if len(text) > MAX_BOOKING_TEXT_LENGTH or not (state.booking or could_be_booking(text)):
+    if len(text) > MAX_BOOKING_TEXT_LENGTH or not (state.booking or can_be_booking(text)):
         return None
     spaces = list_bookable_spaces(user)
     if state.booking and spaces and not state.is_booking_interrupted:

@@ -12,14 +12,14 @@ from keyhall.core.interfaces.assistant import (
     WordingFlag,
 )
 from keyhall.features.accounts.models import Profile
-from keyhall.features.assistant import intent
 from keyhall.features.assistant.engine.model_prompts import write_copy_with_model
 from keyhall.features.assistant.engine.state import DialogueState
-from keyhall.features.assistant.marketing import revisions
+from keyhall.features.assistant.marketing import intent, revisions
 from keyhall.features.assistant.marketing.brief import CopyBrief, PropertyFacts
 from keyhall.features.assistant.marketing.facts import extract_facts
 from keyhall.features.assistant.marketing.signature import list_signature_lines
 from keyhall.features.assistant.marketing.writer import sign_copy, write_body
+from keyhall.features.assistant.message_forms import is_question
 from keyhall.features.drafts.wording import check_wording
 
 DRAFT_LABEL = "AI draft – review before use"
@@ -37,7 +37,7 @@ UNCHANGED_TEXT = (
 
 
 def is_revision(text: str, facts: PropertyFacts, earlier: CopyBrief) -> bool:
-    if intent.is_question(text) or intent.starts_new_copy(text):
+    if is_question(text) or intent.starts_new_copy(text):
         return False
     if not earlier.facts.is_sufficient:
         return "?" not in text and (facts.is_sufficient or facts.property_type is not None)

@@ -13,7 +13,8 @@ from keyhall.features.assistant.engine.index_cache import PolicyIndexCache
 from keyhall.features.assistant.engine.policy import answer_policy_question
 from keyhall.features.assistant.engine.small_talk import answer_small_talk, is_dismissal
 from keyhall.features.assistant.engine.state import DialogueState
-from keyhall.features.assistant.intent import is_elliptical
+from keyhall.features.assistant.engine.unsupported_tasks import decline_task, is_unsupported_task
+from keyhall.features.assistant.message_forms import is_elliptical
 
 
 class MessageDispatcher:
@@ -52,6 +53,8 @@ class MessageDispatcher:
         if app_answer and mentions_app(text):
             return app_answer
         index = self._index_cache.get_index()
+        if app_answer is None and is_unsupported_task(text):
+            return decline_task(answer_policy_question(index, text, None, None).citations)
         answer = answer_policy_question(index, text, state.previous_question, self._language_model)
         # A run of follow-ups keeps the subject that its first question named.
         if not (state.previous_question and is_elliptical(text)):

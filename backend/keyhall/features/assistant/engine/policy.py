@@ -12,7 +12,7 @@ from keyhall.core.interfaces.assistant import (
     PassageReference,
 )
 from keyhall.features.assistant.engine.model_prompts import rewrite_query, word_answer
-from keyhall.features.assistant.intent import is_how_to_question
+from keyhall.features.assistant.message_forms import is_how_to_question
 from keyhall.features.assistant.retrieval.index import PolicyIndex
 from keyhall.features.assistant.retrieval.types import Passage, SearchResult
 

@@ -3,7 +3,7 @@
 import re
 
 from keyhall.core.interfaces.assistant import AssistantAnswer, Intent
-from keyhall.features.assistant.intent import join_words
+from keyhall.features.assistant.message_forms import join_words
 
 MAX_SMALL_TALK_LENGTH = 80
 _ADDRESS = r"(?: (?:there|again|assistant|keyhall|all|everyone))?"

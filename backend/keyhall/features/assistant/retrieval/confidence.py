@@ -27,12 +27,17 @@ class Evidence(NamedTuple):
 
     # The share of the question's weight that the best sentence and its context match, squared.
     squared_coverage: float
+    # The share that the whole passage, its heading and its title match. What exceeds the
+    # sentence's coverage is scattered over other sentences, and counts against the passage.
+    passage_coverage: float
     # The share that the heading or title matches.
     heading_coverage: float
     # The matched weight on a log scale: three matched terms prove more than one.
     matched_weight: float
     # The weight of subject words that no article has, even as a synonym.
     unknown_weight: float
+    # The same as a share of the question.
+    unknown_share: float
     # The relative lead over the best competing passage.
     margin: float
     # The question asks for an amount, time, number or name that the sentence does not state.
@@ -46,17 +51,19 @@ class Evidence(NamedTuple):
 
 
 # Printed by `python -m benchmarks.assistant_calibration`; refit after a change to the ranking.
-_INTERCEPT = -10.34
+_INTERCEPT = -8.53
 _COEFFICIENTS = Evidence(
-    squared_coverage=3.73,
-    heading_coverage=2.80,
-    matched_weight=3.10,
-    unknown_weight=-1.48,
-    margin=5.60,
-    lacks_expected_fact=-5.41,
-    lacks_expected_steps=-1.63,
-    is_statement=1.04,
-    question_length=1.90,
+    squared_coverage=8.15,
+    passage_coverage=-6.26,
+    heading_coverage=3.35,
+    matched_weight=3.77,
+    unknown_weight=-0.54,
+    unknown_share=-3.49,
+    margin=5.04,
+    lacks_expected_fact=-5.72,
+    lacks_expected_steps=-1.29,
+    is_statement=1.01,
+    question_length=1.84,
 )
 
 
@@ -94,9 +101,11 @@ def collect_evidence(ranking: Ranking) -> Evidence:
     expects_steps = query.expected_types is AnswerType.PROCEDURE
     return Evidence(
         squared_coverage=coverage**2,
+        passage_coverage=float(shares @ matches),
         heading_coverage=float(shares @ heading_matches),
         matched_weight=math.log1p(weights @ matches),
         unknown_weight=min(float(weights @ is_unknown), _MAX_UNKNOWN_WEIGHT),
+        unknown_share=float(shares @ is_unknown),
         margin=min(_compute_margin(ranking), _MAX_MARGIN),
         lacks_expected_fact=0.0 if expects_steps else type_shortfall,
         lacks_expected_steps=type_shortfall if expects_steps else 0.0,

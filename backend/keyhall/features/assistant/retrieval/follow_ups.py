@@ -31,6 +31,8 @@ _EXPLETIVE = re.compile(
 
 class Dependency(Enum):
     NONE = auto()
+    # "What's the deductible?" stands alone, but the previous subject may settle a doubt.
+    FALLBACK = auto()
     # "What about parking?" may continue the subject or start a new one.
     OPTIONAL = auto()
     # "And for leases?" and "How much is it?" mean nothing alone.
@@ -50,4 +52,4 @@ def detect_dependency(query: Query) -> Dependency:
         return Dependency.REQUIRED
     if has_pronoun or subject_count == 0 or _CONNECTIVE.match(query.text):
         return Dependency.OPTIONAL
-    return Dependency.NONE
+    return Dependency.FALLBACK if subject_count == 1 else Dependency.NONE

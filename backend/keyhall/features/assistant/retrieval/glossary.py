@@ -45,10 +45,6 @@ class Glossary:
         similarities = self.expand_term(term)
         return {other for other in similarities if similarities[other] >= SYNONYM_SIMILARITY}
 
-    def collect_terms(self, stems: Sequence[str]) -> set[str]:
-        """Return `stems` and the multi-word terms among them."""
-        return {*stems, *(phrase for phrase, _ in self.find_phrases(stems))}
-
     def find_phrases(self, stems: Sequence[str]) -> Iterator[tuple[str, range]]:
         """Yield each multi-word term in `stems` with the indexes that it covers."""
         for start, phrase in enumerate(stems):

@@ -62,11 +62,16 @@ class PolicyIndex:
         query = self._parser.parse_question(question)
         if phrasing := self._phrasings.find_exact_match(question):
             return self._search_article(query, phrasing)
-        if previous_question and (dependency := detect_dependency(query)) is not Dependency.NONE:
-            result = self._search_follow_up(query, self._parser.parse_question(previous_question))
-            if dependency is Dependency.REQUIRED or result.confidence >= CONFIDENCE_THRESHOLD:
-                return result
-        return self._search_standalone(query)
+        dependency = detect_dependency(query)
+        if not previous_question or dependency is Dependency.NONE:
+            return self._search_standalone(query)
+        follow_up = self._search_follow_up(query, self._parser.parse_question(previous_question))
+        if dependency is Dependency.REQUIRED:
+            return follow_up
+        standalone = self._search_standalone(query)
+        if dependency is Dependency.FALLBACK and standalone.confidence >= CONFIDENCE_THRESHOLD:
+            return standalone
+        return follow_up if follow_up.confidence >= CONFIDENCE_THRESHOLD else standalone
 
     def explain_confidence(self, question: str) -> Evidence | None:
         """Return the evidence for the best passage, or None if nothing matches `question`."""

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from operator import itemgetter
 
 import numpy as np
 
@@ -12,16 +13,29 @@ from keyhall.features.assistant.retrieval.tokenization import split_words, stem_
 
 
 class InvertedIndex:
-    def __init__(self, texts: Sequence[str], glossary: Glossary) -> None:
+    def __init__(
+        self, texts: Sequence[str], glossary: Glossary, embedded_word_credit: float = 1.0
+    ) -> None:
+        """`embedded_word_credit` scales the match of a word that is inside a glossary phrase."""
         self.words: set[str] = set()
         self._text_count = len(texts)
         postings: dict[str, list[int]] = defaultdict(list)
+        embedded_postings: dict[str, list[int]] = defaultdict(list)
         for text_index, text in enumerate(texts):
             words = split_words(text)
             self.words.update(words)
-            for term in glossary.collect_terms(list(map(stem_word, words))):
+            stems = list(map(stem_word, words))
+            phrases = list(glossary.find_phrases(stems))
+            embedded_indexes = {index for _, indexes in phrases for index in indexes}
+            free_stems = {stem for index, stem in enumerate(stems) if index not in embedded_indexes}
+            for term in free_stems.union(phrase for phrase, _ in phrases):
                 postings[term].append(text_index)
-        self._postings = {term: np.array(indexes) for term, indexes in postings.items()}
+            for stem in set(stems) - free_stems:
+                embedded_postings[stem].append(text_index)
+        self._postings_with_credits = [
+            (_convert_to_arrays(postings), 1.0),
+            (_convert_to_arrays(embedded_postings), embedded_word_credit),
+        ]
 
     def match_terms(self, terms: Sequence[QueryTerm]) -> FloatArray:
         """Return a terms × texts matrix of the best similarity of any alternative in the text."""
@@ -41,8 +55,13 @@ class InvertedIndex:
 
     def _list_postings(self, term: QueryTerm) -> list[tuple[IndexArray, float]]:
         """Return the texts of each alternative, least similar first, so that the best is kept."""
-        similarities = term.alternatives
-        alternatives = sorted(
-            similarities.keys() & self._postings.keys(), key=similarities.__getitem__
-        )
-        return [(self._postings[item], similarities[item]) for item in alternatives]
+        matches = [
+            (postings[alternative], credit * term.alternatives[alternative])
+            for postings, credit in self._postings_with_credits
+            for alternative in term.alternatives.keys() & postings.keys()
+        ]
+        return sorted(matches, key=itemgetter(1))
+
+
+def _convert_to_arrays(postings: dict[str, list[int]]) -> dict[str, IndexArray]:
+    return {term: np.array(text_indexes) for term, text_indexes in postings.items()}

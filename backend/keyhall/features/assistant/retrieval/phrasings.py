@@ -72,7 +72,10 @@ class PhrasingMatcher:
 
     def _compute_coverage(self, query: Query, other: Query) -> float:
         """Return the share of `query`'s weight that `other` has literally or as a synonym."""
-        other_terms = self._glossary.collect_terms(other.stems)
+        other_terms = {
+            *other.stems,
+            *(term for term, _ in self._glossary.find_phrases(other.stems)),
+        }
         covered_stems = {
             stem for stem in query.stems if self._glossary.get_synonyms(stem) & other_terms
         }

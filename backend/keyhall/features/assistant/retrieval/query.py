@@ -5,7 +5,7 @@ from collections.abc import Set
 from dataclasses import dataclass
 
 from keyhall.features.assistant.retrieval.answer_types import AnswerType, detect_expected_types
-from keyhall.features.assistant.retrieval.glossary import Glossary
+from keyhall.features.assistant.retrieval.glossary import SYNONYM_SIMILARITY, Glossary
 from keyhall.features.assistant.retrieval.spelling import SpellingCorrector
 from keyhall.features.assistant.retrieval.tokenization import (
     STOP_WORDS,
@@ -31,6 +31,13 @@ _FRAMING = re.compile(
     r"^\W*how do(?:es)? (?!(?:i|we|you)\b)(?P<subject>.+) work\W*$"
     r"|(?:\bwhat(?:['’]?s| is| are) )?(?:\b(?:the|our) )?(?:\b(?:company|office) )?"
     r"\b(?:polic(?:y|ies)|rules?|deal) (?:on|about|regarding)\b",
+    re.IGNORECASE,
+)
+
+# "E&O cost" and "price of a desk" are short for "how much is …".
+_PRICE_KEYWORDS = re.compile(
+    r"^(?:(?:cost|price) (?:of|for) (?P<after>.+)"
+    r"|(?P<before>\S+(?: \S+)?) (?:cost|price|amount))\W*$",
     re.IGNORECASE,
 )
 
@@ -71,6 +78,7 @@ class QueryParser:
 
     def parse_question(self, question: str) -> Query:
         subject = _FRAMING.sub(r"\g<subject>", _shorten_message(question))
+        subject = _PRICE_KEYWORDS.sub(r"how much is \g<before>\g<after>", subject)
         words = [self._corrector.correct_word(word) for word in split_words(subject)]
         terms = [self._build_term(word) for word in words]
         stems = tuple(term.stem for term in terms)
@@ -90,8 +98,12 @@ class QueryParser:
         weight = _get_word_weight(word)
         alternatives = self._glossary.expand_term(stem)
         if stem in self._article_stems:
-            alternatives = _scale_similarities(alternatives, KNOWN_WORD_SYNONYM_CREDIT)
-            alternatives[stem] = 1.0
+            alternatives = {
+                term: similarity * KNOWN_WORD_SYNONYM_CREDIT
+                if term != stem and not _is_synonymous_phrase(term, similarity)
+                else similarity
+                for term, similarity in alternatives.items()
+            }
         return QueryTerm(stem, weight, is_generic=weight < 1, alternatives=alternatives)
 
 
@@ -109,6 +121,11 @@ def _get_word_weight(word: str) -> float:
     if _QUANTITY.fullmatch(word) or stem_word(word) in _GENERIC_STEMS:
         return GENERIC_WORD_WEIGHT
     return 1.0
+
+
+def _is_synonymous_phrase(term: str, similarity: float) -> bool:
+    """A phrase has one sense: "errors and omissions" always means "E&O"."""
+    return " " in term and similarity >= SYNONYM_SIMILARITY
 
 
 def _scale_similarities(alternatives: dict[str, float], factor: float) -> dict[str, float]:

@@ -25,6 +25,8 @@ HEADING_CREDIT = 0.95
 TITLE_CREDIT = 0.85
 PASSAGE_CREDIT = 0.55
 ARTICLE_CREDIT = 0.15
+# "Desk" in "front desk" may have another sense than "desk" alone.
+EMBEDDED_WORD_CREDIT = 0.75
 
 HEADING_BONUS = 0.15
 TITLE_BONUS = 0.18
@@ -58,7 +60,8 @@ class Ranking:
     sentence_coverages: FloatArray
     # The same, among the sentences that state the expected type of fact.
     typed_coverages: FloatArray
-    # The question only names the article, so its other passages are no competitors.
+    # The question only names the article, so its other passages are no competitors. If it asks
+    # for a type of fact, this holds only for a first passage that states one.
     is_overview: NDArray[np.bool_]
     scores: FloatArray
 
@@ -70,8 +73,10 @@ class PassageRanker:
         sentences = [sentence for segment in segments for sentence in segment.sentences]
         titles = [article[0].passage.article_title for article in articles]
         self._passages = [segment.passage for segment in segments]
-        self._sentences = InvertedIndex(sentences, glossary)
-        self._headings = InvertedIndex([segment.context for segment in segments], glossary)
+        self._sentences = InvertedIndex(sentences, glossary, EMBEDDED_WORD_CREDIT)
+        self._headings = InvertedIndex(
+            [segment.context for segment in segments], glossary, EMBEDDED_WORD_CREDIT
+        )
         self._titles = InvertedIndex(titles, glossary)
         self.words = self._sentences.words | self._headings.words | self._titles.words
 
@@ -122,9 +127,12 @@ class PassageRanker:
         scores = np.maximum(sentence_coverages, (1 + ANSWER_TYPE_BONUS) * typed_coverages)
         scores += bonuses[passage_indexes]
         names_article = (in_title >= MIN_TITLE_SIMILARITY).all(axis=0)
-        is_overview = names_article & (not query.expected_types)
-        has_bonus = is_overview | (names_article & (typed_coverages > 0))
-        scores[articles.starts] += OVERVIEW_BONUS * has_bonus[articles.starts]
+        is_first = np.zeros(len(scores), np.bool_)
+        is_first[articles.starts] = True
+        is_overview = names_article & (
+            is_first & (typed_coverages > 0) if query.expected_types else True
+        )
+        scores += OVERVIEW_BONUS * (is_overview & is_first)
         return Ranking(
             query=query,
             article_indexes=article_indexes,

@@ -34,6 +34,7 @@ class SpellingCorrector:
         """`words` is in order of preference, which decides between equally close corrections."""
         unique_words = dict.fromkeys(words)
         self._english_hashes = _load_english_hashes()
+        self._words = frozenset(unique_words)
         self._stems = {stem_word(word) for word in unique_words}
         self._words_by_initial: dict[str, list[str]] = defaultdict(list)
         for word in unique_words:
@@ -41,7 +42,7 @@ class SpellingCorrector:
 
     def correct_word(self, word: str) -> str:
         """Return the closest known word, or `word` if it is known or nothing is close."""
-        if len(word) < _MIN_WORD_LENGTH or not word.isalpha() or stem_word(word) in self._stems:
+        if len(word) < _MIN_WORD_LENGTH or not word.isalpha() or self._is_known(word):
             return word
         candidates = process.extract(
             word,
@@ -59,13 +60,19 @@ class SpellingCorrector:
         best = min(costs, key=costs.__getitem__, default=None)
         return best if best and costs[best] <= self._get_max_cost(word) else word
 
-    def _get_max_cost(self, word: str) -> int:
+    def _is_known(self, word: str) -> bool:
+        # A typo can have a known stem: "deductable" has that of "deducted".
+        return word in self._words or (stem_word(word) in self._stems and self._is_english(word))
+
+    def _is_english(self, word: str) -> bool:
         index = self._english_hashes.searchsorted(hash(word))
-        is_long = len(word) >= _MIN_LONG_WORD_LENGTH
-        if hash(word) not in self._english_hashes[index : index + 1]:
+        return hash(word) in self._english_hashes[index : index + 1]
+
+    def _get_max_cost(self, word: str) -> int:
+        if not self._is_english(word):
             return 2 if len(word) >= _MIN_LENGTH_FOR_THREE_EDITS else 1
         # A real word changes only to its homophone: "ernest" to "earnest", not "rain" to "ran".
-        return 0 if is_long else -1
+        return 0 if len(word) >= _MIN_LONG_WORD_LENGTH else -1
 
 
 @cache

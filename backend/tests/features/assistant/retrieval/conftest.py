@@ -22,6 +22,11 @@ HANDBOOK = {
         "## How long to keep records\nClosed files are kept for 7 years. "
         "Advertisements are kept for 2 years."
     ),
+    "Errors and omissions insurance": (
+        "## Coverage\nEvery agent joins the errors and omissions (E&O) policy. "
+        "The premium is $480. The agent pays a deductible of $2,500.\n\n"
+        "## Auto insurance\nAgents who drive clients carry at least $300,000 of coverage."
+    ),
     "Earnest money": "Earnest money must be delivered to escrow within 3 business days.",
 }
 

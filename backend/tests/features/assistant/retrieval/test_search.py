@@ -52,6 +52,9 @@ class TestMatching:
             pytest.param("replacment fob cost", "$30", id="typo"),
             pytest.param("ernest money deadline", "3 business days", id="homophone"),
             pytest.param("how much is a yard sign?", "$65", id="answer type"),
+            pytest.param("how much is E&O", "$480", id="abbreviated title"),
+            pytest.param("yard sign cost", "$65", id="price keyword"),
+            pytest.param("e&o deductable", "$2,500", id="typo with a known stem"),
             pytest.param("commission splits", "70/30", id="overview"),
         ],
     )
@@ -111,6 +114,11 @@ class TestMatching:
 
         assert "$30" in get_answer(PolicyIndex(copies), "how much is a replacement fob?")
 
+    def test_answer_is_found_among_more_articles_than_are_scored(self, handbook, build_article):
+        others = [build_article(f"Bring your fob to room {number}.") for number in range(50)]
+
+        assert "$30" in get_answer(PolicyIndex(others + handbook), "how much is a replacement fob?")
+
     def test_result_has_at_most_five_passages(self, build_article):
         index = PolicyIndex([build_article(f"Locker {number} is free.") for number in range(9)])
 
@@ -135,6 +143,7 @@ class TestFollowUps:
             ("how do I order a yard sign?", "how much does it cost?", "$65"),
             ("how do I get a key fob?", "how much does it cost?", "$30"),
             ("how do I order a yard sign?", "how much?", "$65"),
+            ("how much is E&O?", "what's the deductible?", "$2,500"),
         ],
     )
     def test_follow_up_uses_previous_subject(self, handbook, previous_question, question, expected):

@@ -1,30 +1,9 @@
-"""Decides what a message asks for. Anything that no rule claims is a policy question."""
+"""Decides whether a message asks for a booking, or continues one."""
 
 import re
 
 from keyhall.features.assistant.booking.parser import ParsedBooking
-
-_COURTESY = (
-    r"(?:(?:hi|hey|hello|ok|okay|so|and|also|now|actually|please|pls|thanks|great|just)[ ,!.]+)*"
-)
-QUESTION = re.compile(
-    rf"{_COURTESY}(?:how(?! about)|what(?! about)|whats|why|when|where|who|which|is|are|am|do|does"
-    r"|did|must|should|shall|will|was|if|(?:can|could|may|would) (?!you\b|u\b)|ok to)\b"
-)
-HOW_TO = re.compile(
-    r"\bhow (?:do|can|should|would) (?:i|we|you)\b|\bhow to\b|\b(?:walk|guide|talk) me through\b"
-    r"|\bsteps?\b|\b(?:process|procedure|checklist)\b|\bwhat (?:do|should) i do\b"
-    r"|\bwhere (?:do|can) i\b"
-)
-ELLIPSIS = re.compile(
-    r"(?:(?:and|but) (?:for|on|in|with|if|after|before)\b|for\b|what if\b)(?: \S+){1,4}"
-    r"|(?:and )?(?:how (?:much|long|many)|when|why|who)(?: (?:is|does) (?:it|that)(?: \w+)?)?\W*"
-)
-RULE_WORDS = re.compile(
-    r"\b(?:polic(?:y|ies)|rules?|allowed|permitted|permission|approv\w+|required?|cancel\w*|limit"
-    r"|max(?:imum)?|longest|advance|ahead|weekends|holidays?|fees?|costs?|charge|license|broken"
-    r"|certificate|insurance|(?:more|longer) than|after hours|no shows?)\b"
-)
+from keyhall.features.assistant.message_forms import COURTESY, RULE_WORDS, is_question
 
 _BOOKING_VERB = (
     r"(?:book|reserve|schedule|hold|grab|get|need|want|use|have|take|borrow|snag|find"
@@ -32,13 +11,22 @@ _BOOKING_VERB = (
     r"|set up|check out|sign out|like|put me down|sign me up|pencil me in)"
 )
 BOOKING_REQUEST = re.compile(
-    rf"{_COURTESY}(?:(?:can|could|may|would|will) (?:i|we|you|u) |is it possible to |help me "
+    rf"{COURTESY}(?:(?:can|could|may|would|will) (?:i|we|you|u) |is it possible to |help me "
     rf"|(?:i|we)(?:d|ll| would| will)? |lets |(?:im )?(?:looking|trying) to )?(?:please )?"
     rf"{_BOOKING_VERB}\b"
 )
 EXPLICIT_BOOKING_VERB = re.compile(r"\b(?:book|reserve|booking|reservation)\b")
 ANY_SPACE = re.compile(r"\b(?:rooms?|space|somewhere|equipment)\b")
 AVAILABILITY = re.compile(r"\b(?:free|available|availability|open|taken|booked)\b")
+# With a day or a time, these ask for a room without a verb.
+OPEN_REQUEST = re.compile(
+    rf"^{COURTESY}(?:whats|what is|(?:is )?(?:there )?anything) (?:free|available|open)"
+    r"(?: on| at)*$|\bany rooms?(?: free| available| open)?$"
+)
+# "Is Room A free?", without the name of the space.
+SPACE_QUESTION = re.compile(
+    rf"{COURTESY}(?:when )?is(?: the)? (?:free|available|open|taken|booked)"
+)
 PURPOSE = re.compile(r"\b(?:for (?!more|longer)|with |to (?:meet|do|sign|shoot|host) ).*")
 BOOKING_FILLER = re.compile(
     rf"\b(?:{_BOOKING_VERB}|an?|the|for|from|on|at|in|to|of|between|please|pls|thanks|me|us|i|we|id"
@@ -61,47 +49,6 @@ NOT_A_NEW_BOOKING = re.compile(
 # A booking request holds little besides its verb, space, time and purpose.
 MAX_UNKNOWN_WORD_COUNT = 1
 
-_COPY_NOUN = (
-    r"(?:copy|descriptions?|remarks|blurb|write-?up|caption|post|tweet|e-?mail|newsletter"
-    r"|e-?blast|announcement|ad|flyer|listing(?! (?:agreement|term|agent|appointment|contract)))"
-)
-COPY_COMMAND = re.compile(
-    rf"{_COURTESY}(?:(?:can|could|would|will) (?:you|u) |help me |i(?:d like| want| need) "
-    rf"(?:you )?to )?"
-    rf"(?:please )?(?:(?:write|draft|compose|generate)\b.{{0,50}}?\b(?:{_COPY_NOUN}|bio)\b"
-    r"|(?:write|draft) (?:me )?(?:something|up)\b)"
-)
-COPY_MENTION = re.compile(
-    rf"{_COURTESY}(?:(?:can|could) you |i(?:d)? )?"
-    rf"(?:(?:create|make|give|need|want|like|do)(?: me)? )?(?:[\w-]+ ){{0,4}}?{_COPY_NOUN}\b"
-)
-BACK_REFERENCE = re.compile(r"\b(?:it|this|that|too|also|now|same|version|another|instead)\b")
-COPY_PHRASE = re.compile(
-    r"\b(?:listing|marketing|property|mls) (?:copy|description|remarks)\b"
-    r"|\b(?:social(?: media)?|instagram|insta|facebook|ig|fb) (?:post|caption)\b"
-)
-
-
-def simplify_text(text: str) -> str:
-    return " ".join(re.sub("['’]", "", text.lower()).split())
-
-
-def join_words(text: str) -> str:
-    return " ".join(re.findall(r"\w+", simplify_text(text)))
-
-
-def is_question(text: str) -> bool:
-    return QUESTION.match(simplify_text(text)) is not None
-
-
-def is_how_to_question(text: str) -> bool:
-    return HOW_TO.search(simplify_text(text)) is not None
-
-
-def is_elliptical(text: str) -> bool:
-    """Whether `text` names no subject of its own, like "and for leases?"."""
-    return ELLIPSIS.fullmatch(simplify_text(text)) is not None
-
 
 def count_unknown_words(booking: ParsedBooking) -> int:
     remainder = AVAILABILITY.sub(" ", PURPOSE.sub(" ", booking.remainder))
@@ -112,6 +59,10 @@ def is_booking_request(booking: ParsedBooking) -> bool:
     text = PURPOSE.sub(" ", booking.remainder) if booking.has_day_or_time else booking.remainder
     if RULE_WORDS.search(text) or NOT_A_NEW_BOOKING.search(text):
         return False
+    if booking.has_day_or_time and OPEN_REQUEST.search(booking.remainder):
+        return True
+    if booking.has_space and SPACE_QUESTION.fullmatch(text):
+        return True
     has_space_and_start = booking.has_space and booking.request.start_minute is not None
     if has_space_and_start and not is_question(text) and EMBEDDED_REQUEST.search(booking.remainder):
         return True
@@ -142,20 +93,3 @@ def starts_new_booking(booking: ParsedBooking) -> bool:
     asks_for_any_space = not booking.has_space and ANY_SPACE.search(booking.remainder) is not None
     is_complete = has_verb and booking.has_space and booking.has_day_or_time
     return not is_correction and (asks_for_any_space or is_complete)
-
-
-def starts_new_copy(text: str) -> bool:
-    """A command starts over unless it refers back, as "write an email for it" does."""
-    text = simplify_text(text)
-    return COPY_COMMAND.match(text) is not None and not BACK_REFERENCE.search(text)
-
-
-def is_copy_request(text: str, *, has_property_facts: bool) -> bool:
-    text = simplify_text(text)
-    if COPY_COMMAND.match(text):
-        return True
-    if is_question(text) or not COPY_MENTION.match(text):
-        return False
-    if has_property_facts:
-        return "?" not in text or text.startswith(("can you", "could you"))
-    return bool(COPY_PHRASE.search(text)) and not RULE_WORDS.search(text) and len(text.split()) <= 6
