@@ -88,6 +88,19 @@ _QUESTION_PATTERNS = [
         AnswerType.PROCEDURE,
     ),
 ]
+_HEADING_PATTERNS = {
+    AnswerType.AMOUNT: re.compile(r"^(?:how much|what you pay)\b|^(?:costs?|fees|prices?|rates)$"),
+    AnswerType.DURATION | AnswerType.TIME: re.compile(
+        r"^(?:when|how long)\b|^(?:deadlines?|timing|schedule)$"
+    ),
+}
+
+
+def detect_heading_types(heading: str) -> int:
+    """Return the `AnswerType` bits that a heading such as "Cost" announces."""
+    return sum(
+        bits for bits, pattern in _HEADING_PATTERNS.items() if pattern.search(heading.lower())
+    )
 
 
 def detect_expected_types(question: str) -> AnswerType:

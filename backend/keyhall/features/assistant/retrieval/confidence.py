@@ -51,19 +51,19 @@ class Evidence(NamedTuple):
 
 
 # Printed by `python -m benchmarks.assistant_calibration`; refit after a change to the ranking.
-_INTERCEPT = -8.53
+_INTERCEPT = -8.66
 _COEFFICIENTS = Evidence(
-    squared_coverage=8.15,
-    passage_coverage=-6.26,
-    heading_coverage=3.35,
-    matched_weight=3.77,
-    unknown_weight=-0.54,
-    unknown_share=-3.49,
-    margin=5.04,
-    lacks_expected_fact=-5.72,
+    squared_coverage=7.91,
+    passage_coverage=-5.95,
+    heading_coverage=3.46,
+    matched_weight=3.66,
+    unknown_weight=-0.53,
+    unknown_share=-3.55,
+    margin=5.11,
+    lacks_expected_fact=-5.74,
     lacks_expected_steps=-1.29,
-    is_statement=1.01,
-    question_length=1.84,
+    is_statement=1.05,
+    question_length=1.88,
 )
 
 

@@ -10,7 +10,10 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from keyhall.features.assistant.retrieval.answer_types import detect_stated_types
+from keyhall.features.assistant.retrieval.answer_types import (
+    detect_heading_types,
+    detect_stated_types,
+)
 from keyhall.features.assistant.retrieval.glossary import Glossary
 from keyhall.features.assistant.retrieval.inverted_index import InvertedIndex
 from keyhall.features.assistant.retrieval.partition import FloatArray, IndexArray, Partition
@@ -31,6 +34,8 @@ EMBEDDED_WORD_CREDIT = 0.75
 HEADING_BONUS = 0.15
 TITLE_BONUS = 0.18
 ANSWER_TYPE_BONUS = 0.25
+# For a heading that announces the expected type of fact, as "Cost" does an amount.
+HEADING_TYPE_BONUS = 0.3
 # An article's first passage usually gives the overview that a broad question asks for.
 OVERVIEW_BONUS = 0.12
 # From this similarity a title word stands for a term of the question.
@@ -82,6 +87,9 @@ class PassageRanker:
 
         self._sentences_by_passage = Partition([len(segment.sentences) for segment in segments])
         self._passages_by_article = Partition([len(article) for article in articles])
+        self._heading_types = np.array(
+            [detect_heading_types(passage.heading or "") for passage in self._passages], np.uint8
+        )
         self._sentence_types = np.array(
             [
                 detect_stated_types(sentence, has_steps=bool(segment.passage.steps))
@@ -125,6 +133,8 @@ class PassageRanker:
         typed_coverages = passages.compute_maxima(coverages * is_expected_type)
 
         scores = np.maximum(sentence_coverages, (1 + ANSWER_TYPE_BONUS) * typed_coverages)
+        is_announced = (self._heading_types[passage_indexes] & int(query.expected_types)) > 0
+        scores += HEADING_TYPE_BONUS * typed_coverages * is_announced
         scores += bonuses[passage_indexes]
         names_article = (in_title >= MIN_TITLE_SIMILARITY).all(axis=0)
         is_first = np.zeros(len(scores), np.bool_)
