@@ -5,7 +5,7 @@ from typing import Any, TypedDict
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, column, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -25,6 +25,12 @@ class AuditEvent(Entity):
         Index(None, "subject_type", "created_at", "id"),
         Index(None, "actor_id", "created_at", "id"),
         Index(None, "subject_id"),
+        Index(
+            "ix_audit_events_subject_label",
+            func.normalize_text(column("subject_label")).label("search_text"),
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
     )
 
     # NULL for the command line and scheduled tasks.

@@ -13,6 +13,7 @@ from keyhall.features.accounts import models
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 200
 MAX_NAME_LENGTH = 100
+MAX_EMAIL_LENGTH = 254
 CODE_LENGTH = 8
 PHONE_PATTERN = re.compile(r"\+?([ ().\-–]*[0-9]){7,15}( *(x|ext\.?) *[0-9]{1,6})?", re.IGNORECASE)
 
@@ -36,7 +37,9 @@ def validate_new_password(password: str) -> str:
     return password
 
 
-EmailText = Annotated[str, StringConstraints(min_length=1, max_length=254, to_lower=True)]
+EmailText = Annotated[
+    str, StringConstraints(min_length=1, max_length=MAX_EMAIL_LENGTH, to_lower=True)
+]
 EmailAddress = Annotated[EmailText, AfterValidator(normalize_email)]
 Phone = Annotated[str, StringConstraints(max_length=40), AfterValidator(validate_phone)]
 OptionalName = Annotated[str, StringConstraints(max_length=MAX_NAME_LENGTH)]

@@ -124,4 +124,6 @@ class RosterReport(ResponseModel):
     # Rows that repeat an earlier row, an account or an invitation.
     skipped_rows: list[RosterRemark]
     new_teams: list[str]
+    # Offices that rows name and that an admin must add, because each needs a time zone.
+    missing_offices: list[str]
     ignored_columns: list[str]

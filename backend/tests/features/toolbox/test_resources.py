@@ -1,10 +1,10 @@
-import io
 from uuid import uuid4
 
 import pytest
 
 from keyhall.core.audit import AuditEvent
 from keyhall.features.toolbox.models import Resource
+from tests.features.media.factories import upload_file
 from tests.features.toolbox.factories import create_resource
 from tests.support.database import assert_max_queries, list_records
 from tests.support.paging import list_all_items
@@ -12,12 +12,8 @@ from tests.support.paging import list_all_items
 LINK_BODY = {"category": "Forms", "kind": "link", "title": "Portal", "url": "https://example.com/"}
 
 
-def upload_file(client, file_name):
-    return client.post("/media", data={"file": (io.BytesIO(b"a,b"), file_name)}).json["url"]
-
-
 def post_file_resource(client, kind="file"):
-    body = LINK_BODY | {"kind": kind, "url": upload_file(client, "net-sheet.csv")}
+    body = LINK_BODY | {"kind": kind, "url": upload_file(client, b"a,b", "net-sheet.csv")}
     return client.post("/resources", json=body)
 
 
@@ -73,7 +69,11 @@ def test_file_can_become_link(admin_client):
 
 
 def test_repeated_create_adds_one_resource(admin_client):
-    body = LINK_BODY | {"id": str(uuid4()), "kind": "file", "url": upload_file(admin_client, "a")}
+    body = LINK_BODY | {
+        "id": str(uuid4()),
+        "kind": "file",
+        "url": upload_file(admin_client, b"a,b", "a"),
+    }
 
     status_codes = [admin_client.post("/resources", json=body).status_code for _ in range(2)]
 
@@ -91,7 +91,7 @@ def test_category_takes_existing_spelling(admin_client):
 
 def test_replaced_file_is_withdrawn(admin_client, agent_client):
     resource = post_file_resource(admin_client).json
-    new_url = upload_file(admin_client, "net-sheet-2.csv")
+    new_url = upload_file(admin_client, b"a,b", "net-sheet-2.csv")
 
     admin_client.patch(f"/resources/{resource['id']}", json={"url": new_url})
 
@@ -102,7 +102,7 @@ def test_replaced_file_is_withdrawn(admin_client, agent_client):
 def test_replacement_is_audited_by_file_name(admin_client):
     resource = post_file_resource(admin_client).json
 
-    url = upload_file(admin_client, "net-sheet-2.csv")
+    url = upload_file(admin_client, b"a,b", "net-sheet-2.csv")
     admin_client.patch(f"/resources/{resource['id']}", json={"url": url})
 
     [event] = list_records(AuditEvent, AuditEvent.action == "updated")

@@ -4,7 +4,18 @@ from collections import defaultdict
 from collections.abc import Callable, Collection, Iterator, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, func, or_, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    exists,
+    func,
+    or_,
+    select,
+)
 
 from keyhall.core.access import Role
 from keyhall.core.database import get_session
@@ -32,6 +43,11 @@ KIND_TITLES = {
     LicenseKind.INSURANCE: INSURANCE_TITLE,
 }
 IS_AGENT = Profile.role == Role.AGENT
+SELECT_ENTRIES = (
+    select(License)
+    .where(License.profile_id == any_(bindparam("profile_ids", type_=ARRAY(Uuid))), IS_CURRENT)
+    .order_by(*SORT_COLUMNS)
+)
 
 
 def match_holder(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -105,20 +121,20 @@ def load_holder(profile: Profile) -> schemas.LicenseHolder:
     return build_holder(profile, load_current_licenses(profile))
 
 
-def load_holders(profiles: Sequence[Profile]) -> list[schemas.LicenseHolder]:
+def load_entries_by_profile_id(profiles: Sequence[Profile]) -> defaultdict[UUID, list[License]]:
     entries_by_profile_id: defaultdict[UUID, list[License]] = defaultdict(list)
     for entry in get_session().scalars(
-        select(License)
-        .where(License.profile_id.in_(profile.id for profile in profiles), IS_CURRENT)
-        .order_by(*SORT_COLUMNS)
+        SELECT_ENTRIES, {"profile_ids": [profile.id for profile in profiles]}
     ):
         entries_by_profile_id[entry.profile_id].append(entry)
-    return [build_holder(profile, entries_by_profile_id[profile.id]) for profile in profiles]
+    return entries_by_profile_id
 
 
 def list_holders(query: schemas.LicenseRosterQuery) -> schemas.LicenseHolderPage:
     page = fetch_page(select_holders(query), people.NAME_SORT_COLUMNS, query)
-    return schemas.LicenseHolderPage(items=load_holders(page.items), next_cursor=page.next_cursor)
+    entries_by_profile_id = load_entries_by_profile_id(page.items)
+    items = [build_holder(profile, entries_by_profile_id[profile.id]) for profile in page.items]
+    return schemas.LicenseHolderPage(items=items, next_cursor=page.next_cursor)
 
 
 def format_number(number: str) -> str:
@@ -133,9 +149,10 @@ def generate_csv_rows(roster_filter: schemas.LicenseRosterFilter) -> Iterator[li
         .execution_options(yield_per=CSV_BATCH_SIZE)
     )
     for profiles in result.partitions():
-        for profile, holder in zip(profiles, load_holders(profiles), strict=True):
-            cells = people.list_person_cells(profile)
-            for entry in holder.licenses:
+        entries_by_profile_id = load_entries_by_profile_id(profiles)
+        for profile in profiles:
+            cells, entries = people.list_person_cells(profile), entries_by_profile_id[profile.id]
+            for entry in entries:
                 verified_at = entry.verified_at
                 yield [
                     *cells,
@@ -145,5 +162,5 @@ def generate_csv_rows(roster_filter: schemas.LicenseRosterFilter) -> Iterator[li
                     entry.expires_on.isoformat(),
                     people.format_instant(verified_at, profile.time_zone) if verified_at else None,
                 ]
-            for kind in holder.missing_kinds:
+            for kind in list_missing_kinds(profile, {entry.kind for entry in entries}):
                 yield [*cells, KIND_TITLES[kind], "Missing", None, None, None]

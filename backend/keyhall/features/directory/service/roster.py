@@ -10,20 +10,36 @@ from keyhall.core.database import get_session
 from keyhall.core.records import acquire_transaction_lock
 from keyhall.core.threads import run_in_thread
 from keyhall.features.accounts.models import Invitation, Office, Profile, Team
-from keyhall.features.accounts.schemas import MAX_NAME_LENGTH, normalize_email, validate_phone
+from keyhall.features.accounts.schemas import (
+    MAX_EMAIL_LENGTH,
+    MAX_NAME_LENGTH,
+    normalize_email,
+    validate_phone,
+)
 from keyhall.features.accounts.service.emails import lock_email_assignments
 from keyhall.features.accounts.service.groups import Group
 from keyhall.features.accounts.service.invitations import send_invitations
 from keyhall.features.directory.schemas import RosterInvitee, RosterRemark, RosterReport
 from keyhall.features.directory.service.groups import create_group
-from keyhall.features.directory.service.roster_file import FileRow, parse_roster_file
+from keyhall.features.directory.service.roster_file import (
+    FileRow,
+    normalize_keyword,
+    parse_roster_file,
+)
 
-MAX_EMAIL_LENGTH = 254
+# The worker answers other requests while it waits for the inserts of a batch.
+INVITATION_BATCH_SIZE = 200
 ROLES_BY_SPELLING = {role.value: role for role in Role} | {"administrator": Role.ADMIN}
 
 
 class InvalidRowError(Exception):
     """Its message is shown to the admin beside the row number."""
+
+
+class UnknownOfficeError(InvalidRowError):
+    def __init__(self, office_name: str) -> None:
+        super().__init__(f"There is no office named “{office_name}” yet.")
+        self.office_name = office_name
 
 
 def load_groups_by_name(model: type[Group]) -> dict[str, Group]:
@@ -54,7 +70,7 @@ def parse_phone(text: str | None) -> str | None:
 
 
 def parse_role(text: str) -> Role:
-    if role := ROLES_BY_SPELLING.get(text.lower()):
+    if role := ROLES_BY_SPELLING.get(normalize_keyword(text)):
         return role
     raise InvalidRowError(f"“{text}” isn’t a role. Use Agent, Staff or Admin.")
 
@@ -64,7 +80,7 @@ def parse_office(text: str | None, offices: Mapping[str, Office]) -> str | None:
         return None
     if office := offices.get(text.lower()):
         return office.name
-    raise InvalidRowError(f"No office is named “{text}”. Add it in Offices and teams first.")
+    raise UnknownOfficeError(text)
 
 
 def parse_invitee(row: FileRow, offices: Mapping[str, Office]) -> RosterInvitee:
@@ -92,6 +108,7 @@ def parse_roster(content: bytes, offices: Mapping[str, Office]) -> RosterReport:
     """Check each row by itself. This needs no database, so it runs off the event loop."""
     file = parse_roster_file(content)
     invitees, invalid_rows = [], []
+    missing_offices: dict[str, str] = {}
     for row in file.rows:
         try:
             invitees.append(parse_invitee(row, offices))
@@ -100,11 +117,14 @@ def parse_roster(content: bytes, offices: Mapping[str, Office]) -> RosterReport:
             invalid_rows.append(
                 RosterRemark(row_number=row.row_number, label=label, message=str(error))
             )
+            if isinstance(error, UnknownOfficeError):
+                missing_offices.setdefault(error.office_name.lower(), error.office_name)
     return RosterReport(
         invitees=invitees,
         invalid_rows=invalid_rows,
         skipped_rows=[],
         new_teams=[],
+        missing_offices=list(missing_offices.values()),
         ignored_columns=file.ignored_columns,
     )
 
@@ -153,6 +173,16 @@ def review_roster(content: bytes) -> RosterReport:
     return report
 
 
+def build_invitation(
+    invitee: RosterInvitee, offices: Mapping[str, Office], teams: Mapping[str, Team]
+) -> Invitation:
+    return Invitation(
+        **invitee.model_dump(exclude={"row_number", "office", "team"}),
+        office_id=offices[invitee.office.lower()].id if invitee.office else None,
+        team_id=teams[invitee.team.lower()].id if invitee.team else None,
+    )
+
+
 def import_roster(content: bytes, actor: Profile) -> RosterReport:
     lock_email_assignments()
     # The groups that the review finds must keep their names until the commit.
@@ -162,13 +192,7 @@ def import_roster(content: bytes, actor: Profile) -> RosterReport:
     for name in report.new_teams:
         create_group(Team, uuid4(), {"name": name}, actor)
     offices, teams = load_groups_by_name(Office), load_groups_by_name(Team)
-    invitations = [
-        Invitation(
-            **invitee.model_dump(exclude={"row_number", "office", "team"}),
-            office_id=offices[invitee.office.lower()].id if invitee.office else None,
-            team_id=teams[invitee.team.lower()].id if invitee.team else None,
-        )
-        for invitee in report.invitees
-    ]
-    send_invitations(invitations, actor)
+    for start in range(0, len(report.invitees), INVITATION_BATCH_SIZE):
+        invitees = report.invitees[start : start + INVITATION_BATCH_SIZE]
+        send_invitations([build_invitation(invitee, offices, teams) for invitee in invitees], actor)
     return report

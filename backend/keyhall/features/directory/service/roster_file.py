@@ -14,6 +14,8 @@ MAX_ROW_COUNT = 5000
 MAX_FILE_BYTES = 2 * 1024 * 1024
 MAX_HEADER_ROW_NUMBER = 50
 DELIMITERS = ",;\t|"
+# These are invisible, but part of the spelling of Persian and Indic names.
+JOINERS = "\N{ZERO WIDTH NON-JOINER}\N{ZERO WIDTH JOINER}"
 # Headings without case, spaces or punctuation. Of two in one file, the earlier in its tuple wins.
 HEADINGS_BY_FIELD = {
     "email": ("workemail", "email", "emailaddress", "companyemail"),
@@ -57,13 +59,15 @@ class RosterFile:
     ignored_columns: list[str]
 
 
-def normalize_heading(cell: str) -> str:
-    return "".join(filter(str.isalnum, cell)).lower()
+def normalize_keyword(cell: str) -> str:
+    """Reduce a heading or a role to its letters and digits, in lower case."""
+    return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", cell))).lower()
 
 
 def clean_cell(cell: str) -> str:
     line = " ".join(unicodedata.normalize("NFC", cell).split())
-    return "".join(filter(str.isprintable, line)).strip()
+    characters = (item for item in line if item.isprintable() or item in JOINERS)
+    return "".join(characters).strip(f" {JOINERS}")
 
 
 def read_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
@@ -77,7 +81,7 @@ def read_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
 
 
 def map_columns(cells: Sequence[str]) -> dict[str, int]:
-    headings = [normalize_heading(cell) for cell in cells]
+    headings = [normalize_keyword(cell) for cell in cells]
     column_indexes: dict[str, int] = {}
     for field, known_headings in HEADINGS_BY_FIELD.items():
         if heading := next((known for known in known_headings if known in headings), None):
@@ -101,7 +105,7 @@ def find_header(text: str) -> Header:
 
 
 def require_unique_headings(header: Header) -> None:
-    headings = [normalize_heading(cell) for cell in header.cells]
+    headings = [normalize_keyword(cell) for cell in header.cells]
     for index in header.column_indexes.values():
         if headings.count(headings[index]) > 1:
             raise InvalidRosterError(
