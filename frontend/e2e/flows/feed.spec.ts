@@ -102,3 +102,60 @@ test('a draft survives a restart, and its post is edited and deleted', async ({ 
   await expect(getButton(page, 'New post')).toBeVisible();
   await expect(page.getByText('The new sign is lit.')).toHaveCount(0);
 });
+
+test('the feed and Today show what was done on the screen of a post', async ({ page }) => {
+  const body = 'Lockbox codes change on Monday.';
+  const staff = await createApiSession('staff');
+  const post = await staff.post('/posts', {
+    type: 'announcement',
+    body,
+    requiresConfirmation: true,
+  });
+  await signInAs(page, 'agent');
+  const card = page
+    .getByRole('button', { name: /^Open post/ })
+    .locator('xpath=../..')
+    .filter({ hasText: body });
+
+  await getButton(page, /^Today:/).click();
+  await getButton(page, new RegExp(`^${body}`)).click();
+  await getButton(page, 'I have read this').click();
+  await page.getByLabel('Add a comment').fill('Noted.');
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('1 comment')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await expect(getButton(page, new RegExp(`^${body}`))).toHaveCount(0);
+  await getButton(page, 'Back').click();
+  await expect(card.getByText(/^You confirmed/)).toBeVisible();
+  await expect(card.getByLabel('Open post, 1 comment')).toBeVisible();
+  await staff.delete(`/posts/${post.id}`);
+});
+
+test('an edited retry says that the first try was published, and adds no post', async ({
+  page,
+}) => {
+  await signInAs(page, 'staff');
+  await getButton(page, 'New post').click();
+  const input = page.getByRole('textbox', { name: 'Message' });
+  await input.fill('Parking closes at six.');
+  await page.route(
+    '**/posts',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText(/reach Keyhall/)).toBeVisible();
+
+  await input.fill('Parking closes at seven.');
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByText(/^Your first try was published/)).toBeVisible();
+  await expect(input).toHaveValue('Parking closes at seven.');
+  await getButton(page, 'Back').click();
+  await expect(page.getByText(/^Parking closes/)).toHaveText(['Parking closes at six.']);
+});

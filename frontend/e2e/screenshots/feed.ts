@@ -11,6 +11,7 @@ import {
   stubEmptyList,
   stubError,
   stubLoading,
+  stubResponse,
   test,
 } from '../support';
 
@@ -43,6 +44,14 @@ test('feed empty', async ({ page }) => {
   await captureScreen(page, 'feed-empty', 'No posts yet');
 });
 
+test('feed empty for an admin', async ({ page }) => {
+  await stubEmptyList(page, 'GET /posts');
+  await stubResponse(page, 'GET /today', { items: [] });
+  await stubResponse(page, 'GET /streams/current', { stream: null });
+  await signInAs(page, 'admin');
+  await captureScreen(page, 'feed-empty-admin', 'Tap +');
+});
+
 test('feed error', async ({ page }) => {
   await stubError(page, 'GET /posts');
   await signInAs(page, 'agent');
@@ -73,16 +82,50 @@ test('post', async ({ page }) => {
   await captureScreen(page, 'comment-editor', 'Save');
 });
 
+test('long poll', async ({ page }) => {
+  const session = await createApiSession('staff');
+  const post = await session.post('/posts', {
+    type: 'poll',
+    body: 'The Foothills lease ends in June. Which of these should decide where that office moves next?',
+    pollOptions: [
+      'Free parking for clients within a one-minute walk of the front door, at all hours of the day',
+      'Street-level windows for listings',
+      'Rent',
+      'More closing rooms',
+      'Distance_to_the_title_companies_and_the_county_clerk',
+      'No preference',
+    ],
+    pollClosesAt: '2100-03-14T23:00:00Z',
+  });
+  await signInAs(page, 'agent', `/posts/${post.id}`);
+  await page.getByRole('radio', { name: /^Free parking/ }).click();
+  await captureScreen(page, 'post-long-poll', '1 vote');
+  await session.delete(`/posts/${post.id}`);
+});
+
+test('comments failed and offline', async ({ page }) => {
+  await stubError(page, 'GET /posts/*/comments');
+  await signInAs(page, 'agent', await findPostPath('New yard signs'));
+  await captureScreen(page, 'post-comments-error', 'Retry');
+  await goOffline(page);
+  await captureScreen(page, 'post-offline', 'Offline');
+});
+
 test('event', async ({ page }) => {
   await signInAs(page, 'agent', await findPostPath('Monthly sales meeting'));
   await captureScreen(page, 'post-event', 'No comments yet');
   await page.getByRole('button', { name: /\d+ going/ }).click();
   await captureScreen(page, 'attendees', 'Sales Associate');
+  await stubEmptyList(page, 'GET /posts/*/attendees');
+  await page.getByRole('radio', { name: 'Can’t go' }).click();
+  await captureScreen(page, 'attendees-empty', 'No one yet');
 });
 
 test('composer', async ({ page }) => {
   await signInAs(page, 'admin', '/posts/new');
   await captureScreen(page, 'composer', 'Pin to top');
+  await page.getByRole('radio', { name: 'Announcement' }).click();
+  await captureScreen(page, 'composer-announcement', 'Must-read');
   await page.getByRole('radio', { name: 'Poll' }).click();
   await page
     .getByLabel('Question', { exact: true })
@@ -94,7 +137,7 @@ test('composer', async ({ page }) => {
   await fillDateTime(page, 'Starts', '2100-03-14T09:30');
   await page.getByRole('button', { name: 'Done' }).click();
   await page.getByRole('button', { name: 'Publish' }).click();
-  await captureScreen(page, 'composer-event-errors', 'Choose when the event ends.');
+  await captureScreen(page, 'composer-event-errors', 'Say where the event is.');
 });
 
 test('editing', async ({ page }) => {

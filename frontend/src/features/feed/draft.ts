@@ -33,12 +33,13 @@ export function useSavedDraft() {
 }
 
 /**
- * Stores the form after each change. The post ID changes with the input: an unchanged retry, even
- * after a restart, cannot publish twice, and a changed one is not mistaken for the first attempt.
+ * Stores the form after each change. The stored post ID changes with the input: after a restart an
+ * unchanged retry cannot publish twice, and a changed one is not mistaken for the first attempt.
  */
 export function useDraftStorage(form: UseFormReturn<PostValues>, savedDraft: Draft | null) {
   const draftKey = useDraftKey();
   const draftRef = useRef(savedDraft);
+  const sentPostIdRef = useRef<string>(null);
 
   useEffect(
     () =>
@@ -56,7 +57,12 @@ export function useDraftStorage(form: UseFormReturn<PostValues>, savedDraft: Dra
   );
 
   return {
-    getPostId: () => draftRef.current?.postId ?? createId(),
+    /** Repeats the ID that this form has sent, so that an edited retry gets `already_saved`. */
+    getPostId: () => (sentPostIdRef.current ??= draftRef.current?.postId ?? createId()),
+    /** Makes the next attempt a separate post. */
+    resetPostId: () => {
+      sentPostIdRef.current = createId();
+    },
     deleteDraft: () => void AsyncStorage.removeItem(draftKey).catch(reportError),
   };
 }

@@ -1,5 +1,11 @@
 import type { Option } from '@/components/option';
-import { formatDateTime, formatDayLabel, formatTimeRange, getDateKey } from '@/lib/dates';
+import {
+  formatDateTime,
+  formatDayLabel,
+  formatRelativeTime,
+  formatTimeRange,
+  getDateKey,
+} from '@/lib/dates';
 
 import type { Post } from './postCache';
 import type { RsvpStatus } from './queries';
@@ -16,6 +22,15 @@ export const RSVP_OPTIONS: Option<RsvpStatus>[] = [
   { value: 'maybe', label: 'Maybe' },
   { value: 'no', label: 'Can’t go' },
 ];
+
+/** "Poll · 2h ago · Edited" */
+export function describePost({ type, createdAt, editedAt }: Post): string {
+  return `${POST_TYPE_LABELS[type]} · ${formatRelativeTime(createdAt)}${editedAt ? ' · Edited' : ''}`;
+}
+
+export function getFirstLine({ body }: Post): string {
+  return body.split('\n')[0] ?? '';
+}
 
 /** "Tomorrow, 9:00 – 10:30 AM", or both dates for an event that spans days. */
 export function formatEventTime(start: string, end: string): string {

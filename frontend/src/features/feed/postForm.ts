@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
@@ -10,6 +11,10 @@ export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 6;
 export const MAX_OPTION_LENGTH = 100;
 export const MAX_LOCATION_LENGTH = 200;
+
+const DEFAULT_EVENT_MINUTES = 60;
+const DEFAULT_POLL_DAYS = 3;
+const DEFAULT_POLL_CLOSE_HOUR = 17;
 
 /** The shape of the form, without its rules. The fields of every type keep their input. */
 export const postValuesSchema = z.object({
@@ -27,7 +32,7 @@ export const postValuesSchema = z.object({
 
 export type PostValues = z.infer<typeof postValuesSchema>;
 
-export const EMPTY_POST_VALUES: PostValues = {
+const EMPTY_POST_VALUES: PostValues = {
   type: 'update',
   body: '',
   imageUrl: null,
@@ -39,6 +44,12 @@ export const EMPTY_POST_VALUES: PostValues = {
   pollOptions: [{ label: '' }, { label: '' }],
   pollClosesAt: null,
 };
+
+/** The picker would suggest the next full hour, and a poll that has closed cannot be reopened. */
+export function createInitialValues(): PostValues {
+  const closeTime = dayjs().add(DEFAULT_POLL_DAYS, 'day').hour(DEFAULT_POLL_CLOSE_HOUR);
+  return { ...EMPTY_POST_VALUES, pollClosesAt: closeTime.startOf('hour').toISOString() };
+}
 
 type ReportIssue = (message: string, ...path: (string | number)[]) => void;
 
@@ -99,6 +110,17 @@ export function createPostSchema(savedValues = EMPTY_POST_VALUES) {
         checkPoll(values, savedValues, reportIssue);
       }
     });
+}
+
+/** The end that keeps the event's length when it starts at `newStart`. A new event lasts an hour. */
+export function shiftEventEnd(
+  { eventStart, eventEnd }: Pick<PostValues, 'eventStart' | 'eventEnd'>,
+  newStart: string,
+): string {
+  const minuteCount = eventEnd ? dayjs(eventEnd).diff(eventStart ?? newStart, 'minute') : 0;
+  return dayjs(newStart)
+    .add(minuteCount > 0 ? minuteCount : DEFAULT_EVENT_MINUTES, 'minute')
+    .toISOString();
 }
 
 export function getPostValues(post: Post): PostValues {

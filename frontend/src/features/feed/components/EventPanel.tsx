@@ -15,7 +15,7 @@ import { TextLink } from '@/components/TextLink';
 import { accents, radii, sizes, spacing } from '@/theme/tokens';
 
 import { showFeedError } from '../errorMessages';
-import { formatEventTime, RSVP_OPTIONS } from '../labels';
+import { formatEventTime, getFirstLine, RSVP_OPTIONS } from '../labels';
 import type { Post } from '../postCache';
 import { useRsvp } from '../responses';
 
@@ -41,7 +41,7 @@ export function EventPanel({ post, start, end }: { post: Post; start: string; en
   const maybeText = post.maybeCount > 0 ? ` · ${post.maybeCount} maybe` : '';
 
   function addToCalendar() {
-    const [title = ''] = post.body.split('\n');
+    const title = getFirstLine(post);
     addEvent.mutate(
       {
         path: `/posts/${post.id}/calendar`,

@@ -10,11 +10,19 @@ interface PollOptionRowProps {
   label: string;
   percent: number;
   isSelected: boolean;
+  /** Draws an empty radio button, for a poll that the reader can still answer and has not. */
+  isAwaitingVote: boolean;
   /** Without it the row is a read-only result. */
   onSelect?: () => void;
 }
 
-export function PollOptionRow({ label, percent, isSelected, onSelect }: PollOptionRowProps) {
+export function PollOptionRow({
+  label,
+  percent,
+  isSelected,
+  isAwaitingVote,
+  onSelect,
+}: PollOptionRowProps) {
   const barStyle = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%`, { duration: motion.fadeDuration }),
   }));
@@ -29,6 +37,7 @@ export function PollOptionRow({ label, percent, isSelected, onSelect }: PollOpti
       <View style={StyleSheet.absoluteFill}>
         <Animated.View style={[styles.bar, isSelected && styles.selectedBar, barStyle]} />
       </View>
+      {isAwaitingVote && <Icon name="circle" size="sm" tone="muted" />}
       {isSelected && <Icon name="check" size="sm" tone="primary" />}
       <Text variant="bodySmall" weight={isSelected ? 'medium' : undefined} flex>
         {label}

@@ -36,6 +36,7 @@ export function PollPanel({ post }: { post: Post }) {
             label={option.label}
             percent={percentages[index] ?? 0}
             isSelected={option.id === post.myOptionId}
+            isAwaitingVote={!post.isPollClosed && post.myOptionId === null}
             onSelect={post.isPollClosed || isOffline ? undefined : () => castVote(option.id)}
           />
         ))}

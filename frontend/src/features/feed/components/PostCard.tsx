@@ -3,9 +3,11 @@ import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Touchable } from '@/components/Touchable';
 import { MediaImage } from '@/features/media/components/MediaImage';
 import { opacities, spacing, type Accent } from '@/theme/tokens';
 
+import { describePost } from '../labels';
 import type { Post } from '../postCache';
 import { EventPanel } from './EventPanel';
 import { PollPanel } from './PollPanel';
@@ -40,7 +42,16 @@ export const PostCard = memo(function PostCard({ post, isDetail = false }: PostC
         onPress={openPost}
         style={({ pressed }) => [styles.summary, pressed && !isDetail && styles.pressed]}
       >
-        <PostHeader post={post} />
+        {isDetail && post.author.active ? (
+          <Touchable
+            accessibilityLabel={`${post.author.name}, ${describePost(post)}. View profile`}
+            onPress={() => router.push(`/directory/${post.authorId}`)}
+          >
+            <PostHeader post={post} />
+          </Touchable>
+        ) : (
+          <PostHeader post={post} />
+        )}
         <PostBody post={post} isCollapsible={!isDetail} />
       </Pressable>
       {post.imageUrl && (

@@ -6,7 +6,8 @@ import { FormTextField } from '@/components/FormTextField';
 import { MUST_READ_SWITCH } from '@/features/confirmations/mustReadSwitch';
 import { FormImageField } from '@/features/media/components/FormImageField';
 
-import { MAX_BODY_LENGTH, MAX_LOCATION_LENGTH, type PostValues } from '../postForm';
+import { MAX_BODY_LENGTH, type PostValues } from '../postForm';
+import { EventFields } from './EventFields';
 import { PollOptionFields } from './PollOptionFields';
 
 const BODY_FIELDS = {
@@ -23,7 +24,7 @@ interface PostFieldsProps {
 }
 
 export function PostFields({ control, isPollLocked = false }: PostFieldsProps) {
-  const [type, eventStart] = useWatch({ control, name: ['type', 'eventStart'] });
+  const type = useWatch({ control, name: 'type' });
 
   return (
     <>
@@ -36,25 +37,7 @@ export function PostFields({ control, isPollLocked = false }: PostFieldsProps) {
           characterLimit={MAX_BODY_LENGTH}
         />
       )}
-      {type === 'event' && (
-        <>
-          <FormDateTimeField control={control} name="eventStart" label="Starts" mode="datetime" />
-          <FormDateTimeField
-            control={control}
-            name="eventEnd"
-            label="Ends"
-            mode="datetime"
-            minimumDate={eventStart ? new Date(eventStart) : undefined}
-          />
-          <FormTextField
-            control={control}
-            name="location"
-            label="Location"
-            placeholder="A room, an address or a link"
-            maxLength={MAX_LOCATION_LENGTH}
-          />
-        </>
-      )}
+      {type === 'event' && <EventFields control={control} />}
       {type === 'poll' && !isPollLocked && <PollOptionFields control={control} />}
       {type === 'poll' && (
         <FormDateTimeField

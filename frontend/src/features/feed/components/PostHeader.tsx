@@ -4,9 +4,8 @@ import { Column } from '@/components/Column';
 import { IconCircle } from '@/components/IconCircle';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { formatRelativeTime } from '@/lib/dates';
 
-import { POST_TYPE_LABELS } from '../labels';
+import { describePost } from '../labels';
 import type { Post } from '../postCache';
 
 export function PostHeader({ post }: { post: Post }) {
@@ -18,8 +17,7 @@ export function PostHeader({ post }: { post: Post }) {
           {post.author.name}
         </Text>
         <Text variant="caption" tone="muted">
-          {POST_TYPE_LABELS[post.type]} · {formatRelativeTime(post.createdAt)}
-          {post.editedAt && ' · Edited'}
+          {describePost(post)}
         </Text>
       </Column>
       {post.pinned && <Badge label="Pinned" tone="primary" icon="bookmark" />}

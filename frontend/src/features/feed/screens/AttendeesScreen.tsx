@@ -6,17 +6,19 @@ import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
-import { RSVP_OPTIONS } from '../labels';
-import { useAttendees, type RsvpStatus } from '../queries';
+import { getFirstLine, RSVP_OPTIONS } from '../labels';
+import { useAttendees, usePost, type RsvpStatus } from '../queries';
 
 export function AttendeesScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [status, setStatus] = useState<RsvpStatus>('going');
   const attendees = useAttendees(id, status);
+  const event = usePost(id).data;
 
   return (
     <ListScreen
       title="Attendees"
+      subtitle={event && getFirstLine(event)}
       toolbar={
         <SegmentedControl
           accessibilityLabel="Response"

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { z } from 'zod';
 
 import { renderScreen } from '@/testing/renderScreen';
 import { getRequests, replyWithError, stubApi } from '@/testing/stubApi';
 
 import { ComposerScreen } from './ComposerScreen';
 import { createPost } from '../testing/createPost';
+
+const createBodySchema = z.object({ id: z.string() });
 
 async function renderComposer(role: 'staff' | 'admin' = 'staff') {
   renderScreen(<ComposerScreen />, { profile: { role } });
@@ -84,6 +87,24 @@ test('repeats the same request after a failure and a restart', async () => {
   await waitFor(() => expect(getRequests('POST /posts')).toHaveLength(2));
   const [firstRequest, secondRequest] = getRequests('POST /posts');
   expect(secondRequest?.body).toEqual(firstRequest?.body);
+});
+
+test.each([
+  ['service_unavailable', 1],
+  ['already_saved', 2],
+])('sends an edited retry after code=%s under %i IDs in all', async (code, idCount) => {
+  stubApi({ 'POST /posts': replyWithError(503, code) });
+  await renderComposer();
+
+  for (const body of ['Signs are in.', 'Signs are in today.']) {
+    fireEvent.changeText(screen.getByLabelText('Message'), body);
+    pressButton('Publish');
+    await screen.findByText(/briefly unavailable|first try/);
+  }
+
+  await waitFor(() => expect(getRequests('POST /posts')).toHaveLength(2));
+  const ids = getRequests('POST /posts').map(({ body }) => createBodySchema.parse(body).id);
+  expect(new Set(ids).size).toBe(idCount);
 });
 
 test('starts empty after publishing', async () => {

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { hasErrorCode } from '@/api/errors';
 import { isAdmin, isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { useConfirm } from '@/components/DialogProvider';
 import { finishForm } from '@/components/finishForm';
@@ -17,8 +18,8 @@ import { useDraftStorage, useSavedDraft, type Draft } from '../draft';
 import { FEED_ERROR_MESSAGES } from '../errorMessages';
 import { POST_TYPE_LABELS } from '../labels';
 import {
+  createInitialValues,
   createPostSchema,
-  EMPTY_POST_VALUES,
   getContentFields,
   type PostValues,
 } from '../postForm';
@@ -49,12 +50,12 @@ export function ComposerScreen() {
 function ComposerForm({ savedDraft, canPin }: { savedDraft: Draft | null; canPin: boolean }) {
   const form = useForm({
     resolver: zodResolver(createPostSchema()),
-    defaultValues: savedDraft?.values ?? EMPTY_POST_VALUES,
+    defaultValues: savedDraft?.values ?? createInitialValues(),
   });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
   const confirm = useConfirm();
-  const { getPostId, deleteDraft } = useDraftStorage(form, savedDraft);
+  const { getPostId, resetPostId, deleteDraft } = useDraftStorage(form, savedDraft);
   const createPost = useCreatePost(deleteDraft);
   const hasDraft = form.formState.isDirty || savedDraft !== null;
 
@@ -63,6 +64,7 @@ function ComposerForm({ savedDraft, canPin }: { savedDraft: Draft | null; canPin
       { id: getPostId(), type, pinned: canPin && values.pinned, ...getContentFields(values) },
       {
         onSuccess: () => finishForm('Published'),
+        onError: (error) => hasErrorCode(error, 'already_saved') && resetPostId(),
       },
     );
   }

@@ -7,8 +7,8 @@ import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { navigateBack } from '@/components/PageHeader';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
-import { Text } from '@/components/Text';
 
+import { LockedPoll } from '../components/LockedPoll';
 import { PostFields } from '../components/PostFields';
 import { FEED_ERROR_MESSAGES } from '../errorMessages';
 import { countVotes } from '../poll';
@@ -55,14 +55,7 @@ function EditPostForm({ initialPost }: { initialPost: Post }) {
         )
       }
     >
-      {isPollLocked && (
-        <Notice
-          icon="lock"
-          title="Voting has started"
-          message="The question and options can no longer change."
-        />
-      )}
-      {isPollLocked && <Text weight="medium">{post.body}</Text>}
+      {isPollLocked && <LockedPoll post={post} />}
       {post.type === 'event' && (
         <Notice message="If you change the time or location, people who are going or might go are notified." />
       )}

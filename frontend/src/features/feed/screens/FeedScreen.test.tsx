@@ -63,6 +63,15 @@ test('says so when there are no posts', async () => {
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
 });
 
+test('leads an admin from the empty feed to the setup steps', async () => {
+  stubApi({ 'GET /posts': createPage([]) });
+  const { getPath } = renderScreen(<FeedScreen />, { profile: { role: 'admin' } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Set up Keyhall' }));
+
+  expect(getPath()).toBe('/admin');
+});
+
 test('loads the posts on Retry after a failure', async () => {
   stubApi({ 'GET /posts': replyWithError(429, 'rate_limited') });
   renderScreen(<FeedScreen />);

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 
-import { isStaffOrAdmin, useCurrentProfile } from '@/api/session';
+import { isAdmin, isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { Button } from '@/components/Button';
 import { ListScreen } from '@/components/ListScreen';
 import { TodayCard } from '@/features/compliance/components/TodayCard';
@@ -22,9 +22,12 @@ const NEW_POST_ACTION = {
   accessibilityLabel: 'New post',
   onPress: () => router.push('/posts/new'),
 };
+// The empty feed is the first screen of a new brokerage's admin.
+const SETUP_ACTION = { label: 'Set up Keyhall', onPress: () => router.navigate('/admin') };
 
 export function FeedScreen() {
-  const canPublish = isStaffOrAdmin(useCurrentProfile());
+  const profile = useCurrentProfile();
+  const canPublish = isStaffOrAdmin(profile);
   const posts = usePosts();
   const today = useToday();
   const hasNewPosts = useHasNewPosts(posts.items);
@@ -74,8 +77,9 @@ export function FeedScreen() {
         icon: 'radio',
         title: 'No posts yet',
         message: canPublish
-          ? 'Tap + to share the first update, event or poll.'
+          ? 'Tap + to share the first one.'
           : 'Updates, events and polls from your brokerage will appear here.',
+        action: isAdmin(profile) ? SETUP_ACTION : undefined,
       }}
     />
   );

@@ -29,6 +29,14 @@ test('marks an edited post', async () => {
   expect(screen.getByText(/^Update ·.* · Edited$/)).toBeOnTheScreen();
 });
 
+test('opens the profile of the author', async () => {
+  const { getPath } = await renderPost();
+
+  fireEvent.press(screen.getByRole('button', { name: /View profile$/ }));
+
+  expect(getPath()).toBe('/directory/author-1');
+});
+
 test.each([
   ['agent', 0],
   ['admin', 2],
