@@ -62,6 +62,10 @@ test('two people exchange a message and a photo live', async ({ page, secondPage
   await chooseFile(secondPage, openLibrary, PHOTO_PATH);
   await getSendButton(secondPage).click();
   await expect(page.getByRole('button', { name: 'Open photo' })).toBeVisible();
+
+  await secondPage.getByRole('button', { name: 'Back' }).click();
+  const listRow = secondPage.getByRole('button', { name: `${sender.profile.name}, You: Photo` });
+  await expect(listRow).toBeVisible();
 });
 
 test('acceptance 10: offline, the feed shows cached posts and Send is disabled', async ({

@@ -28,6 +28,8 @@ test('conversations', async ({ page }) => {
   await captureScreen(page, 'conversations', 'Sofia Navarro');
   await page.getByRole('searchbox').fill('ro');
   await captureScreen(page, 'search-names', /^Conversations$/);
+  await page.getByRole('searchbox').fill('xylophone');
+  await captureScreen(page, 'search-empty', 'No matches');
   await page.getByRole('searchbox').fill('lockbox');
   await captureScreen(page, 'search-messages', /spare/);
   await page.getByRole('button', { name: 'spare' }).click();

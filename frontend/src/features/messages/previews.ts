@@ -1,21 +1,21 @@
 import { formatClockTime, formatShortDate, getDayOffset, toZonedTime } from '@/lib/dates';
-import { normalizeText } from '@/lib/text';
+import { splitMatches } from '@/lib/wordSearch';
 
 import type { Message } from './cache';
 
 const MAX_PREVIEW_LENGTH = 140;
 const CONTEXT_WORD_COUNT = 3;
-// The capture group keeps the separators in the result of `split`.
-const WORD_SEPARATOR = /([\s!-/:-@[-`{-~‘’“”–—…]+)/;
-
-export type ExcerptSegment = { text: string; isMatch: boolean };
 
 function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ');
 }
 
+function shortenText(text: string): string {
+  return [...text].slice(0, MAX_PREVIEW_LENGTH).join('');
+}
+
 export function formatPreview({ text, senderId }: Message, peerId: string): string {
-  const preview = [...collapseWhitespace(text)].slice(0, MAX_PREVIEW_LENGTH).join('') || 'Photo';
+  const preview = shortenText(collapseWhitespace(text)) || 'Photo';
   return senderId === peerId ? preview : `You: ${preview}`;
 }
 
@@ -31,19 +31,14 @@ export function formatListTime(instant: string): string {
   return dayCount < 7 ? toZonedTime(instant).format('ddd') : formatShortDate(instant);
 }
 
-/** Starts `text` shortly before its first match, and marks words that begin with a `query` word. */
-export function buildExcerpt(text: string, query: string): ExcerptSegment[] {
-  const prefixes = normalizeText(query)
-    .split(WORD_SEPARATOR)
-    .filter((token) => token !== '' && !WORD_SEPARATOR.test(token));
-  const segments = collapseWhitespace(text)
-    .split(WORD_SEPARATOR)
-    .map((token) => ({
-      text: token,
-      isMatch: prefixes.some((prefix) => normalizeText(token).startsWith(prefix)),
-    }));
-  const firstMatchIndex = segments.findIndex(({ isMatch }) => isMatch);
-  const startIndex = Math.max(0, firstMatchIndex - 2 * CONTEXT_WORD_COUNT);
-  const excerpt = segments.slice(startIndex, startIndex + MAX_PREVIEW_LENGTH / 2);
-  return startIndex > 0 ? [{ text: '…', isMatch: false }, ...excerpt] : excerpt;
+/** Starts `text` a few words before the first one that matches `query`. */
+export function buildExcerpt(text: string, query: string): string {
+  const line = collapseWhitespace(text);
+  const [firstSegment, secondSegment] = splitMatches(line, query);
+  const leadingText = secondSegment?.isMatch ? (firstSegment?.text ?? '') : '';
+  // The last item of the split belongs to the matched word.
+  const skippedWordCount = leadingText.split(' ').length - 1 - CONTEXT_WORD_COUNT;
+  return shortenText(
+    skippedWordCount > 0 ? `…${line.split(' ').slice(skippedWordCount).join(' ')}` : line,
+  );
 }

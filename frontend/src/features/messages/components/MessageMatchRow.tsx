@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 
 import type { Schemas } from '@/api/types';
+import { HighlightedText } from '@/components/HighlightedText';
 import { Text } from '@/components/Text';
 
 import { buildExcerpt, formatListTime } from '../previews';
@@ -15,26 +16,18 @@ export const MessageMatchRow = memo(function MessageMatchRow({
 }: MessageMatchRowProps) {
   const { peer, conversationId, sequence } = match;
   const prefix = match.senderId === peer.id ? '' : 'You: ';
-  const segments = buildExcerpt(match.text, query);
+  const excerpt = buildExcerpt(match.text, query);
   return (
     <ConversationRowFrame
       name={peer.name}
       photoUrl={peer.photoUrl}
       time={formatListTime(match.createdAt)}
-      previewLabel={prefix + segments.map(({ text }) => text).join('')}
+      previewLabel={prefix + excerpt}
       onPress={() => router.push(`/conversations/${conversationId}?sequence=${sequence}`)}
     >
       <Text variant="bodySmall" tone="muted" flex numberOfLines={2}>
         {prefix}
-        {segments.map(({ text, isMatch }, index) =>
-          isMatch ? (
-            <Text key={index} variant="bodySmall" weight="semibold" tone="primary">
-              {text}
-            </Text>
-          ) : (
-            text
-          ),
-        )}
+        <HighlightedText text={excerpt} query={query} variant="bodySmall" tone="muted" />
       </Text>
     </ConversationRowFrame>
   );

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { z } from 'zod';
 
 import * as MessageBubbleModule from '@/components/MessageBubble';
 import { goOffline, renderScreen } from '@/testing/renderScreen';
@@ -13,7 +14,6 @@ import {
   type StubbedRequest,
 } from '@/testing/stubApi';
 
-import type { Message } from '../cache';
 import { ThreadScreen } from './ThreadScreen';
 import { MessageSync } from '../components/MessageSync';
 import { createConversation, createMessage, OWN_ID, PEER } from '../testing/fixtures';
@@ -25,12 +25,15 @@ const SEND = 'POST /conversations/1/messages';
 const MARK_READ = 'PUT /conversations/1/read-position';
 const UNAVAILABLE = replyWithError(503, 'service_unavailable');
 
+const sendBodySchema = z.object({ id: z.string(), text: z.string() });
+const readBodySchema = z.object({ sequence: z.number() });
+
 function stubMessages(...sequences: number[]) {
   stubApi({ [LIST]: createPage(sequences.map((sequence) => createMessage(sequence))) });
 }
 
 function acceptMessage({ body }: StubbedRequest) {
-  return createMessage(2, { ...(body as Partial<Message>), senderId: OWN_ID });
+  return createMessage(2, { ...sendBodySchema.parse(body), senderId: OWN_ID });
 }
 
 function getBodies(route: string) {
@@ -71,7 +74,7 @@ beforeEach(() => {
     [MARK_READ]: ({ body }) => ({
       conversationId: '1',
       profileId: OWN_ID,
-      readSequence: (body as Message).sequence,
+      readSequence: readBodySchema.parse(body).sequence,
       unreadCount: 0,
     }),
   });
