@@ -1,4 +1,4 @@
-"""The notifications that the seeded announcements and escalations would have caused."""
+"""The notifications that the seeded announcements, comments and escalations would have caused."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -8,7 +8,9 @@ from sqlalchemy import insert, select
 from dev.sample_data.brokerage import Brokerage
 from keyhall.core.database import get_session
 from keyhall.features.escalations.models import Escalation
-from keyhall.features.feed.models import Post, PostType
+from keyhall.features.feed.models import Comment, Post, PostType
+from keyhall.features.feed.service.comments import build_notification
+from keyhall.features.feed.service.posts import build_announcement
 from keyhall.features.notifications.models import Notification, NotificationKind
 from keyhall.features.notifications.service.sending import NotificationContent, shorten_text
 
@@ -20,18 +22,23 @@ Delivery = tuple[UUID, NotificationContent, datetime]
 def list_announcement_deliveries(brokerage: Brokerage) -> list[Delivery]:
     deliveries: list[Delivery] = []
     for post in get_session().scalars(select(Post).where(Post.type == PostType.ANNOUNCEMENT)):
-        content = NotificationContent(
-            NotificationKind.ANNOUNCEMENT,
-            f"Announcement from {post.author.name}",
-            post.body,
-            f"/posts/{post.id}",
-        )
+        content = build_announcement(post)
         deliveries.extend(
             (profile.id, content, post.created_at)
             for profile in brokerage.people.values()
             if profile.id != post.author_id
         )
     return deliveries
+
+
+def list_comment_deliveries() -> list[Delivery]:
+    rows = get_session().execute(
+        select(Comment, Post.author_id).join(Post).where(Comment.author_id != Post.author_id)
+    )
+    return [
+        (post_author_id, build_notification(comment), comment.created_at)
+        for comment, post_author_id in rows
+    ]
 
 
 def list_escalation_deliveries() -> list[Delivery]:
@@ -49,7 +56,11 @@ def list_escalation_deliveries() -> list[Delivery]:
 
 
 def seed_notifications(brokerage: Brokerage) -> None:
-    deliveries = list_announcement_deliveries(brokerage) + list_escalation_deliveries()
+    deliveries = [
+        *list_announcement_deliveries(brokerage),
+        *list_comment_deliveries(),
+        *list_escalation_deliveries(),
+    ]
     rows = [
         {
             **vars(content),

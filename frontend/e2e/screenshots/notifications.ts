@@ -36,3 +36,19 @@ test('notifications error', async ({ page }) => {
   await signInAs(page, 'agent', '/notifications');
   await captureScreen(page, 'notifications-error', 'Retry');
 });
+
+test('notifications with long content', async ({ page }) => {
+  const items = ['event', 'comment', 'training'].map((kind) => ({
+    id: kind,
+    kind,
+    title: 'Maximiliana Featherstonehaugh-Wolfeschlegelsteinhausen commented on your post',
+    body: 'Does the new disclosure also apply to homes that were built before 1978? '.repeat(3),
+    path: '/',
+    createdAt: new Date().toISOString(),
+    readAt: null,
+  }));
+  await stubResponse(page, 'GET /notifications', { items, nextCursor: null });
+  await stubResponse(page, 'GET /notifications/unread-count', { count: 128 });
+  await signInAs(page, 'agent', '/notifications');
+  await captureScreen(page, 'notifications-long', '128 new');
+});

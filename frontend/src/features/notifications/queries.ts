@@ -34,18 +34,18 @@ export function useUnreadNotificationCount(): number {
   return data?.count ?? 0;
 }
 
-/** Marks the given `ids` as read, or every notification without them. */
+/** Marks those with the given `ids` or `path` as read, or every notification without either. */
 export function useMarkNotificationsRead() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: { ids?: string[] }) =>
+    mutationFn: (body: Schemas['MarkNotificationsReadRequest']) =>
       unwrapResponse(api.POST('/notifications/read', { body })),
-    onSuccess: (_data, { ids }) => {
+    onSuccess: (_data, { ids, path }) => {
+      const isMarked = (item: AppNotification) =>
+        (!ids || ids.includes(item.id)) && (!path || item.path === path);
       const readAt = new Date().toISOString();
       updatePagedItems<AppNotification>(queryClient, NOTIFICATIONS_QUERY_KEY, (items) =>
-        items.map((item) =>
-          !item.readAt && (!ids || ids.includes(item.id)) ? { ...item, readAt } : item,
-        ),
+        items.map((item) => (!item.readAt && isMarked(item) ? { ...item, readAt } : item)),
       );
       void queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_QUERY_KEY });
     },

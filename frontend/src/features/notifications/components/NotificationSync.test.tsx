@@ -4,23 +4,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useIsSignedIn, signOut } from '@/api/session';
 import { createFakeServices } from '@/testing/fakeServices';
 import { renderScreen } from '@/testing/renderScreen';
-import { createPage, failWithNetworkError, getRequests, stubApi } from '@/testing/stubApi';
+import { failWithNetworkError, getRequests, stubApi } from '@/testing/stubApi';
 
-import { NotificationsScreen } from './NotificationsScreen';
-import { NotificationBell } from '../components/NotificationBell';
-import { NotificationStatusRow } from '../components/NotificationStatusRow';
-import { NotificationSync } from '../components/NotificationSync';
+import { NotificationBell } from './NotificationBell';
+import { NotificationStatusRow } from './NotificationStatusRow';
+import { NotificationSync } from './NotificationSync';
 
 const REGISTER_ROUTE = 'PUT /me/push-token';
-const NOTIFICATION = {
-  id: 'notification-1',
-  kind: 'booking',
-  title: 'Room A in 15 minutes',
-  body: 'Today, 2:00 PM',
-  path: '/bookings/mine',
-  createdAt: '2027-01-10T15:00:00Z',
-  readAt: null,
-};
 
 let services: ReturnType<typeof createFakeServices>;
 
@@ -51,7 +41,6 @@ beforeEach(() => {
   services = createFakeServices();
   stubApi({
     [REGISTER_ROUTE]: null,
-    'GET /notifications': createPage([NOTIFICATION]),
     'GET /notifications/unread-count': { count: 1 },
     'POST /notifications/read': null,
   });
@@ -146,6 +135,18 @@ test.each([
   expect(getPath()).toBe(expectedPath);
 });
 
+test('a tapped push marks its notification as read', async () => {
+  renderSync();
+  await screen.findByText('Notifications on');
+  const [[tapNotification]] = services.notifications.subscribeToTaps.mock.calls;
+
+  act(() => tapNotification({ path: '/posts/1' }));
+
+  await waitFor(() =>
+    expect(getRequests('POST /notifications/read')[0]?.body).toEqual({ path: '/posts/1' }),
+  );
+});
+
 test('the bell counts a notification that arrives', async () => {
   const { emitSocketEvent } = renderSync();
   await screen.findByText('1', { includeHiddenElements: true });
@@ -157,16 +158,5 @@ test('the bell counts a notification that arrives', async () => {
     expect(screen.getByRole('button', { name: 'Notifications' })).toHaveAccessibilityValue({
       text: '2 new',
     }),
-  );
-});
-
-test('a row opens its item and is marked as read', async () => {
-  const { getPath } = renderScreen(<NotificationsScreen />);
-
-  fireEvent.press(await screen.findByText(NOTIFICATION.title));
-
-  expect(getPath()).toBe('/bookings/mine');
-  await waitFor(() =>
-    expect(getRequests('POST /notifications/read')[0].body).toEqual({ ids: [NOTIFICATION.id] }),
   );
 });

@@ -1,7 +1,7 @@
 import { useIsOffline } from '@/api/useIsOffline';
-import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListScreen } from '@/components/ListScreen';
+import { TextLink } from '@/components/TextLink';
 import { showErrorToast } from '@/components/ToastHost';
 import { getDayOffset } from '@/lib/dates';
 
@@ -49,12 +49,9 @@ export function NotificationsScreen() {
       subtitle={unreadCount > 0 ? `${unreadCount} new` : undefined}
       actions={
         unreadCount > 0 && (
-          <IconButton
-            icon="check"
-            tone="primary"
-            accessibilityLabel="Mark all as read"
-            disabled={isOffline}
-            isLoading={markRead.isPending}
+          <TextLink
+            label="Mark all as read"
+            disabled={isOffline || markRead.isPending}
             onPress={markAllRead}
           />
         )
