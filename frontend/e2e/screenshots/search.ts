@@ -1,8 +1,7 @@
-import { captureScreen, goOffline, signInAs, test } from '../support';
+import { captureScreen, goOffline, signInAs, stubError, stubLoading, test } from '../support';
 
 test('search', async ({ page }) => {
   await signInAs(page, 'agent', '/');
-  await captureScreen(page, 'feed-header', /^Good /);
   await page.getByRole('button', { name: 'Search', exact: true }).click();
   await captureScreen(page, 'start', 'Find anything');
 
@@ -28,6 +27,17 @@ test('search', async ({ page }) => {
 
   await field.fill('xylophone');
   await captureScreen(page, 'no-results', /No results for/);
+  await page.getByRole('radio', { name: 'People' }).click();
+  await captureScreen(page, 'no-results-of-kind', 'Search everything');
+  await page.getByRole('button', { name: 'Search everything' }).click();
+
+  await stubLoading(page, 'GET /search');
+  await field.fill('escrow');
+  await page.getByLabel('Loading', { exact: true }).waitFor();
+  await captureScreen(page, 'loading');
+  await stubError(page, 'GET /search');
+  await field.fill('earnest');
+  await captureScreen(page, 'error', 'Retry');
 
   await goOffline(page);
   await field.fill('lockbox');

@@ -99,7 +99,7 @@ function describeMissingLicense({ id, kindCount }: MissingLicenseItem): TodayLin
     icon: LICENSE_KINDS[id].icon,
     tone: 'warning',
     href: `/licenses/new?kind=${id}`,
-    detail: 'Not on file yet. Add it to be reminded before it expires.',
+    detail: 'Not on file yet',
     summary: `Add your ${kindCount > 1 ? 'license and E&O insurance' : name}`,
   };
 }

@@ -1,15 +1,22 @@
+import { router } from 'expo-router';
+
 import type { Profile } from '@/api/session';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Column } from '@/components/Column';
+import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { ROLE_LABELS } from '@/features/accounts/roles';
 
 export function ProfileCard({ profile }: { profile: Profile }) {
   return (
-    <Card variant="hero">
+    <Card
+      variant="hero"
+      accessibilityLabel={`${profile.name}, edit profile`}
+      onPress={() => router.push('/settings/profile')}
+    >
       <Row gap="lg">
         <Avatar name={profile.name} photoUrl={profile.photoUrl} size="lg" />
         <Column flex gap="xxs">
@@ -18,6 +25,7 @@ export function ProfileCard({ profile }: { profile: Profile }) {
             {profile.title || profile.email}
           </Text>
         </Column>
+        <Icon name="edit-2" tone="muted" />
       </Row>
       <Row gap="sm" wrap>
         <Badge label={ROLE_LABELS[profile.role]} tone="primary" icon="key" />

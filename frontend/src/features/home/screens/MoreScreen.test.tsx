@@ -18,6 +18,14 @@ test('shows the name and role of the signed-in user', () => {
   expect(screen.getByText('Agent')).toBeOnTheScreen();
 });
 
+test('opens the profile form from the card', () => {
+  const { getPath } = renderScreen(<MoreScreen />);
+
+  fireEvent.press(screen.getByRole('button', { name: /edit profile$/ }));
+
+  expect(getPath()).toBe('/settings/profile');
+});
+
 test('signs out after confirmation', async () => {
   stubApi({ 'POST /auth/sign-out': null });
   const { services } = renderScreen(<GuardedMoreScreen />);

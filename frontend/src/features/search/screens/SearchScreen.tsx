@@ -39,7 +39,10 @@ export function SearchScreen() {
       icon: 'search',
       title: `No results for “${query}”`,
       message: 'Try fewer or different words.',
-      action: { label: 'Ask the assistant', onPress: () => router.dismissTo('/assistant') },
+      action: {
+        label: 'Ask the assistant',
+        onPress: () => router.dismissTo({ pathname: '/assistant', params: { text: query } }),
+      },
     };
   }
 
