@@ -56,7 +56,11 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
     ],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: '#D4AF37', defaultChannel: 'default' },
+      {
+        icon: './assets/notification-icon.png',
+        color: config.primaryColor,
+        defaultChannel: 'default',
+      },
     ],
     [
       'expo-calendar',
@@ -69,12 +73,13 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
       'expo-image-picker',
       {
         cameraPermission:
-          'Keyhall uses the camera to take photos for your posts, messages and profile.',
+          'Keyhall uses the camera to take photos for your posts, messages, profile and licenses.',
         photosPermission:
-          'Keyhall uses the photos you choose for your posts, messages and profile.',
+          'Keyhall uses the photos you choose for your posts, messages, profile and licenses.',
         microphonePermission: false,
       },
     ],
+    './plugins/withAndroidAccentColor',
     './plugins/withLeftToRightLayout',
     ...firebasePlugins,
   ],
