@@ -6,10 +6,12 @@ import {
   createApiSession,
   expect,
   goOffline,
+  pressButton,
   signInAs,
   stubEmptyList,
   stubError,
   stubLoading,
+  stubResponse,
   test,
 } from '../support';
 
@@ -43,6 +45,24 @@ test('floor grid error', async ({ page }) => {
   await stubError(page, 'GET /spaces/schedule');
   await signInAs(page, 'agent', '/bookings');
   await captureScreen(page, 'grid-error', 'Retry');
+});
+
+test('floor grid empty', async ({ page }) => {
+  const office = { id: 'office-1', name: 'Downtown', timeZone: TIME_ZONE };
+  const day = getDateKey(Date.now(), TIME_ZONE);
+  await stubResponse(page, 'GET /spaces/schedule', { office, day, spaces: [] });
+  await signInAs(page, 'admin', '/bookings');
+  await captureScreen(page, 'grid-empty', 'Nothing to book yet');
+});
+
+test('floor grid offline', async ({ page }) => {
+  await signInAs(page, 'agent', '/bookings');
+  await chooseTomorrow(page);
+  await expect(page.getByText('Room A')).toBeVisible();
+  await goOffline(page);
+  await captureScreen(page, 'grid-offline', 'Offline');
+  await openSpace(page, 'Room A');
+  await captureScreen(page, 'timeline-offline', 'Reconnect to do this.');
 });
 
 test('timeline', async ({ page }) => {
@@ -107,6 +127,9 @@ test('timeline for an admin', async ({ page }) => {
 test('my bookings', async ({ page }) => {
   await signInAs(page, 'agent', '/bookings/mine');
   await captureScreen(page, 'my-bookings', 'Closing Room');
+  await pressButton(page, /^Cancel: Closing Room/);
+  await captureScreen(page, 'my-bookings-cancel', 'Cancel this booking?');
+  await pressButton(page, 'Keep it');
   await goOffline(page);
   await captureScreen(page, 'my-bookings-offline', 'Offline');
 });
@@ -126,6 +149,14 @@ test('spaces', async ({ page }) => {
   await captureScreen(page, 'space-edit-hours');
   await page.getByRole('button', { name: 'Archive space' }).click();
   await captureScreen(page, 'space-archive', /^This cancels/);
+});
+
+test('spaces empty', async ({ page }) => {
+  await stubEmptyList(page, 'GET /spaces');
+  await signInAs(page, 'admin', '/admin/spaces');
+  await captureScreen(page, 'spaces-empty', 'No spaces yet');
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await captureScreen(page, 'spaces-archived-empty', 'No archived spaces');
 });
 
 test('new space', async ({ page }) => {

@@ -2,6 +2,9 @@ import type { Schemas } from '@/api/types';
 
 export type GridPlacement = Pick<Schemas['Space'], 'gridX' | 'gridY' | 'gridWidth'>;
 
+/** The columns that fit on a phone without scrolling. */
+export const VISIBLE_COLUMN_COUNT = 2;
+
 export function placementsOverlap(first: GridPlacement, second: GridPlacement): boolean {
   return (
     first.gridY === second.gridY &&
@@ -36,6 +39,19 @@ export function listColumnIndexes(placements: GridPlacement[], minCount: number)
 export function listRowIndexes(placements: GridPlacement[], minCount: number): number[] {
   const usedIndexes = placements.flatMap(({ gridY }) => [gridY, gridY + 1]);
   return sortUniqueIndexes([...createIndexes(minCount), ...usedIndexes]);
+}
+
+/** The first position in the visible columns, in reading order, that overlaps no placement. */
+export function findFreePlacement(placements: GridPlacement[], gridWidth: number): GridPlacement {
+  const columnIndexes = createIndexes(VISIBLE_COLUMN_COUNT - gridWidth + 1);
+  for (let gridY = 0; ; gridY += 1) {
+    const freePlacement = columnIndexes
+      .map((gridX) => ({ gridX, gridY, gridWidth }))
+      .find((candidate) => !placements.some((other) => placementsOverlap(other, candidate)));
+    if (freePlacement) {
+      return freePlacement;
+    }
+  }
 }
 
 /** Groups by `gridY`, left to right. The API allows a shared cell, which gives an extra row. */

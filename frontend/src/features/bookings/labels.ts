@@ -60,10 +60,14 @@ export function formatDatedSlotRange(range: SlotRange, timeZone: string): string
   return `${formatDayLabel(range.start, timeZone)}, ${formatSlotRange(range, timeZone)}`;
 }
 
-/** "Tue, Jan 12" for the date key `day`, followed by the zone if the phone is in another. */
+/** "Tue, Jan 12" for the date key `day`. */
+export function formatDay(day: string): string {
+  return dayjs(day).format('ddd, MMM D');
+}
+
+/** The date key `day`, followed by the zone if the phone is in another. */
 export function formatScheduleDay(day: string, timeZone: string): string {
-  const noon = dayjs(day).hour(12);
-  return joinDetails(noon.format('ddd, MMM D'), formatForeignTimeZone(noon, timeZone));
+  return joinDetails(formatDay(day), formatForeignTimeZone(dayjs(day).hour(12), timeZone));
 }
 
 function formatTimeOfDay(timeOfDay: string): string {

@@ -1,8 +1,8 @@
-import { arrangeInRows, listColumnIndexes, listFloors } from './floorPlan';
+import { arrangeInRows, findFreePlacement, listColumnIndexes, listFloors } from './floorPlan';
 import { formatForeignTimeZone, formatOpeningHours } from './labels';
 import { describeAvailability, getOccupancyLevel } from './occupancy';
 import type { ScheduledBooking, SlotRange } from './queries';
-import { buildSlots, selectSlot } from './slots';
+import { buildSlots, getNextOpenDay, selectSlot } from './slots';
 import {
   createRange,
   createScheduledBooking,
@@ -55,6 +55,15 @@ describe('selectSlot', () => {
   ])('%s', (_name, clockTimes, expected) => {
     expect(tapSlots(clockTimes)).toEqual(expected);
   });
+});
+
+test.each([
+  ['2027-01-12', [1, 2, 3, 4, 5], '2027-01-13'],
+  ['2027-01-15', [1, 2, 3, 4, 5], '2027-01-18'],
+  ['2027-01-16', [7], '2027-01-17'],
+  ['2027-01-17', [7], '2027-01-24'],
+])('after %s, a space with the weekdays %j opens on %s', (day, openWeekdays, expectedDay) => {
+  expect(getNextOpenDay(day, openWeekdays)).toBe(expectedDay);
 });
 
 describe('occupancy', () => {
@@ -114,6 +123,15 @@ describe('floor plan', () => {
 
   test('omits unused columns beyond the minimum', () => {
     expect(listColumnIndexes([createPlacement('far', 9, 0, 2)], 2)).toEqual([0, 1, 9, 10]);
+  });
+
+  test.each([
+    [1, { gridX: 1, gridY: 1 }],
+    [2, { gridX: 0, gridY: 2 }],
+  ])('places a new tile of width %i at %j', (gridWidth, expectedCell) => {
+    const placements = [createPlacement('wide', 0, 0, 2), createPlacement('narrow', 0, 1)];
+
+    expect(findFreePlacement(placements, gridWidth)).toMatchObject(expectedCell);
   });
 
   test('sorts floors by number', () => {

@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+import { getDateKey } from '@/lib/dates';
+
 import type { ScheduledBooking, SlotRange, SpaceSchedule } from './queries';
 
 const SLOT_MINUTES = 30;
@@ -55,6 +57,13 @@ export function buildSlots(
     booking: bookings.find((booking) => rangesOverlap(booking, range)),
     isPast: Date.parse(range.end) <= now,
   }));
+}
+
+/** The date key of the first day after `day` that is one of the ISO `openWeekdays`. */
+export function getNextOpenDay(day: string, openWeekdays: number[]): string {
+  // Day.js numbers Sunday 0 and ISO numbers it 7, which are equal modulo 7.
+  const dayCounts = openWeekdays.map((weekday) => ((weekday - dayjs(day).day() + 6) % 7) + 1);
+  return getDateKey(dayjs(day).add(Math.min(...dayCounts), 'day'));
 }
 
 function isRangeFree(slots: Slot[], range: SlotRange): boolean {

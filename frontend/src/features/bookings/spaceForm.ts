@@ -2,40 +2,50 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { placementsOverlap } from './floorPlan';
+import { createTextSchema } from '@/lib/textSchema';
+
+import { findFreePlacement, placementsOverlap, type GridPlacement } from './floorPlan';
 import { WEEKDAY_OPTIONS } from './labels';
 import { useSpaces, type Space } from './spaceQueries';
 
 // The time picker has no 24:00; the API reads 00:00 as the midnight that ends the day.
 const MIDNIGHT = '00:00';
-const POSITION_MESSAGE = 'Tap a free cell to place it.';
 const CAPACITY_MESSAGE = 'Enter a number from 1 to 1,000.';
 
 const timeOfDaySchema = z.string().regex(/:[03]0$/, 'Choose the hour or half hour.');
 
 const fieldsSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a name.').max(100, 'Use 100 characters or fewer.'),
+  name: createTextSchema('Enter a name.', 100),
   kind: z.enum(['room', 'resource']),
   capacity: z
     .number()
     .nullable()
     .pipe(z.number(CAPACITY_MESSAGE).min(1, CAPACITY_MESSAGE).max(1000, CAPACITY_MESSAGE)),
-  floor: z.string().trim().min(1, 'Enter a floor.').max(40, 'Use 40 characters or fewer.'),
+  floor: createTextSchema('Enter a floor.', 40),
   isWide: z.boolean(),
-  cell: z
-    .object({ gridX: z.number(), gridY: z.number() })
-    .nullable()
-    .pipe(z.object({ gridX: z.number(), gridY: z.number() }, POSITION_MESSAGE)),
+  // Null until the admin taps a cell.
+  cell: z.object({ gridX: z.number(), gridY: z.number() }).nullable(),
   openFrom: timeOfDaySchema,
   openTo: timeOfDaySchema,
   openWeekdays: z.array(z.number()).min(1, 'Choose at least one day.'),
 });
 
-export function getGridWidth(isWide: boolean): number {
-  return isWide ? 2 : 1;
+type SpaceFormValues = z.input<typeof fieldsSchema>;
+
+export function filterByFloor(spaces: Space[], floor: string): Space[] {
+  return spaces.filter((space) => space.floor === floor.trim());
 }
 
-export function createSpaceSchema(otherSpaces: Space[]) {
+/** The tapped cell, or else the first free one among `floorSpaces`. */
+export function getPlacement(
+  { cell, isWide }: Pick<SpaceFormValues, 'cell' | 'isWide'>,
+  floorSpaces: Space[],
+): GridPlacement {
+  const gridWidth = isWide ? 2 : 1;
+  return cell ? { ...cell, gridWidth } : findFreePlacement(floorSpaces, gridWidth);
+}
+
+function createSpaceSchema(otherSpaces: Space[]) {
   return fieldsSchema
     .refine(({ openFrom, openTo }) => openTo === MIDNIGHT || openFrom < openTo, {
       path: ['openTo'],
@@ -43,19 +53,14 @@ export function createSpaceSchema(otherSpaces: Space[]) {
     })
     .transform(({ cell, isWide, ...values }) => ({
       ...values,
-      ...cell,
-      gridWidth: getGridWidth(isWide),
+      ...getPlacement({ cell, isWide }, filterByFloor(otherSpaces, values.floor)),
     }))
     .refine(
       (space) =>
-        !otherSpaces.some(
-          (other) => other.floor === space.floor && placementsOverlap(other, space),
-        ),
-      { path: ['cell'], message: `Another space is there. ${POSITION_MESSAGE}` },
+        !filterByFloor(otherSpaces, space.floor).some((other) => placementsOverlap(other, space)),
+      { path: ['cell'], message: 'Another space is there. Tap a free cell.' },
     );
 }
-
-type SpaceFormValues = z.input<typeof fieldsSchema>;
 
 const NEW_SPACE_VALUES: SpaceFormValues = {
   name: '',

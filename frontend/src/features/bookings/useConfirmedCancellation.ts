@@ -9,10 +9,10 @@ export function useConfirmedCancellation() {
   const confirm = useConfirm();
   const cancelBooking = useCancelBooking();
 
-  async function confirmAndCancel(bookingId: string, description: string) {
+  async function confirmAndCancel(bookingId: string, detailLines: string[]) {
     const isConfirmed = await confirm({
       title: 'Cancel this booking?',
-      message: description,
+      message: detailLines.join('\n'),
       confirmLabel: 'Cancel booking',
       cancelLabel: 'Keep it',
       isDestructive: true,
@@ -29,8 +29,8 @@ export function useConfirmedCancellation() {
   }
 
   return {
-    requestCancellation: (bookingId: string, description: string) =>
-      void confirmAndCancel(bookingId, description),
+    requestCancellation: (bookingId: string, detailLines: string[]) =>
+      void confirmAndCancel(bookingId, detailLines),
     pendingBookingId: cancelBooking.isPending ? cancelBooking.variables : undefined,
   };
 }

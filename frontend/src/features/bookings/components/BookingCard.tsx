@@ -26,7 +26,8 @@ export function BookingCard({ booking, now }: { booking: Booking; now: number })
   const { space } = booking;
   const hasStarted = Date.parse(booking.start) <= now;
   const isViaAssistant = booking.createdVia === 'assistant';
-  const description = `${space.name}, ${formatDatedSlotRange(booking, space.office.timeZone)}`;
+  const detailLines = [space.name, formatDatedSlotRange(booking, space.office.timeZone)];
+  const description = detailLines.join(', ');
 
   function addToCalendar() {
     addEvent.mutate(
@@ -71,7 +72,6 @@ export function BookingCard({ booking, now }: { booking: Booking; now: number })
             accessibilityLabel={`Add to calendar: ${description}`}
             variant="tonal"
             size="compact"
-            disabled={isOffline}
             isLoading={addEvent.isPending}
             onPress={addToCalendar}
             flex
@@ -83,7 +83,7 @@ export function BookingCard({ booking, now }: { booking: Booking; now: number })
             size="compact"
             disabled={isOffline}
             isLoading={pendingBookingId === booking.id}
-            onPress={() => requestCancellation(booking.id, description)}
+            onPress={() => requestCancellation(booking.id, detailLines)}
           />
         </Row>
       )}

@@ -3,9 +3,13 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { sizes, spacing } from '@/theme/tokens';
 
-import { arrangeInRows, listColumnIndexes, type GridPlacement } from '../floorPlan';
+import {
+  arrangeInRows,
+  listColumnIndexes,
+  VISIBLE_COLUMN_COUNT,
+  type GridPlacement,
+} from '../floorPlan';
 
-const VISIBLE_COLUMN_COUNT = 2;
 const TILE_GAP = spacing.md;
 
 type FloorGridProps<Tile> = { tiles: Tile[]; renderTile: (tile: Tile) => ReactNode };

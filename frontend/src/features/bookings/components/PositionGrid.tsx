@@ -20,18 +20,18 @@ const MIN_ROW_COUNT = 3;
 type PositionGridProps = {
   /** The other spaces on the floor. */
   spaces: Space[];
-  value: GridPlacement | undefined;
+  value: GridPlacement;
   onChange: (cell: { gridX: number; gridY: number }) => void;
 };
 
 export function PositionGrid({ spaces, value, onChange }: PositionGridProps) {
-  const columnIndexes = listColumnIndexes(value ? [...spaces, value] : spaces, MIN_COLUMN_COUNT);
-  const rowIndexes = listRowIndexes(value ? [...spaces, value] : spaces, MIN_ROW_COUNT);
+  const columnIndexes = listColumnIndexes([...spaces, value], MIN_COLUMN_COUNT);
+  const rowIndexes = listRowIndexes([...spaces, value], MIN_ROW_COUNT);
 
   function renderCell(gridX: number, gridY: number) {
     const cell = { gridX, gridY, gridWidth: 1 };
     const occupant = spaces.find((space) => placementsOverlap(space, cell));
-    const isSelected = value !== undefined && placementsOverlap(value, cell);
+    const isSelected = placementsOverlap(value, cell);
     const position = `Row ${gridY + 1}, column ${gridX + 1}`;
     if (occupant) {
       return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { accents, colors, radii, sizes, spacing } from '@/theme/tokens';
+import { accents, colors, radii, sizes, spacing, type Tone } from '@/theme/tokens';
 
 import type { Slot } from '../slots';
 import { HatchPattern } from './HatchPattern';
@@ -37,20 +37,20 @@ export function FreeSlotCell({ timeText, caption, isSelected, onPress }: FreeSlo
   );
 }
 
-function describeUnavailableSlot({ booking }: Slot): string {
+function describeUnavailableSlot({ booking }: Slot): { text: string; tone: Tone } {
   if (!booking) {
-    return 'Past';
+    return { text: 'Past', tone: 'muted' };
   }
   if (booking.isMine) {
-    return 'Your booking';
+    return { text: 'Your booking', tone: 'success' };
   }
-  return booking.ownerName ? `Booked by ${booking.ownerName}` : 'Booked';
+  return { text: booking.ownerName ? `Booked by ${booking.ownerName}` : 'Booked', tone: 'neutral' };
 }
 
 type UnavailableSlotCellProps = { slot: Slot; timeText: string; action: ReactNode };
 
 export function UnavailableSlotCell({ slot, timeText, action }: UnavailableSlotCellProps) {
-  const description = describeUnavailableSlot(slot);
+  const { text, tone } = describeUnavailableSlot(slot);
   const isMine = slot.booking?.isMine;
   return (
     <View style={[styles.cell, isMine && styles.ownCell]}>
@@ -58,13 +58,13 @@ export function UnavailableSlotCell({ slot, timeText, action }: UnavailableSlotC
       <Row>
         <Text
           variant={slot.booking ? 'bodySmall' : 'caption'}
-          tone={isMine ? 'success' : 'muted'}
-          accessibilityLabel={`${timeText}, ${description}`}
+          tone={tone}
+          accessibilityLabel={`${timeText}, ${text}`}
           numberOfLines={1}
           flex
           style={styles.caption}
         >
-          {description}
+          {text}
         </Text>
         {action}
       </Row>

@@ -14,7 +14,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 
 import { WEEKDAY_OPTIONS } from '../labels';
-import { getGridWidth, type SpaceForm } from '../spaceForm';
+import { filterByFloor, getPlacement, type SpaceForm } from '../spaceForm';
 import { PositionGrid } from './PositionGrid';
 
 const KIND_OPTIONS = [
@@ -79,15 +79,16 @@ function PositionField({ form: { control }, otherSpaces }: SpaceForm) {
   if (otherSpaces.error && otherSpaces.dataUpdatedAt === 0) {
     return <ErrorState error={otherSpaces.error} onRetry={otherSpaces.refetch} />;
   }
+  const floorSpaces = filterByFloor(otherSpaces.items, floor);
   return (
     <Field
       label="Position on the floor"
-      hint="The first two columns fit on a phone without scrolling."
+      hint="Tap a cell to move it. The first two columns fit on a phone."
       error={fieldState.error?.message}
     >
       <PositionGrid
-        spaces={otherSpaces.items.filter((space) => space.floor === floor.trim())}
-        value={field.value ? { ...field.value, gridWidth: getGridWidth(isWide) } : undefined}
+        spaces={floorSpaces}
+        value={getPlacement({ cell: field.value, isWide }, floorSpaces)}
         onChange={field.onChange}
       />
     </Field>

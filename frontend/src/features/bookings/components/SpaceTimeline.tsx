@@ -4,7 +4,6 @@ import { isAdmin, useCurrentProfile } from '@/api/session';
 import { useIsOffline } from '@/api/useIsOffline';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { navigateBack } from '@/components/PageHeader';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 
@@ -12,13 +11,14 @@ import { SLOT_TAKEN_MESSAGE } from '../errorMessages';
 import {
   formatCapacity,
   formatDatedSlotRange,
+  formatDay,
   formatOpeningHours,
   formatScheduleDay,
   formatSlotRange,
   joinDetails,
 } from '../labels';
 import type { ScheduledBooking, SlotRange, SpaceSchedule } from '../queries';
-import { buildSlots, selectSlot } from '../slots';
+import { buildSlots, getNextOpenDay, selectSlot } from '../slots';
 import { useConfirmedCancellation } from '../useConfirmedCancellation';
 import { useCurrentTime } from '../useCurrentTime';
 import { useSlotSelection } from '../useSlotSelection';
@@ -33,6 +33,7 @@ type SpaceTimelineProps = {
   savedAt: number;
   initialRange: SlotRange | undefined;
   onRefresh: () => Promise<unknown>;
+  onChangeDay: (day: string) => void;
   onChooseAlternative: (spaceId: string, range: SlotRange) => void;
 };
 
@@ -43,6 +44,7 @@ export function SpaceTimeline({
   savedAt,
   initialRange,
   onRefresh,
+  onChangeDay,
   onChooseAlternative,
 }: SpaceTimelineProps) {
   const { space } = schedule;
@@ -63,8 +65,8 @@ export function SpaceTimeline({
     if (Date.parse(booking.start) <= now || !(booking.isMine || isAdmin(profile))) {
       return null;
     }
-    const description = `${space.name}, ${formatDatedSlotRange(booking, timeZone)}.`;
-    const consequence = booking.isMine ? '' : ` ${booking.ownerName} will be told.`;
+    const ownerLines = booking.isMine ? [] : [`${booking.ownerName} will be told.`];
+    const detailLines = [space.name, formatDatedSlotRange(booking, timeZone), ...ownerLines];
     return (
       <IconButton
         icon="x"
@@ -72,19 +74,23 @@ export function SpaceTimeline({
         accessibilityLabel={`Cancel booking, ${formatSlotRange(booking, timeZone)}`}
         disabled={isOffline}
         isLoading={pendingBookingId === booking.id}
-        onPress={() => requestCancellation(booking.id, description + consequence)}
+        onPress={() => requestCancellation(booking.id, detailLines)}
       />
     );
   }
 
   if (slots.every((slot) => slot.isPast)) {
+    const nextOpenDay = getNextOpenDay(day, space.openWeekdays);
     return (
       <Screen {...frameProps}>
         <EmptyState
           icon="moon"
           title={slots.length > 0 ? 'Closed for the day' : 'Not open this day'}
           message={`Opening hours: ${formatOpeningHours(space)}`}
-          action={{ label: 'Choose another day', onPress: navigateBack }}
+          action={{
+            label: `See ${formatDay(nextOpenDay)}`,
+            onPress: () => onChangeDay(nextOpenDay),
+          }}
         />
       </Screen>
     );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { isAdmin, useCurrentProfile } from '@/api/session';
-import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Row } from '@/components/Row';
@@ -45,14 +45,7 @@ function OfficeSchedule({ office, officePicker }: { office: Office; officePicker
     <QueryScreen
       title="Bookings"
       subtitle={formatScheduleDay(day, office.timeZone)}
-      actions={
-        <Button
-          label="My bookings"
-          variant="secondary"
-          size="compact"
-          onPress={() => router.push('/bookings/mine')}
-        />
-      }
+      actions={<Chip label="My bookings" onPress={() => router.push('/bookings/mine')} />}
       toolbar={
         <>
           <DaySelector today={today} value={day} onChange={setChosenDay} />

@@ -18,7 +18,7 @@ export function MyBookingsScreen() {
     <ListScreen
       title="My bookings"
       list={{ ...list, items }}
-      header={items.length > 0 && <OfflineHint message="Reconnect to cancel or add to calendar." />}
+      header={items.length > 0 && <OfflineHint message="Reconnect to cancel a booking." />}
       getSectionTitle={(booking) => formatDayLabel(booking.start, booking.space.office.timeZone)}
       renderItem={(booking) => <BookingCard key={booking.id} booking={booking} now={now} />}
       empty={{

@@ -10,14 +10,13 @@ import { getDateKey } from '@/lib/dates';
 import { SpaceTimeline } from '../components/SpaceTimeline';
 import { useDaySchedule, type SlotRange } from '../queries';
 
-type Alternative = { spaceId: string; day: string; range: SlotRange };
+type TimelineTarget = { spaceId: string; day: string; range?: SlotRange };
 
 export function TimelineScreen() {
   const params = useLocalSearchParams<{ id: string; officeId: string; day: string }>();
-  // Chosen after "Slot just taken"; it replaces the space and the day of the route.
-  const [alternative, setAlternative] = useState<Alternative>();
-  const spaceId = alternative?.spaceId ?? params.id;
-  const day = alternative?.day ?? params.day;
+  // A closed day and "Slot just taken" offer another day or space than the route's.
+  const [target, setTarget] = useState<TimelineTarget>({ spaceId: params.id, day: params.day });
+  const { spaceId, day, range } = target;
   const query = useDaySchedule(params.officeId, day);
   const schedule = query.data?.spaces.find(({ space }) => space.id === spaceId);
 
@@ -38,15 +37,20 @@ export function TimelineScreen() {
   const { timeZone } = query.data.office;
   return (
     <SpaceTimeline
-      key={`${spaceId} ${alternative?.range.start} ${alternative?.range.end}`}
+      key={`${spaceId} ${range?.start} ${range?.end}`}
       schedule={schedule}
       day={query.data.day}
       timeZone={timeZone}
       savedAt={query.dataUpdatedAt}
-      initialRange={alternative?.range}
+      initialRange={range}
       onRefresh={query.refetch}
-      onChooseAlternative={(otherSpaceId, range) =>
-        setAlternative({ spaceId: otherSpaceId, day: getDateKey(range.start, timeZone), range })
+      onChangeDay={(otherDay) => setTarget({ spaceId, day: otherDay })}
+      onChooseAlternative={(otherSpaceId, freeRange) =>
+        setTarget({
+          spaceId: otherSpaceId,
+          day: getDateKey(freeRange.start, timeZone),
+          range: freeRange,
+        })
       }
     />
   );

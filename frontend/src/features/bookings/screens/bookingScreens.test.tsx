@@ -5,6 +5,7 @@ import { createPage, getRequests, replyWithError, stubApi } from '@/testing/stub
 
 import { EditSpaceScreen } from './EditSpaceScreen';
 import { MyBookingsScreen } from './MyBookingsScreen';
+import { NewSpaceScreen } from './NewSpaceScreen';
 import { TimelineScreen } from './TimelineScreen';
 import {
   createBooking,
@@ -36,6 +37,17 @@ describe('TimelineScreen', () => {
 
     expect(await screen.findByLabelText('3:00 PM to 3:30 PM, Booked')).toBeOnTheScreen();
     expect(screen.queryByRole('checkbox', { name: '3:00 PM to 3:30 PM' })).toBeNull();
+  });
+
+  test('a closed day offers the next open one', async () => {
+    const closedSpace = { space: createSpace({ openWeekdays: [5] }), openRanges: [], bookings: [] };
+    stubApi({ 'GET /spaces/schedule': { ...createDaySchedule(), spaces: [closedSpace] } });
+    renderScreen(<TimelineScreen />, { params: { id: 'space-1', officeId: OFFICE.id, day: DAY } });
+
+    await pressButton('See Fri, Jan 16');
+
+    await waitFor(() => expect(getRequests('GET /spaces/schedule')).toHaveLength(2));
+    expect(getRequests('GET /spaces/schedule')[1].query.day).toBe('2099-01-16');
   });
 
   test('explains the limit when the selection reaches it', async () => {
@@ -95,6 +107,49 @@ describe('MyBookingsScreen', () => {
     goOffline();
 
     expect(screen.getByRole('button', { name: /^Cancel: Room A/ })).toBeDisabled();
+  });
+
+  test('opens the calendar editor offline', async () => {
+    stubApi({ 'GET /bookings': createPage([createBooking()]) });
+    const { services } = renderScreen(<MyBookingsScreen />);
+    await screen.findByText('Room A');
+    goOffline();
+
+    await pressButton(/^Add to calendar/);
+
+    await waitFor(() => expect(services.calendar.addEvent).toHaveBeenCalledTimes(1));
+  });
+});
+
+describe('NewSpaceScreen', () => {
+  async function renderNamedSpace() {
+    stubApi({ 'GET /spaces': createPage([createSpace()]), 'POST /spaces': createSpace() });
+    renderScreen(<NewSpaceScreen />, {
+      profile: { role: 'admin' },
+      params: { officeId: OFFICE.id },
+    });
+    await screen.findByText('Position on the floor');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Room B');
+  }
+
+  async function submitSpace() {
+    await pressButton('Add space');
+    await screen.findByText('Room A added');
+    return getRequests('POST /spaces')[0].body;
+  }
+
+  test('saves the first free cell if none was tapped', async () => {
+    await renderNamedSpace();
+
+    expect(await submitSpace()).toMatchObject({ gridX: 1, gridY: 0 });
+  });
+
+  test('saves the tapped cell', async () => {
+    await renderNamedSpace();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Row 3, column 4' }));
+
+    expect(await submitSpace()).toMatchObject({ gridX: 3, gridY: 2 });
   });
 });
 
