@@ -42,6 +42,8 @@ const SCREENS: { name: string; role: Role; path: string; listPath?: string }[] =
   { name: 'article', role: 'agent', path: '/articles', listPath: '/articles' },
   { name: 'inbox', role: 'staff', path: '/escalations' },
   { name: 'users', role: 'admin', path: '/admin/users' },
+  { name: 'spaces', role: 'admin', path: '/admin/spaces' },
+  { name: 'space', role: 'admin', path: '/admin/spaces', listPath: '/spaces' },
   { name: 'courses', role: 'admin', path: '/admin/courses' },
   { name: 'analytics', role: 'admin', path: '/admin/analytics' },
 ];
@@ -72,12 +74,19 @@ function stubLongTexts(page: Page) {
 
 /** The browser has no font scale. The tab bar is skipped, because it limits its own. */
 function scaleText(page: Page) {
-  return page.locator('[dir=auto]:not([role=tablist] *), input').evaluateAll((elements, scale) => {
-    for (const element of elements) {
+  const texts = page.locator(
+    ':is([dir=auto], [dir=auto] *, input, textarea):not([role=tablist] *)',
+  );
+  return texts.evaluateAll((elements, scale) => {
+    // Read every size first, because nested text inherits that of its parent.
+    const measuredTexts = elements.map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { style: element.style, fontFamily, fontSize, lineHeight };
+    });
+    for (const { style, fontFamily, fontSize, lineHeight } of measuredTexts) {
       if (fontFamily.includes('Geist')) {
-        element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+        style.fontSize = `${parseFloat(fontSize) * scale}px`;
+        style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
       }
     }
   }, TEXT_SCALE);

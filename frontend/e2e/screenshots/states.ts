@@ -44,6 +44,7 @@ const PATHS_BY_SCREEN = {
   'admin-user': `/admin/users/${ID}`,
   'admin-offices': '/admin/offices',
   'admin-spaces': '/admin/spaces',
+  'admin-space': `/admin/spaces/${ID}`,
   'admin-courses': '/admin/courses',
   'admin-course': `/admin/courses/${ID}`,
   'admin-roster': `/admin/courses/${ID}/roster`,

@@ -14,7 +14,7 @@ import type { Schemas } from './types';
 
 export type Profile = Schemas['Profile'];
 
-export interface Credentials {
+interface Credentials {
   token: string;
   profile: Profile;
 }

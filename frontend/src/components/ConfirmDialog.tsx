@@ -1,4 +1,4 @@
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
@@ -6,6 +6,8 @@ import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { Button } from './Button';
 import { Column } from './Column';
 import { Text } from './Text';
+
+const MAX_HEIGHT_FRACTION = 0.75;
 
 export type ConfirmOptions = {
   title: string;
@@ -26,6 +28,7 @@ export function ConfirmDialog({
   isDestructive = false,
   onClose,
 }: ConfirmDialogProps) {
+  const maxHeight = MAX_HEIGHT_FRACTION * useWindowDimensions().height;
   return (
     <Modal
       transparent
@@ -34,7 +37,11 @@ export function ConfirmDialog({
       onRequestClose={() => onClose(false)}
     >
       <Dialog visible onDismiss={() => onClose(false)} style={styles.dialog}>
-        <ScrollView bounces={false} style={styles.scroller} contentContainerStyle={styles.content}>
+        <ScrollView
+          bounces={false}
+          style={[styles.scroller, { maxHeight }]}
+          contentContainerStyle={styles.content}
+        >
           <Column gap="sm">
             <Text variant="headline" role="heading">
               {title}
@@ -61,7 +68,6 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '85%',
     marginHorizontal: sizes.screenMargin,
     borderRadius: radii.lg,
     borderWidth: sizes.border,

@@ -1,7 +1,7 @@
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { Badge as PaperBadge } from 'react-native-paper';
 
-import { colors, spacing } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 import { fontFamilies, typography } from '@/theme/typography';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -13,7 +13,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
     return null;
   }
   return (
-    <PaperBadge size={BADGE_SIZE} allowFontScaling={false} style={[styles.badge, style]}>
+    <PaperBadge size={BADGE_SIZE} maxFontSizeMultiplier={1.2} style={[styles.badge, style]}>
       {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
     </PaperBadge>
   );
@@ -25,6 +25,8 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.semibold,
     fontVariant: ['tabular-nums'],
     lineHeight: BADGE_SIZE,
+    height: 'auto',
+    borderRadius: radii.pill,
     alignSelf: 'auto',
     paddingHorizontal: spacing.xs,
     color: colors.onPrimary,

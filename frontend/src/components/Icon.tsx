@@ -6,9 +6,7 @@ export type IconName = keyof typeof Feather.glyphMap;
 
 const ICON_SIZES = { xs: 13, sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
-export type IconSize = keyof typeof ICON_SIZES;
-
-type IconProps = { name: IconName; size?: IconSize; tone?: Tone };
+type IconProps = { name: IconName; size?: keyof typeof ICON_SIZES; tone?: Tone };
 
 /** Hidden from screen readers: the enclosing control or the adjacent text carries the meaning. */
 export function Icon({ name, size = 'md', tone = 'neutral' }: IconProps) {

@@ -36,7 +36,7 @@ export function PageHeader({ title, overline, subtitle, leading, actions }: Page
           {overline}
         </Text>
         <Row gap="sm" style={styles.titleRow}>
-          <Text variant="title" role="heading" flex numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="title" role="heading" flex numberOfLines={2}>
             {title}
           </Text>
           {actions}

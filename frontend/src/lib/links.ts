@@ -1,4 +1,4 @@
-export type TextSegment = { text: string; url?: string };
+type TextSegment = { text: string; url?: string };
 
 // Parentheses count only in pairs, and closing punctuation belongs to the sentence.
 const LINK_PATTERN =

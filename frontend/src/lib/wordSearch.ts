@@ -2,7 +2,7 @@ import { normalizeText } from './text';
 
 const WORD_PATTERN = /([\p{L}\p{M}\p{N}]+)/u;
 
-export type MatchSegment = { text: string; isMatch: boolean };
+type MatchSegment = { text: string; isMatch: boolean };
 
 /** The lower-cased, unaccented words of `text`. Punctuation separates words, as on the server. */
 export function splitWords(text: string): string[] {
