@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { ApiError } from '@/api/errors';
 import { renderScreen } from '@/testing/renderScreen';
+import { neverReply } from '@/testing/stubApi';
 
 import { FormNumberField } from './FormNumberField';
 import { FormScreen } from './FormScreen';
@@ -108,6 +109,27 @@ test('asks before discarding input whose save failed', async () => {
   pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('stays open until a save has ended, because it may still fail', async () => {
+  const { getPath } = renderEditedForm(jest.fn(neverReply));
+  pressButton('Save');
+  await screen.findByLabelText('Loading');
+
+  pressButton('Back');
+
+  expect(await screen.findByText('Still saving. One moment.')).toBeOnTheScreen();
+  expect(getPath()).toBe('/screen');
+});
+
+test('leaves after a slow save', async () => {
+  const saveSlowly = () => new Promise((resolve) => setTimeout(resolve, 500));
+  const { getPath } = renderEditedForm(jest.fn(saveSlowly));
+
+  pressButton('Save');
+
+  await screen.findByLabelText('Loading');
+  await waitFor(() => expect(getPath()).toBe('/'));
 });
 
 test('leaves without asking after a save', async () => {

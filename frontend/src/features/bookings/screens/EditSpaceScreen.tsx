@@ -46,7 +46,7 @@ function SpaceEditor({ space }: { space: SpaceDetail }) {
   const isPending = previewBookings.isPending || updateSpace.isPending;
 
   // FormScreen's own guard ends at submit, but closing the review leaves the input unsaved.
-  useDiscardGuard(isDirty, () => isSavedRef.current);
+  useDiscardGuard(isDirty, () => (isSavedRef.current ? 'saved' : 'unsaved'));
 
   function saveChanges(changes: SpaceChanges, affectedBookingCount: number) {
     setReview(undefined);
