@@ -23,13 +23,17 @@ from keyhall.features.streams.models import StreamStatus
 MAX_TAG_COUNT = 10
 
 
-def normalize_tags(tags: list[str]) -> list[str]:
-    return list(dict.fromkeys(tag.lower() for tag in tags))
+def remove_repeated_tags(tags: list[str]) -> list[str]:
+    """Keep the first spelling of each tag, so that "MLS" is shown in capitals."""
+    tags_by_key: dict[str, str] = {}
+    for tag in tags:
+        tags_by_key.setdefault(tag.casefold(), tag)
+    return list(tags_by_key.values())
 
 
 Description = Annotated[str, StringConstraints(max_length=2000)]
 Tag = Annotated[str, StringConstraints(min_length=1, max_length=40)]
-Tags = Annotated[list[Tag], Field(max_length=MAX_TAG_COUNT), AfterValidator(normalize_tags)]
+Tags = Annotated[list[Tag], Field(max_length=MAX_TAG_COUNT), AfterValidator(remove_repeated_tags)]
 
 
 class StreamSection(StrEnum):

@@ -47,10 +47,10 @@ def test_repeated_create_adds_one_stream(admin_client):
     assert len(list_records(Stream)) == 1
 
 
-def test_tags_are_lower_cased_and_unique(admin_client):
+def test_repeated_tag_keeps_its_first_spelling(admin_client):
     response = admin_client.post("/streams", json=STREAM_BODY | {"tags": ["MLS", "mls ", "Q1"]})
 
-    assert response.json["tags"] == ["mls", "q1"]
+    assert response.json["tags"] == ["MLS", "Q1"]
 
 
 @pytest.mark.parametrize("url", ["rtmp://live.example.com/a", "file:///a.m3u8", "/me"])
