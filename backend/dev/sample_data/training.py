@@ -26,6 +26,7 @@ from keyhall.features.training.schemas import CreateCourseRequest, SaveModuleReq
 from keyhall.features.training.service import completion, courses, enrollment, modules
 
 VIDEO_PATH = SEED_DATA_DIRECTORY / "lesson.mp4"
+WORKING_HOURS = range(9, 18)
 
 
 def render_handout(title: str, pages: list[list[str]]) -> bytes:
@@ -103,6 +104,14 @@ def finish_module(
     return progress
 
 
+def move_to_working_hours(instant: datetime, learner: Profile) -> datetime:
+    """Never move `instant` later, so that it stays in the past."""
+    local_time = instant.astimezone(learner.time_zone)
+    while local_time.hour not in WORKING_HOURS:
+        local_time -= timedelta(hours=len(WORKING_HOURS))
+    return local_time
+
+
 def seed_assignments(
     brokerage: Brokerage, course: Course, record: dict[str, Any], random: Random
 ) -> None:
@@ -137,7 +146,9 @@ def seed_assignments(
             course.module_count if is_finished else random.randrange(course.module_count)
         )
         done_count = record["loginProgress"].get(assignment.user.name, default_count)
-        done_at = assigned_at + working_period * random.uniform(0.1, 0.95)
+        done_at = move_to_working_hours(
+            assigned_at + working_period * random.uniform(0.4, 0.95), assignment.user
+        )
         states = [
             (module, finish_module(assignment, module, done_at, random))
             if index < done_count
