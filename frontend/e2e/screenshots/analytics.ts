@@ -1,7 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
+import { createDashboard, createReport } from '@/features/analytics/testing/fixtures';
+
 import {
   captureScreen,
+  goOffline,
   removeStubs,
   signInAs,
+  stubEmptyList,
   stubError,
   stubLoading,
   stubResponse,
@@ -55,6 +61,37 @@ test('analytics states', async ({ page }) => {
   await stubError(page, 'GET /analytics');
   await page.reload();
   await captureScreen(page, 'error', 'Retry');
+
+  await removeStubs(page);
+  await page.reload();
+  await page.getByText('Weekly active').waitFor();
+  await goOffline(page);
+  await captureScreen(page, 'offline', 'Offline');
+});
+
+test('analytics of a new brokerage', async ({ page }) => {
+  await stubResponse(page, 'GET /analytics', createReport());
+  await signInAs(page, 'admin', '/admin/analytics');
+  await captureScreen(page, 'figures-empty', 'No rooms yet');
+});
+
+test('empty lists', async ({ page }) => {
+  await stubEmptyList(page, 'GET /analytics/*');
+  await stubEmptyList(page, 'GET /analytics/rooms/*/bookings');
+  await signInAs(page, 'admin', '/admin/analytics/active-users');
+  await captureScreen(page, 'active-users-empty', 'No one was active');
+  await page.goto('/admin/analytics/questions');
+  await captureScreen(page, 'questions-empty', 'Nothing in this period');
+  await page.goto('/admin/analytics/chats');
+  await captureScreen(page, 'chats-empty', 'Nothing in this period');
+  await page.goto('/admin/analytics/courses');
+  await captureScreen(page, 'courses-empty', 'No published courses yet');
+  await page.goto('/admin/analytics/overdue');
+  await captureScreen(page, 'overdue-empty', 'No one is overdue');
+  await page.goto('/admin/analytics/rooms');
+  await captureScreen(page, 'rooms-empty', 'No rooms yet');
+  await page.goto(`/admin/analytics/rooms/${randomUUID()}?name=Boardroom`);
+  await captureScreen(page, 'room-bookings-empty', 'No bookings in this period');
 });
 
 test('dashboard', async ({ page }) => {
@@ -63,17 +100,8 @@ test('dashboard', async ({ page }) => {
 });
 
 test('dashboard of a new brokerage', async ({ page }) => {
-  await stubResponse(page, 'GET /admin-dashboard', {
-    openEscalationCount: 0,
-    oldEscalationCount: 0,
-    unansweredQuestionCount: 0,
-    draftArticleCount: 0,
-    overdueAssignmentCount: 0,
-    invitationCount: 0,
-    unpublishedRecordingCount: 0,
-    stream: null,
-    completedSetupSteps: ['office'],
-  });
+  const dashboard = createDashboard({ completedSetupSteps: ['office'] });
+  await stubResponse(page, 'GET /admin-dashboard', dashboard);
   await signInAs(page, 'admin', '/admin');
   await captureScreen(page, 'dashboard-setup', 'Set up your brokerage');
 });

@@ -1,4 +1,4 @@
-export const NO_VALUE = '–';
+const NO_VALUE = '–';
 
 export function formatNumber(value: number | null): string {
   return value === null ? NO_VALUE : value.toLocaleString('en-US');

@@ -19,6 +19,26 @@ const MIN_SCALE_PERCENT = 50;
 
 type PercentBar = { id: string; label: string; percent: number | null; onPress: () => void };
 
+/** Up to two lines that break only after the first word. A longer word ends with an ellipsis. */
+function BarLabel({ label }: { label: string }) {
+  const [firstWord, ...otherWords] = label.split(' ');
+  return (
+    <Row wrap justify="center" style={styles.label}>
+      {[firstWord, otherWords.join(' ')].filter(Boolean).map((text, index) => (
+        <Text
+          key={index}
+          variant="micro"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {text}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
 function Bar({ bar, scalePercent }: { bar: PercentBar; scalePercent: number }) {
   const gradientId = useId();
   const height = Math.max((MAX_BAR_HEIGHT * (bar.percent ?? 0)) / scalePercent, MIN_BAR_HEIGHT);
@@ -37,15 +57,7 @@ function Bar({ bar, scalePercent }: { bar: PercentBar; scalePercent: number }) {
           <Rect width={BAR_WIDTH} height={height} rx={radii.tail} fill={`url(#${gradientId})`} />
         </Svg>
       </Column>
-      <Text
-        variant="micro"
-        tone="muted"
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.1}
-      >
-        {bar.label}
-      </Text>
+      <BarLabel label={bar.label} />
     </Touchable>
   );
 }
@@ -64,6 +76,7 @@ export function PercentBarChart({ bars }: { bars: readonly PercentBar[] }) {
 
 const styles = StyleSheet.create({
   chart: { marginHorizontal: -spacing.sm },
-  bar: { flex: 1, gap: spacing.sm },
+  bar: { flex: 1, minWidth: 0, gap: spacing.sm },
+  label: { columnGap: spacing.xs },
   plot: { height: MAX_BAR_HEIGHT + spacing.xl + spacing.xs },
 });

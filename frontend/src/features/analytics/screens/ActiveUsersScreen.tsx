@@ -23,7 +23,11 @@ export function ActiveUsersScreen() {
           onPress={() => router.push(`/admin/users/${id}`)}
         />
       )}
-      empty={{ icon: 'users', title: 'No one was active this week' }}
+      empty={{
+        icon: 'users',
+        title: 'No one was active this week',
+        message: 'People appear here when they open Keyhall.',
+      }}
     />
   );
 }

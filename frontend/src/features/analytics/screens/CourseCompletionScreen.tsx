@@ -18,6 +18,7 @@ export function CourseCompletionScreen() {
       empty={{
         icon: 'book-open',
         title: 'No published courses yet',
+        message: 'Publish and assign a course to see who completes it.',
         action: { label: 'Open Courses', onPress: () => router.push('/admin/courses') },
       }}
     />

@@ -33,7 +33,12 @@ export function OverdueTrainingScreen() {
           </ListItem>
         );
       }}
-      empty={{ icon: 'check-circle', tone: 'success', title: 'No one is overdue' }}
+      empty={{
+        icon: 'check-circle',
+        tone: 'success',
+        title: 'No one is overdue',
+        message: 'Anyone who misses a course’s due date is listed here.',
+      }}
     />
   );
 }

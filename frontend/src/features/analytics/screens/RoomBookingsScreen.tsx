@@ -28,7 +28,11 @@ export function RoomBookingsScreen() {
           value={formatDuration(booking)}
         />
       )}
-      empty={{ icon: 'calendar', title: 'No bookings in this period' }}
+      empty={{
+        icon: 'calendar',
+        title: 'No bookings in this period',
+        message: 'Cancelled bookings aren’t counted.',
+      }}
     />
   );
 }

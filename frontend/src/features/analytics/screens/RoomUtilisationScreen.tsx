@@ -30,6 +30,7 @@ export function RoomUtilisationScreen() {
       empty={{
         icon: 'layout',
         title: 'No rooms yet',
+        message: 'Add a room to see how much of its open time is booked.',
         action: { label: 'Open Spaces', onPress: () => router.push('/admin/spaces') },
       }}
     />
