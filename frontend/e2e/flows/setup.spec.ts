@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { BROWSER_KEYS } from '../../dev/browserKeys';
-import { expect, test } from '../support';
+import { expect, pressButton, test } from '../support';
 import { EMPTY_API_URL, startEmptyApi } from '../support/emptyApi';
 import { createStorageState } from '../support/environment';
 import { NEW_PASSWORD, verifyEmail } from '../support/people';
@@ -10,7 +10,7 @@ const ADMIN_EMAIL = 'olive@oak.example';
 
 let stopApi: (() => Promise<void>) | undefined;
 
-// The second test continues with the account that the first creates.
+// The later tests continue with the account that the first creates.
 test.describe.configure({ mode: 'serial' });
 test.use({ storageState: createStorageState({ [BROWSER_KEYS.apiUrl]: EMPTY_API_URL }) });
 test.beforeAll(async () => {
@@ -18,8 +18,11 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => stopApi?.());
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+async function openAdminTab(page: Page) {
+  await page.goto('/admin');
+  await page.getByLabel('Work email', { exact: true }).fill(ADMIN_EMAIL);
+  await page.getByLabel('Password', { exact: true }).fill(NEW_PASSWORD);
+  await pressButton(page, 'Sign in');
 }
 
 test('acceptance 1: the invited admin of an empty app gets a profile and the Admin tab', async ({
@@ -41,10 +44,7 @@ test('acceptance 1: the invited admin of an empty app gets a profile and the Adm
 });
 
 test('the setup steps lead an admin without an office to a first room', async ({ page }) => {
-  await page.goto('/admin');
-  await page.getByLabel('Work email', { exact: true }).fill(ADMIN_EMAIL);
-  await page.getByLabel('Password', { exact: true }).fill(NEW_PASSWORD);
-  await pressButton(page, 'Sign in');
+  await openAdminTab(page);
 
   await pressButton(page, /^Add a room/);
   await pressButton(page, 'Add an office');
@@ -58,4 +58,39 @@ test('the setup steps lead an admin without an office to a first room', async ({
 
   await page.goto('/admin/users');
   await expect(page.getByRole('button', { name: /^Olive Owner/ })).toContainText('Downtown');
+});
+
+test('a first course, failed and then passed, reaches the analytics', async ({ page }) => {
+  async function submitAnswer(name: string) {
+    await page.getByRole('radio', { name }).click();
+    await pressButton(page, 'Submit answers');
+  }
+  await openAdminTab(page);
+  await pressButton(page, /^Publish a course/);
+  await pressButton(page, 'Create a course');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Lockbox rules');
+  await pressButton(page, 'Create course');
+  await pressButton(page, 'Add module');
+  await pressButton(page, 'Quiz');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Check');
+  await page.getByRole('textbox', { name: 'Question 1' }).fill('Who may have the code?');
+  await page.getByRole('textbox', { name: 'Answer 1' }).fill('Anyone');
+  await page.getByRole('textbox', { name: 'Answer 2' }).fill('Licensed agents');
+  await page.getByRole('checkbox', { name: 'Mark answer 2 of question 1 as correct' }).click();
+  await pressButton(page, 'Save module');
+  await pressButton(page, 'Publish');
+  await pressButton(page, 'Assign');
+  await page.getByRole('radio', { name: 'Everyone' }).click();
+  await pressButton(page, 'Assign course');
+  await page.getByText('Assigned to 1 person').waitFor();
+
+  await page.goto('/training');
+  await pressButton(page, /Next: Check$/);
+  await submitAnswer('Anyone');
+  await pressButton(page, 'Try again');
+  await submitAnswer('Licensed agents');
+  await page.getByText('Course completed').waitFor();
+
+  await page.goto('/admin/analytics');
+  await expect(page.getByRole('button', { name: /^Lockbox rules, 100%/ })).toBeVisible();
 });

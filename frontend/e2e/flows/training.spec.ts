@@ -73,7 +73,7 @@ test('acceptance 9: watching 95% and scoring 4 of 5 completes the assignment', a
   }
 
   await expect(page.getByText('4 of 5 correct. The pass mark is 80%.')).toBeVisible();
-  await pressButton(page, 'Back to course');
+  await pressButton(page, 'Get your certificate');
   await expect(page.getByText(/^Completed .* scored\s80%$/)).toBeVisible();
   const download = page.waitForEvent('download');
   await pressButton(page, 'Share certificate');
@@ -114,7 +114,7 @@ test('a document is done at its last page', async ({ page }) => {
 
   await page.frameLocator('iframe').getByRole('main').press('End');
 
-  await pressButton(page, 'Back to course');
+  await pressButton(page, 'Get your certificate');
   await expect(page.getByRole('button', { name: 'Share certificate' })).toBeVisible();
 });
 
@@ -138,7 +138,7 @@ test('an admin builds, publishes and assigns a course', async ({ page }) => {
     await expect(page.getByText('Length: 0:04')).toBeVisible();
   });
   await addModule('Video', 'Linked', async () => {
-    await page.getByText('Link', { exact: true }).click();
+    await page.getByText('Use a link').click();
     await page.getByRole('textbox', { name: 'Video link' }).fill(`${API_URL}${link.url}`);
     await expect(page.getByText('Length: 0:04')).toBeVisible();
   });

@@ -1,12 +1,15 @@
 import {
   captureScreen,
   chooseFile,
+  createApiSession,
+  pressButton,
   signInAs,
   stubEmptyList,
   stubError,
   stubResponse,
   test,
 } from '../support';
+import { API_URL } from '../support/environment';
 import { waitForPlayback } from '../support/streams';
 
 test('live and archive', async ({ page }) => {
@@ -50,6 +53,43 @@ test('empty and failed archive', async ({ page }) => {
   await stubError(page, 'GET /streams');
   await page.getByRole('searchbox').fill('closing');
   await captureScreen(page, 'error', 'Retry');
+});
+
+test('ended stream and recording without a transcript', async ({ page }) => {
+  const { items } = await (await createApiSession('admin')).get('/streams?section=unpublished');
+  await signInAs(page, 'agent', `/streams/${items[0].id}`);
+  await captureScreen(page, 'ended', 'This stream has ended');
+
+  await stubResponse(page, 'GET /streams/*/transcript', { lines: [] });
+  await page.goto('/streams');
+  await page.getByRole('searchbox').fill('zeppelin');
+  await captureScreen(page, 'search-empty', 'No recordings match');
+  await page.getByRole('searchbox').fill('stopping');
+  await pressButton(page, /^Stopping wire fraud/);
+  await captureScreen(page, 'recording-no-transcript', 'No transcript');
+});
+
+test('stream administration without streams', async ({ page }) => {
+  await stubEmptyList(page, 'GET /streams');
+  await signInAs(page, 'admin', '/admin/streams');
+  await captureScreen(page, 'admin-list-empty', 'Nothing scheduled');
+  await page.getByRole('radio', { name: 'Archive' }).click();
+  await captureScreen(page, 'admin-archive-empty', 'No recordings yet');
+  await pressButton(page, 'New stream');
+  await pressButton(page, 'Schedule');
+  await captureScreen(page, 'admin-new-invalid', 'Enter a title.');
+});
+
+test('published recording', async ({ page }) => {
+  await signInAs(page, 'admin', '/admin/streams');
+  await page.getByRole('radio', { name: 'Archive' }).click();
+  await captureScreen(page, 'admin-archive', 'Stopping wire fraud');
+  await pressButton(page, /^Stopping wire fraud/);
+  await captureScreen(page, 'admin-published', 'Watch recording');
+  await pressButton(page, /^Recording/);
+  await page.getByRole('radio', { name: 'Use a link' }).click();
+  await page.getByLabel('Video link').fill(`${API_URL}/health`);
+  await captureScreen(page, 'admin-recording-bad-link', 'doesn’t play as a recorded video');
 });
 
 test('stream administration', async ({ page }) => {

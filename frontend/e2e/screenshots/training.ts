@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import {
   captureScreen,
+  createApiSession,
   expect,
   getAccount,
   goOffline,
@@ -101,4 +104,46 @@ test('admin courses', async ({ page }) => {
   await pressButton(page, 'Extend due date');
   await expect(page.getByText('New due date')).toBeVisible();
   await captureScreen(page, 'admin-extend');
+});
+
+test('admin courses without content', async ({ page }) => {
+  await stubEmptyList(page, 'GET /courses');
+  await stubEmptyList(page, 'GET /courses/*/assignments');
+  await signInAs(page, 'admin', '/admin/courses');
+  await captureScreen(page, 'admin-courses-empty', 'No courses yet');
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await captureScreen(page, 'admin-archived-empty', 'No archived courses');
+  await pressButton(page, 'New course');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Lockbox rules');
+  await pressButton(page, 'Create course');
+  await captureScreen(page, 'admin-course-empty', 'Add module');
+  await pressButton(page, /^Roster/);
+  await captureScreen(page, 'admin-roster-empty', 'Publish the course');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add module');
+  await pressButton(page, 'Quiz');
+  await pressButton(page, 'Save module');
+  await captureScreen(page, 'admin-quiz-invalid', 'Enter the question.');
+});
+
+test('missing course, module and attempts', async ({ page }) => {
+  const { items } = await (await createApiSession('agent')).get('/assignments');
+  await stubEmptyList(page, 'GET /assignments/*/attempts');
+  await signInAs(page, 'agent', `/assignments/${items[0].id}/attempts`);
+  await captureScreen(page, 'attempts-empty', 'No attempts yet');
+  await page.goto(`/assignments/${items[0].id}/modules/${randomUUID()}`);
+  await captureScreen(page, 'module-removed', 'This module was removed');
+  await page.goto(`/courses/${randomUUID()}`);
+  await captureScreen(page, 'course-not-assigned', 'isn’t assigned to you');
+});
+
+test('lessons that fail to load', async ({ page }) => {
+  await page.route('**/media/*/content*', (route) => route.fulfill({ status: 503 }));
+  await stubError(page, 'GET /assignments/*/quizzes/*');
+  await signInAs(page, 'agent', '/training');
+  await pressButton(page, /^Wire fraud prevention/);
+  await pressButton(page, /^Spotting a fake email/);
+  await captureScreen(page, 'video-error', 'The video couldn’t play');
+  await pressButton(page, 'Next: Wire fraud check');
+  await captureScreen(page, 'quiz-error', 'Couldn’t load this');
 });

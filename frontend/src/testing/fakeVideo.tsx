@@ -9,6 +9,8 @@ class FakeVideoPlayer {
   status = 'readyToPlay';
   playing = false;
   currentTime = 0;
+  duration = 100;
+  source: unknown;
   playbackRate = 1;
   private readonly subscriptions = new Set<{ name: string; listener: Listener }>();
 
@@ -56,13 +58,14 @@ export function getLatestPlayer() {
   return latestPlayer;
 }
 
-function createPlayer() {
+function createPlayer(source: unknown) {
   latestPlayer = new FakeVideoPlayer();
+  latestPlayer.source = source;
   return latestPlayer;
 }
 
-export function useVideoPlayer() {
-  return useState(createPlayer)[0];
+export function useVideoPlayer(source: unknown) {
+  return useState(() => createPlayer(source))[0];
 }
 
 export const VideoView = View;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '@/lib/textSchema';
 import { webUrlSchema } from '@/lib/webUrlSchema';
 
 export const MAX_DESCRIPTION_LENGTH = 2000;
@@ -16,7 +17,7 @@ function splitTags(text: string): string[] {
 /** `savedLiveUrl` is accepted as it is, because an unchanged URL is not sent. */
 export function createStreamSchema(savedLiveUrl: string) {
   return z.object({
-    title: z.string().trim().min(1, 'Enter a title.').max(200, 'Use 200 characters or fewer.'),
+    title: createTextSchema('Enter a title.', 200),
     description: z.string().trim().max(MAX_DESCRIPTION_LENGTH, 'Use 2,000 characters or fewer.'),
     tags: z
       .string()

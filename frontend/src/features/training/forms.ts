@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import type { Schemas } from '@/api/types';
 import { personSchema } from '@/features/directory/people';
-import { fileOrLinkSchema, getFileOrLinkValues } from '@/features/media/fileOrLink';
-import { mediaUrlSchema } from '@/features/media/uploadField';
+import {
+  getVideoFieldValues,
+  validateChosenVideo,
+  videoFieldSchema,
+} from '@/features/media/videoField';
 import { createTextSchema } from '@/lib/textSchema';
-import { webUrlSchema } from '@/lib/webUrlSchema';
 
 import type { ModuleKind } from './labels';
 
@@ -33,33 +35,23 @@ const questionSchema = z.object({
   correctIndex: z.number().min(0, 'Mark the correct answer.'),
 });
 
-export const moduleSchema = fileOrLinkSchema
+export const moduleSchema = videoFieldSchema
   .extend({
     kind: z.enum(['video', 'document', 'quiz']),
     title: createTextSchema('Enter a title.', 200),
-    mediaUrl: mediaUrlSchema.nullable(),
-    /** The last link whose video loaded. */
-    measuredVideo: z.object({ url: z.string(), durationSec: z.number() }).nullable(),
     questions: z.array(questionSchema),
   })
-  .superRefine(({ kind, source, mediaUrl, link, measuredVideo }, context) => {
-    const addIssue = (name: string, message: string) =>
-      context.addIssue({ code: 'custom', path: [name], message });
-    if (kind === 'quiz') {
-      return;
+  .superRefine((values, context) => {
+    // A document uses the same fields, with `source` always 'file'.
+    if (values.kind !== 'quiz') {
+      validateChosenVideo(values, context);
     }
-    if (source === 'file') {
-      if (!mediaUrl) {
-        addIssue('mediaUrl', 'Choose a file.');
-      }
-    } else if (!webUrlSchema.safeParse(link).success) {
-      addIssue('link', 'Enter a link that starts with https://.');
-    } else if (measuredVideo?.url !== link) {
-      addIssue('link', 'The video has to load below before you can save.');
-    } else if (measuredVideo.durationSec > MAX_DURATION_SEC) {
-      addIssue('link', 'A video can be up to 8 hours long.');
-    }
-  });
+  })
+  .refine(
+    ({ source, measuredVideo }) =>
+      source === 'file' || (measuredVideo?.durationSec ?? 0) <= MAX_DURATION_SEC,
+    { path: ['link'], message: 'A video can be up to 8 hours long.' },
+  );
 
 export type ModuleValues = z.infer<typeof moduleSchema>;
 
@@ -68,8 +60,6 @@ export function createEmptyQuestion(): ModuleValues['questions'][number] {
 }
 
 export function getModuleValues(kind: ModuleKind, module?: Schemas['CourseModule']): ModuleValues {
-  const sourceValues = getFileOrLinkValues(module?.mediaUrl);
-  const url = sourceValues.link;
   const questions = module?.questions.map(({ prompt, options, correctIndex }) => ({
     prompt,
     options: options.map((text) => ({ text })),
@@ -78,8 +68,7 @@ export function getModuleValues(kind: ModuleKind, module?: Schemas['CourseModule
   return {
     kind,
     title: module?.title ?? '',
-    ...sourceValues,
-    measuredVideo: url && module?.durationSec ? { url, durationSec: module.durationSec } : null,
+    ...getVideoFieldValues(module?.mediaUrl, module?.durationSec),
     questions: questions ?? (kind === 'quiz' ? [createEmptyQuestion()] : []),
   };
 }

@@ -12,11 +12,18 @@ type PlayerMessageProps = {
   streamId: string;
   title: string;
   message: string;
+  retryLabel?: string;
   onRetry?: () => Promise<unknown>;
 };
 
 /** Takes the player's position while there is nothing to play. */
-export function PlayerMessage({ streamId, title, message, onRetry }: PlayerMessageProps) {
+export function PlayerMessage({
+  streamId,
+  title,
+  message,
+  retryLabel = 'Retry',
+  onRetry,
+}: PlayerMessageProps) {
   const retry = useMutation({ mutationFn: onRetry });
   return (
     <View style={styles.frame} aria-live="polite">
@@ -32,7 +39,7 @@ export function PlayerMessage({ streamId, title, message, onRetry }: PlayerMessa
       </Column>
       {onRetry && (
         <Button
-          label="Retry"
+          label={retryLabel}
           icon="refresh-cw"
           variant="tonal"
           size="compact"

@@ -8,9 +8,9 @@ type StreamStageProps = { stream: Stream; isMuted?: boolean; onReload: () => Pro
 
 /** The live player of a stream without a recording, or the reason why nothing plays. */
 export function StreamStage({ stream, isMuted, onReload }: StreamStageProps) {
-  if (stream.status === 'live' && stream.liveUrl) {
+  if (stream.status === 'live' && stream.playbackUrl) {
     return (
-      <LivePlayer stream={stream} url={stream.liveUrl} isMuted={isMuted} onReload={onReload} />
+      <LivePlayer stream={stream} url={stream.playbackUrl} isMuted={isMuted} onReload={onReload} />
     );
   }
   if (stream.status === 'scheduled') {
@@ -27,6 +27,7 @@ export function StreamStage({ stream, isMuted, onReload }: StreamStageProps) {
       streamId={stream.id}
       title="This stream has ended"
       message="The recording will be in the archive once it’s published."
+      retryLabel="Check again"
       onRetry={onReload}
     />
   );

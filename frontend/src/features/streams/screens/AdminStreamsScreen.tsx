@@ -9,7 +9,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 
 import { StreamStatusBadge } from '../components/StreamStatusBadge';
 import { StreamThumbnail } from '../components/StreamThumbnail';
-import { formatStreamDate } from '../labels';
+import { formatStreamDate, NO_MATCHING_RECORDINGS } from '../labels';
 import { useStreams } from '../queries';
 
 const SECTION_OPTIONS = [
@@ -19,15 +19,20 @@ const SECTION_OPTIONS = [
 
 type Section = (typeof SECTION_OPTIONS)[number]['value'];
 
+function openNewStream() {
+  router.push('/admin/streams/new');
+}
+
 const EMPTY_STATES: Record<Section, EmptyStateProps> = {
   unpublished: {
     icon: 'radio',
     title: 'Nothing scheduled',
-    message: 'Tap + to schedule a stream or to add a meeting that you recorded.',
+    message: 'Plan a live stream, or add a meeting that you recorded.',
+    action: { label: 'Schedule a stream', onPress: openNewStream },
   },
   archive: {
     icon: 'video',
-    title: 'No recordings found',
+    title: 'No recordings yet',
     message: 'A stream appears here once you publish its recording.',
   },
 };
@@ -36,7 +41,8 @@ export function AdminStreamsScreen() {
   const [section, setSection] = useState<Section>('unpublished');
   const [searchText, setSearchText] = useState('');
   const isArchive = section === 'archive';
-  const streams = useStreams(section, isArchive ? searchText : '');
+  const query = isArchive ? searchText : '';
+  const streams = useStreams(section, query);
 
   return (
     <ListScreen
@@ -55,10 +61,7 @@ export function AdminStreamsScreen() {
           )}
         </>
       }
-      floatingAction={{
-        accessibilityLabel: 'New stream',
-        onPress: () => router.push('/admin/streams/new'),
-      }}
+      floatingAction={{ accessibilityLabel: 'New stream', onPress: openNewStream }}
       list={streams}
       isGrouped
       renderItem={(stream) => (
@@ -70,7 +73,7 @@ export function AdminStreamsScreen() {
           onPress={() => router.push(`/admin/streams/${stream.id}`)}
         />
       )}
-      empty={EMPTY_STATES[section]}
+      empty={query ? NO_MATCHING_RECORDINGS : EMPTY_STATES[section]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { navigateBack } from '@/components/PageHeader';
+import { finishForm } from '@/components/finishForm';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
 
 import { useUpdateStream } from '../adminQueries';
@@ -15,7 +15,7 @@ export function EditStreamScreen() {
 
   function saveStream(stream: Stream, values: StreamValues) {
     const liveUrl = values.liveUrl === stream.liveUrl ? undefined : values.liveUrl;
-    updateStream.mutate({ ...values, liveUrl }, { onSuccess: navigateBack });
+    updateStream.mutate({ ...values, liveUrl }, { onSuccess: () => finishForm('Stream saved') });
   }
 
   return (

@@ -36,7 +36,7 @@ function StreamSettings({
 }) {
   const [isPreviewing, setIsPreviewing] = useState(false);
   const { status, recordingUrl, transcriptLineCount } = stream;
-  const previewUrl = recordingUrl ? null : stream.liveUrl;
+  const previewUrl = recordingUrl ? null : stream.playbackUrl;
   const path = `/admin/streams/${stream.id}` as const;
 
   return (

@@ -9,18 +9,13 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { LiveSection } from '../components/LiveSection';
 import { StreamRow } from '../components/StreamRow';
 import { UpcomingStreams } from '../components/UpcomingStreams';
+import { NO_MATCHING_RECORDINGS } from '../labels';
 import { useCurrentStream, useStreams } from '../queries';
 
 const NO_RECORDINGS: EmptyStateProps = {
   icon: 'video',
   title: 'No recordings yet',
   message: 'Past streams will appear here, and you can search what was said in them.',
-};
-
-const NO_MATCHES: EmptyStateProps = {
-  icon: 'search',
-  title: 'No recordings match',
-  message: 'Try fewer or different words.',
 };
 
 export function StreamsScreen() {
@@ -56,7 +51,7 @@ export function StreamsScreen() {
       }
       list={{ ...archive, refetch: refetchAll }}
       renderItem={(stream) => <StreamRow stream={stream} searchText={searchText} />}
-      empty={searchText ? NO_MATCHES : NO_RECORDINGS}
+      empty={searchText ? NO_MATCHING_RECORDINGS : NO_RECORDINGS}
     />
   );
 }

@@ -10,6 +10,7 @@ export function createStream(values: Partial<Stream> = {}): Stream {
     startedAt: '2027-03-01T15:00:00Z',
     status: 'live',
     liveUrl: 'https://live.example.com/index.m3u8',
+    playbackUrl: 'https://viewer:secret@live.example.com/index.m3u8',
     recordingUrl: null,
     durationSec: null,
     transcriptLineCount: 0,

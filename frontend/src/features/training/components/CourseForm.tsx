@@ -32,7 +32,12 @@ export function CourseForm({ defaultValues, ...screenProps }: CourseFormProps) {
   return (
     <FormScreen {...screenProps} form={form}>
       <FormTextField control={control} name="title" label="Title" />
-      <FormTextField control={control} name="description" label="Description" multiline />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description (optional)"
+        multiline
+      />
       <FormSelectField
         control={control}
         name="category"

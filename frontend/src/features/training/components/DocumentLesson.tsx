@@ -2,8 +2,9 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { PdfViewer } from '@/features/documents/components/PdfViewer';
 
+import { getLessonHeader, type LessonProps } from '../lesson';
 import { useModuleProgress } from '../progressOutbox';
-import { getLessonHeader, NextModuleButton, type LessonProps } from './NextModuleButton';
+import { NextModuleButton } from './NextModuleButton';
 
 export function DocumentLesson(lesson: LessonProps) {
   const { assignment, module } = lesson;

@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { finishForm } from '@/components/finishForm';
 import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { FormFileField } from '@/features/media/components/FormFileField';
+import { FormVideoFields } from '@/features/media/components/FormVideoFields';
 
 import { useSaveModule } from '../adminQueries';
 import { TRAINING_ERROR_MESSAGES } from '../errorMessages';
 import { moduleSchema, toModuleRequest, type ModuleValues } from '../forms';
 import { QuestionFields } from './QuestionFields';
-import { VideoFields } from './VideoFields';
 
 type ModuleFormProps = {
   title: string;
@@ -39,7 +39,11 @@ export function ModuleForm(props: ModuleFormProps) {
       }
     >
       <FormTextField control={form.control} name="title" label="Title" />
-      {kind === 'video' && <VideoFields form={form} fileDescription={fileDescription} />}
+      {kind === 'video' && (
+        <FormProvider {...form}>
+          <FormVideoFields initialFileName={fileDescription} />
+        </FormProvider>
+      )}
       {kind === 'document' && (
         <FormFileField
           control={form.control}

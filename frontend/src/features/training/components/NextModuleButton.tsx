@@ -3,11 +3,9 @@ import { router } from 'expo-router';
 import { Button } from '@/components/Button';
 
 import { getModulePath } from '../labels';
-import type { Assignment, LearnerModule } from '../queries';
+import type { LessonProps } from '../lesson';
 
-export type LessonProps = { assignment: Assignment; module: LearnerModule };
-
-/** Leads from a finished module to the next unfinished one, or back to the course. */
+/** Leads from a finished module to the next unfinished one, or to the completed course. */
 export function NextModuleButton({ assignment, module }: LessonProps) {
   const unfinishedModules = assignment.modules.filter(({ done }) => !done);
   const nextModule =
@@ -16,7 +14,8 @@ export function NextModuleButton({ assignment, module }: LessonProps) {
   if (!nextModule) {
     return (
       <Button
-        label="Back to course"
+        label="Get your certificate"
+        icon="award"
         onPress={() => router.dismissTo(`/assignments/${assignment.id}`)}
       />
     );
@@ -27,12 +26,4 @@ export function NextModuleButton({ assignment, module }: LessonProps) {
       onPress={() => router.replace(getModulePath(assignment.id, nextModule.id))}
     />
   );
-}
-
-export function getLessonHeader({ assignment, module }: LessonProps) {
-  const moduleNumber = assignment.modules.findIndex(({ id }) => id === module.id) + 1;
-  return {
-    title: module.title,
-    subtitle: `Module ${moduleNumber} of ${assignment.modules.length} · ${assignment.courseTitle}`,
-  };
 }

@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/ListGroup';
 
 import { canOpenModule, getModulePath } from '../labels';
 import { ModuleRow } from './ModuleRow';
-import type { LessonProps } from './NextModuleButton';
+import type { LessonProps } from '../lesson';
 
 export function OtherModules({ assignment, module }: LessonProps) {
   const otherModules = assignment.modules.filter(({ id }) => id !== module.id);

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { QueryFormLoader } from '@/components/QueryFormLoader';
 
+import type { LessonProps } from '../lesson';
 import { useQuiz, useSubmitQuiz } from '../queries';
-import type { LessonProps } from './NextModuleButton';
 import { QuizQuestions } from './QuizQuestions';
 import { QuizResult } from './QuizResult';
 

@@ -16,7 +16,7 @@ import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { getPercent } from '@/lib/percent';
 
 import { TRAINING_ERROR_MESSAGES } from '../errorMessages';
-import { getLessonHeader, type LessonProps } from './NextModuleButton';
+import { getLessonHeader, type LessonProps } from '../lesson';
 
 type QuizQuestionsProps = LessonProps & {
   quiz: Schemas['Quiz'];

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { Schemas } from '@/api/types';
@@ -9,7 +10,8 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 
-import { getLessonHeader, NextModuleButton, type LessonProps } from './NextModuleButton';
+import { getLessonHeader, type LessonProps } from '../lesson';
+import { NextModuleButton } from './NextModuleButton';
 
 type QuizResultProps = LessonProps & {
   attempt: Schemas['QuizAttempt'];
@@ -34,6 +36,13 @@ export function QuizResult({ attempt, isRestarting, onRestart, ...lesson }: Quiz
           onPress={onRestart}
         />
       )}
+      {!module.done && (
+        <Button
+          label="Review the course"
+          variant="secondary"
+          onPress={() => router.dismissTo(`/assignments/${assignment.id}`)}
+        />
+      )}
     </>
   );
 
@@ -55,7 +64,7 @@ export function QuizResult({ attempt, isRestarting, onRestart, ...lesson }: Quiz
           tone="success"
           icon="award"
           title="Course completed"
-          message="Your certificate is ready on the course page."
+          message="It’s now on your record."
         />
       )}
       {!passed && (

@@ -1,5 +1,5 @@
 import { useEvent } from 'expo';
-import { useVideoPlayer } from 'expo-video';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useIsOffline } from '@/api/useIsOffline';
@@ -11,14 +11,21 @@ import { VideoFrame } from '@/features/media/components/VideoFrame';
 import { formatPlaybackTime } from '@/features/media/playbackTime';
 import { usePauseOnBlur } from '@/features/media/usePauseOnBlur';
 import { useSignedUrl } from '@/features/media/useSignedUrl';
+import { buildVideoSource } from '@/features/media/videoSource';
 
+import { getLessonHeader, type LessonProps } from '../lesson';
 import { useModuleProgress } from '../progressOutbox';
 import { useWatchTracker } from '../useWatchTracker';
-import { getLessonHeader, NextModuleButton, type LessonProps } from './NextModuleButton';
+import { NextModuleButton } from './NextModuleButton';
 import { OtherModules } from './OtherModules';
 import { WatchProgressCard } from './WatchProgressCard';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.5;
+
+/** `seekBy` may land on a later keyframe, and the skipped seconds would not count as watched. */
+function seekTo(player: VideoPlayer, second: number): void {
+  player.currentTime = second;
+}
 
 export function VideoLesson(lesson: LessonProps) {
   const signedUrl = useSignedUrl(lesson.module.mediaUrl);
@@ -55,20 +62,19 @@ function VideoLessonPlayer({
   const { assignment, module } = lesson;
   const isOffline = useIsOffline();
   const { saveProgress, hasUnsentProgress, resumePosition } = useModuleProgress(assignment, module);
-  const player = useVideoPlayer(url, (newPlayer) => {
+  const player = useVideoPlayer(buildVideoSource(url), (newPlayer) => {
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   useWatchTracker(player, saveProgress);
-
   usePauseOnBlur(player);
 
   const canResume = resumePosition >= 1 && resumePosition < (module.durationSec ?? 0) - 1;
   const hasResumedRef = useRef(false);
   const resumePlayback = useEffectEvent(() => {
     if (canResume && !hasResumedRef.current) {
-      player.seekBy(resumePosition - player.currentTime);
+      seekTo(player, resumePosition);
     }
     hasResumedRef.current = true;
   });
@@ -102,7 +108,7 @@ function VideoLessonPlayer({
   return (
     <ScrollScreen
       {...getLessonHeader(lesson)}
-      footer={module.done ? <NextModuleButton {...lesson} /> : playButton}
+      footer={module.done && !isPlaying ? <NextModuleButton {...lesson} /> : playButton}
     >
       <VideoFrame player={player} title={module.title} isLoading={status === 'loading'} />
       {status === 'error' && (

@@ -56,7 +56,7 @@ export function AssignCourseScreen() {
         finishForm(
           learnerCount > 0
             ? `Assigned to ${formatPeopleCount(learnerCount)}`
-            : 'Saved. Nobody new needed it.',
+            : 'Saved. There was no one new to assign.',
         ),
     });
   }

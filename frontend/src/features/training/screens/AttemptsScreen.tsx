@@ -6,14 +6,17 @@ import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
 import { formatDateTime } from '@/lib/dates';
 
-import { useAttempts } from '../queries';
+import { useAssignment, useAttempts } from '../queries';
 
 export function AttemptsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { timeZone } = useCurrentProfile();
+  const { id: profileId, timeZone } = useCurrentProfile();
+  const assignment = useAssignment(id).data;
+  const learnerName = assignment?.userId === profileId ? undefined : assignment?.user.name;
   return (
     <ListScreen
       title="Quiz attempts"
+      subtitle={[learnerName, assignment?.courseTitle].filter(Boolean).join(' · ')}
       list={useAttempts(id)}
       isGrouped
       getSectionTitle={(attempt) => attempt.moduleTitle}
@@ -26,7 +29,11 @@ export function AttemptsScreen() {
           }
         />
       )}
-      empty={{ icon: 'help-circle', title: 'No attempts yet' }}
+      empty={{
+        icon: 'help-circle',
+        title: 'No attempts yet',
+        message: 'Each try at a quiz is listed here with its score.',
+      }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
 import { isAdmin, useCurrentProfile } from '@/api/session';
 import { EmptyState } from '@/components/EmptyState';
@@ -25,7 +25,8 @@ export function CourseLinkScreen() {
           icon="book-open"
           tone="neutral"
           title="This course isn’t assigned to you"
-          message="It may have been withdrawn. Your courses are on the Training tab."
+          message="It may have been withdrawn or unpublished."
+          action={{ label: 'See your courses', onPress: () => router.dismissTo('/training') }}
         />
       )}
     </QueryScreen>

@@ -21,7 +21,12 @@ const EMPTY_STATES = {
     message: 'Build one from videos, documents and quizzes, then assign it.',
     action: { label: 'Create a course', onPress: () => router.push('/admin/courses/new') },
   },
-  archived: { icon: 'archive', title: 'No archived courses' },
+  archived: {
+    icon: 'archive',
+    tone: 'neutral',
+    title: 'No archived courses',
+    message: 'A course that you archive is kept here with its records.',
+  },
 } as const;
 
 export function CoursesScreen() {

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { EmptyState } from '@/components/EmptyState';
 import { QueryScreen } from '@/components/QueryScreen';
@@ -23,7 +23,11 @@ export function ModuleScreen() {
             icon="slash"
             tone="neutral"
             title="This module was removed"
-            message="Go back to the course to see what’s left to do."
+            message="You no longer need it to finish the course."
+            action={{
+              label: 'Open the course',
+              onPress: () => router.dismissTo(`/assignments/${id}`),
+            }}
           />
         )}
       </QueryScreen>

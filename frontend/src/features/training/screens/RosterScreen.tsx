@@ -5,17 +5,43 @@ import type { Schemas } from '@/api/types';
 import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
+import type { EmptyStateProps } from '@/components/EmptyState';
 import { ExportButton } from '@/components/ExportButton';
 import { FilterChips } from '@/components/FilterChips';
 import { ListScreen } from '@/components/ListScreen';
 import { showReminderToast } from '@/components/reminderToast';
 import { formatPeopleCount } from '@/lib/text';
 
-import { useCourse, useRemindLearners, useRoster, useWithdrawAssignment } from '../adminQueries';
+import {
+  useCourse,
+  useRemindLearners,
+  useRoster,
+  useWithdrawAssignment,
+  type Course,
+} from '../adminQueries';
 import { RosterRow } from '../components/RosterRow';
 import { countRemindable, listFilterOptions, parseStatus } from '../rosterFilters';
 
 type RosterEntry = Schemas['RosterEntry'];
+
+const NO_MATCHES: EmptyStateProps = {
+  icon: 'filter',
+  tone: 'neutral',
+  title: 'Nobody has this status',
+  message: 'Choose All to see everyone who has the course.',
+};
+
+function getEmptyState(course: Course | undefined): EmptyStateProps {
+  const emptyState = { icon: 'users', title: 'Not assigned to anyone yet' } as const;
+  if (!course?.published) {
+    return { ...emptyState, message: 'Publish the course, then assign it to people or teams.' };
+  }
+  return {
+    ...emptyState,
+    message: 'Assign it to people, teams or everyone.',
+    action: { label: 'Assign', onPress: () => router.push(`/admin/courses/${course.id}/assign`) },
+  };
+}
 
 export function RosterScreen() {
   const params = useLocalSearchParams<{ id: string; status?: string }>();
@@ -100,11 +126,7 @@ export function RosterScreen() {
           const canOpen = entry.status === 'completed' || course?.published;
           return <RosterRow entry={entry} onPress={canOpen ? () => openEntry(entry) : undefined} />;
         }}
-        empty={{
-          icon: 'users',
-          title: status ? 'Nobody has this status' : 'Not assigned to anyone yet',
-          message: status ? undefined : 'Publish the course, then assign it to people or teams.',
-        }}
+        empty={status ? NO_MATCHES : getEmptyState(course)}
       />
       {selectedEntry && (
         <ActionSheet

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { getAccountStorageKey } from '@/api/accountStorage';
 import { getLatestPlayer } from '@/testing/fakeVideo';
@@ -30,12 +31,12 @@ function renderModule(module: LearnerModule) {
     },
     'POST /media/m1/link': { url: '/media/m1/content?signature=s' },
   });
-  renderScreen(
+  return renderScreen(
     <>
       <ProgressSync />
       <ModuleScreen />
     </>,
-    { profile, params: { id: 'a1', moduleId: module.id } },
+    { profile, params: { id: 'a1', moduleId: module.id }, isStacked: true },
   );
 }
 
@@ -94,6 +95,35 @@ test('a video reports the played interval without the skipped part', async () =>
   );
 });
 
+test('a video pauses when another screen covers it', async () => {
+  renderModule(createModule());
+  await pressButton('Play');
+
+  act(() => router.push('/notifications'));
+
+  expect(getLatestPlayer().playing).toBe(false);
+});
+
+test('a done video keeps its Pause button while it plays', async () => {
+  renderModule(createModule({ done: true }));
+  await screen.findByLabelText('Advertising rules');
+
+  act(() => getLatestPlayer().play());
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('the password in a video link is sent as a header', async () => {
+  renderModule(createModule({ mediaUrl: 'https://learner:secret@videos.example/lesson.mp4' }));
+
+  await screen.findByRole('button', { name: 'Play' });
+
+  expect(getLatestPlayer().source).toEqual({
+    uri: 'https://videos.example/lesson.mp4',
+    headers: { Authorization: `Basic ${btoa('learner:secret')}` },
+  });
+});
+
 test('progress stored before a restart is sent until it is accepted', async () => {
   const report = {
     assignmentId: 'a1',
@@ -145,6 +175,15 @@ test('a failed quiz can be retaken from its first question', async () => {
 
   expect(await screen.findByText('First?')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next question' })).toBeDisabled();
+});
+
+test('a failed quiz leads back to its course', async () => {
+  const { getPath } = renderModule(quizModule);
+  await answerQuiz();
+
+  await pressButton('Review the course');
+
+  expect(getPath()).toBe('/assignments/a1');
 });
 
 test('a failed submission is repeated with the same attempt ID and answers', async () => {
