@@ -39,7 +39,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
       <EmptyState
         icon="wifi-off"
         tone="warning"
-        title="Not saved on this phone"
+        title="Not available offline"
         message="This will load as soon as you’re connected again."
         action={action}
       />

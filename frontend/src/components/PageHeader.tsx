@@ -58,7 +58,7 @@ export function PageHeader({ title, overline, subtitle, leading, actions }: Page
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,5 +1,6 @@
 import type { QueryBoundaryProps } from './QueryBoundary';
 import { QueryScreen } from './QueryScreen';
+import { SkeletonList } from './SkeletonList';
 
 /**
  * Shows the loading or error screen until there is data, and then the screen that `children`
@@ -8,13 +9,14 @@ import { QueryScreen } from './QueryScreen';
 export function QueryFormLoader<Data>({
   title,
   query,
+  skeleton = <SkeletonList variant="fields" count={4} />,
   children,
 }: QueryBoundaryProps<Data> & { title: string }) {
   if (query.data !== undefined) {
     return children(query.data);
   }
   return (
-    <QueryScreen title={title} query={query}>
+    <QueryScreen title={title} query={query} skeleton={skeleton}>
       {() => null}
     </QueryScreen>
   );

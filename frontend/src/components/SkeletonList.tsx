@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { Card } from './Card';
 import { Column } from './Column';
@@ -16,7 +16,7 @@ import { Skeleton } from './Skeleton';
 
 const PULSE_DURATION = 900;
 
-export type SkeletonVariant = 'cards' | 'rows' | 'bubbles';
+export type SkeletonVariant = 'cards' | 'rows' | 'bubbles' | 'fields';
 
 type SkeletonListProps = { variant?: SkeletonVariant; count?: number };
 
@@ -51,6 +51,13 @@ export function SkeletonList({
           <Row key={index} justify={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
             <Skeleton width={index % 3 === 0 ? '72%' : '52%'} height={48} radius="md" />
           </Row>
+        ))}
+      {variant === 'fields' &&
+        indexes.map((index) => (
+          <Column key={index} gap="sm">
+            <Skeleton width="25%" />
+            <Skeleton height={sizes.control} radius="md" />
+          </Column>
         ))}
       {variant === 'cards' &&
         indexes.map((index) => (

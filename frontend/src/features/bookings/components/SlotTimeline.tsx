@@ -11,7 +11,7 @@ import type { ScheduledBooking, SlotRange } from '../queries';
 import { canExtendTo, isSameInstant, isSlotFree, rangesOverlap, type Slot } from '../slots';
 import { FreeSlotCell, UnavailableSlotCell } from './SlotCell';
 
-const TIME_COLUMN_WIDTH = 62;
+export const TIME_COLUMN_WIDTH = 62;
 
 type SlotTimelineProps = {
   slots: Slot[];

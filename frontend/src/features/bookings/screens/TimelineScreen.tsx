@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { navigateBack } from '@/components/PageHeader';
 import { QueryScreen } from '@/components/QueryScreen';
-import { SkeletonList } from '@/components/SkeletonList';
 import { getDateKey } from '@/lib/dates';
 
 import { SpaceTimeline } from '../components/SpaceTimeline';
+import { TimelineSkeleton } from '../components/TimelineSkeleton';
 import { useDaySchedule, type SlotRange } from '../queries';
 
 type TimelineTarget = { spaceId: string; day: string; range?: SlotRange };
@@ -22,7 +22,7 @@ export function TimelineScreen() {
 
   if (!query.data || !schedule) {
     return (
-      <QueryScreen title="Bookings" query={query} skeleton={<SkeletonList variant="rows" />}>
+      <QueryScreen title="Bookings" query={query} skeleton={<TimelineSkeleton />}>
         {() => (
           <EmptyState
             icon="archive"

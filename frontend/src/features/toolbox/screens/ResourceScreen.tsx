@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
 import { Screen } from '@/components/Screen';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { SkeletonList } from '@/components/SkeletonList';
 import { Text } from '@/components/Text';
 import { PdfViewer } from '@/features/documents/components/PdfViewer';
 import { InlineImageViewer } from '@/features/media/components/InlineImageViewer';
@@ -78,7 +79,7 @@ function ResourceSummary({ resource }: { resource: Resource }) {
 export function ResourceScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryFormLoader title="Toolbox" query={useResource(id)}>
+    <QueryFormLoader title="Toolbox" query={useResource(id)} skeleton={<SkeletonList count={2} />}>
       {(resource) =>
         getOpenMethod(resource) === 'viewer' ? (
           <ResourceViewer resource={resource} />

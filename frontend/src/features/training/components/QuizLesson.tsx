@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { QueryFormLoader } from '@/components/QueryFormLoader';
+import { SkeletonList } from '@/components/SkeletonList';
 
 import type { LessonProps } from '../lesson';
 import { useQuiz, useSubmitQuiz } from '../queries';
@@ -31,7 +32,7 @@ export function QuizLesson(lesson: LessonProps) {
     );
   }
   return (
-    <QueryFormLoader title={module.title} query={quizQuery}>
+    <QueryFormLoader title={module.title} query={quizQuery} skeleton={<SkeletonList count={2} />}>
       {(quiz) => (
         <QuizQuestions
           key={restartCount}
