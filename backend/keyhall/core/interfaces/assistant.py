@@ -82,6 +82,8 @@ class MarketingCopy(ResponseModel):
     flags: list[WordingFlag]
     # Wording of the request that was kept out of `text`.
     omitted_wording: list[WordingFlag]
+    # Parts of the request that were kept out because they are no recognized property facts.
+    omitted_notes: list[str] = Field(default_factory=list)
 
 
 class SuggestedReply(ResponseModel):

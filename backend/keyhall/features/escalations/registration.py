@@ -4,7 +4,7 @@ from keyhall.core.feature import Feature
 from keyhall.features.accounts.signals import profile_deactivated, profile_role_changed
 from keyhall.features.escalations.routes import blueprint
 from keyhall.features.escalations.schemas import EscalationEvent
-from keyhall.features.escalations.service.assignment import release_assignee
+from keyhall.features.escalations.service.assignees import release_assignee
 from keyhall.features.escalations.tasks import TASKS
 
 

@@ -5,7 +5,7 @@ from hypothesis import strategies as st
 from keyhall.core.interfaces.assistant import CopyKind, CopyTone
 from keyhall.features.assistant.engine.model_prompts import extract_figures
 from keyhall.features.assistant.marketing.brief import CopyBrief, Occasion, PropertyFacts
-from keyhall.features.assistant.marketing.facts import extract_facts
+from keyhall.features.assistant.marketing.facts import read_notes
 from keyhall.features.assistant.marketing.features import format_noun_phrase
 from keyhall.features.assistant.marketing.intent import is_copy_request
 from keyhall.features.assistant.marketing.writer import write_body
@@ -23,6 +23,10 @@ FACTS = PropertyFacts(
     price="$485,000",
     features=["fenced yard"],
 )
+
+
+def extract_facts(text):
+    return read_notes(text).facts
 
 
 def request_copy(chat, text):
@@ -87,10 +91,59 @@ def test_noun_phrase_gets_the_right_article(feature, expected):
         "I think the roof is new",
         "don't mention the highway",
         "ask for Dana Smith",
+        "gate is 4471",
+        "garage 2019",
+        "gate 1 2 3 4",
+        "spare in the shed",
+        "back door is open",
+        "no alarm",
+        "house is empty until March",
+        "new job in Denver",
+        "water in basement",
+        "private remarks: small bedrooms, original furnace",
+        "don't mention the pool, shed, deck",
+        "call 555-123-4567",
     ],
 )
 def test_private_note_is_not_a_fact(note):
     assert extract_facts(f"Write listing copy for {FACTS_TEXT}, {note}") == FACTS
+
+
+@pytest.mark.parametrize(
+    "note",
+    [
+        "they'd let it go for 380k",
+        "seller is fine with 380k",
+        "ok at 380k",
+        "floor is 380k",
+        "room to 380k",
+        "need 380k",
+        "between us, 380k",
+        "private: 380k",
+        "new roof $15k",
+    ],
+)
+def test_other_amount_does_not_become_the_price(note):
+    facts = extract_facts(f"Write listing copy for 7 Hill Rd, {note}")
+
+    assert facts == PropertyFacts(address="7 Hill Rd")
+
+
+def test_private_note_does_not_set_the_occasion():
+    assert read_notes("7 Hill Rd, she already sold her other place").occasion is None
+
+
+def test_remark_in_a_form_field_is_not_part_of_its_value():
+    facts = extract_facts("Address: 7 Hill Rd, gate code 1234\nNeighborhood: Elm Park (rough)")
+
+    assert facts == PropertyFacts(address="7 Hill Rd", neighborhood="Elm Park")
+
+
+@pytest.mark.parametrize(
+    "opening", ["write me a killer IG post for", "whip up a listing for my snazzy new pad at"]
+)
+def test_unknown_words_of_the_opening_cost_no_fact(opening):
+    assert extract_facts(f"{opening} {FACTS_TEXT}") == FACTS
 
 
 @pytest.mark.parametrize(
@@ -100,6 +153,8 @@ def test_private_note_is_not_a_fact(note):
         ("lg deck, LG appliances", ["large deck", "LG appliances"]),
         ("🏡 pool 🔥 huge lot", ["pool", "huge lot"]),
         ("owner's suite, seller financing", ["owner's suite", "seller financing"]),
+        ("HOA $350/mo, 5 min to Whole Foods", ["HOA $350/mo", "5 min to Whole Foods"]),
+        ("10 ft ceilings, roof replaced in 2021", ["10 ft ceilings", "roof replaced in 2021"]),
         ("well and septic needed", ["well and septic needed"]),
     ],
 )
@@ -192,6 +247,12 @@ def test_risky_wording_is_reported_and_left_out(chat):
     assert not any(word in copy["text"] for word in ["singles", "children", "pets"])
 
 
+def test_unrecognized_notes_are_reported(chat):
+    copy = request_copy(chat, f"Write listing copy for {FACTS_TEXT}, gate is 4471, zen tea house")
+
+    assert copy["omittedNotes"] == ["gate is 4471", "zen tea house"]
+
+
 def test_missing_facts_are_asked_for(chat):
     assert request_copy(chat, "Write an email") is None
 
@@ -226,6 +287,12 @@ def test_edit_changes_only_its_subject(chat, edit, expected_text, removed_text):
 
     assert expected_text in text
     assert removed_text not in text
+
+
+def test_imperative_do_changes_the_format(chat):
+    chat.ask(f"Write listing copy for {FACTS_TEXT}")
+
+    assert request_copy(chat, "now do an email")["kind"] == "email"
 
 
 def test_unsupported_edit_is_explained_and_not_escalated(chat):

@@ -73,7 +73,7 @@ def test_replying_teammate_becomes_assignee(create_client, teammate, escalation)
 
 
 def test_reply_query_count(staff_client, escalation):
-    with assert_max_queries(10):
+    with assert_max_queries(9):
         assert send_reply(staff_client, escalation).status_code == 200
 
 
@@ -120,12 +120,15 @@ def test_answered_escalation_cannot_be_reassigned(staff_client, escalation, team
     assert response.json["code"] == "escalation_not_open"
 
 
-def test_staff_of_other_team_cannot_read_or_reply(create_client, escalation):
+def test_staff_of_other_team_cannot_read(create_client, escalation):
     client = create_client(create_staff())
 
     assert client.get(f"/escalations/{escalation.id}").status_code == 404
-    assert send_reply(client, escalation).status_code == 404
     assert list_ids(client, scope="team") == []
+
+
+def test_staff_of_other_team_cannot_reply(create_client, escalation):
+    assert send_reply(create_client(create_staff()), escalation).status_code == 404
     assert reload(escalation).status == EscalationStatus.OPEN
 
 

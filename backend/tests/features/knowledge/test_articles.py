@@ -49,11 +49,19 @@ def test_excerpt_is_plain_text_without_headings(admin_client):
     assert response.json["excerpt"] == "See the map first. One"
 
 
-def test_draft_is_hidden_from_staff(staff_client):
+def test_staff_cannot_open_draft(staff_client):
     draft = create_article(published=False)
 
     assert staff_client.get(f"/articles/{draft.id}").status_code == 404
+
+
+def test_default_list_omits_drafts(staff_client):
+    create_article(published=False)
+
     assert list_titles(staff_client) == []
+
+
+def test_staff_cannot_list_drafts(staff_client):
     assert staff_client.get("/articles?status=draft").status_code == 403
 
 

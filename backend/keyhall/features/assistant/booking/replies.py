@@ -117,7 +117,7 @@ def describe_closure(space: Space, time_range: TimeRange) -> str:
     return f"{space.name} is open from {opening} to {closing}."
 
 
-def find_obstacle(space: Space, time_range: TimeRange) -> str | None:
+def describe_unavailability(space: Space, time_range: TimeRange) -> str | None:
     try:
         check_availability(space, time_range)
     except errors.OffSlotBoundaryError:
@@ -136,11 +136,11 @@ def find_obstacle(space: Space, time_range: TimeRange) -> str | None:
 def propose_booking(
     request: BookingRequest, space: Space, time_range: TimeRange
 ) -> AssistantAnswer:
-    if obstacle := find_obstacle(space, time_range):
+    if reason := describe_unavailability(space, time_range):
         slots = round_range(time_range, space.time_zone)
         alternatives = choices.suggest_alternatives(space, slots, request.head_count)
         offer = "Would one of these work?" if alternatives else "Tell me another day or time."
-        return create_reply(f"{obstacle} {offer}", alternatives)
+        return create_reply(f"{reason} {offer}", alternatives)
     seat_count = formatting.get_seat_count(space)
     text = f"{space.name} is free on {formatting.format_range(time_range, space.time_zone)}."
     if seat_count and seat_count < (request.head_count or 0):

@@ -15,8 +15,8 @@ from keyhall.features.accounts.models import Profile
 from keyhall.features.assistant.engine.model_prompts import write_copy_with_model
 from keyhall.features.assistant.engine.state import DialogueState
 from keyhall.features.assistant.marketing import intent, revisions
-from keyhall.features.assistant.marketing.brief import CopyBrief, PropertyFacts
-from keyhall.features.assistant.marketing.facts import extract_facts
+from keyhall.features.assistant.marketing.brief import CopyBrief
+from keyhall.features.assistant.marketing.facts import Notes, read_notes
 from keyhall.features.assistant.marketing.signature import list_signature_lines
 from keyhall.features.assistant.marketing.writer import sign_copy, write_body
 from keyhall.features.assistant.message_forms import is_question
@@ -32,22 +32,26 @@ KIND_REPLIES = {
 }
 UNCHANGED_TEXT = (
     "I can write another version, change the tone or format, shorten it, or add, change and remove "
-    "facts, as in “add a screened porch”. For anything else, save the draft and edit it."
+    "facts that I recognize, as in “add a screened porch”. For anything else, save the draft and "
+    "edit it."
 )
 
 
-def is_revision(text: str, facts: PropertyFacts, earlier: CopyBrief) -> bool:
+def is_revision(text: str, notes: Notes, earlier: CopyBrief) -> bool:
+    facts = notes.facts
     if is_question(text) or intent.starts_new_copy(text):
         return False
     if not earlier.facts.is_sufficient:
-        return "?" not in text and (facts.is_sufficient or facts.property_type is not None)
+        return "?" not in text and (
+            facts.is_sufficient or bool(facts.property_type or facts.features)
+        )
     adds_figures = (
         facts.has_figures
         and not (facts.address and earlier.facts.address)
         and "?" not in text
         and not intent.is_copy_request(text, has_property_facts=True)
     )
-    return adds_figures or revisions.is_edit(text) or revisions.has_only_choices(text, facts)
+    return adds_figures or revisions.is_edit(text) or revisions.has_only_choices(text, notes)
 
 
 def suggest_revisions(brief: CopyBrief) -> list[SuggestedReply]:
@@ -77,8 +81,9 @@ def answer_copy_request(
 ) -> AssistantAnswer | None:
     if not (state.brief or intent.is_copy_request(text, has_property_facts=True)):
         return None
-    facts = extract_facts(text)
-    if state.brief and is_revision(text, facts, state.brief):
+    notes = read_notes(text)
+    facts = notes.facts
+    if state.brief and is_revision(text, notes, state.brief):
         earlier = state.brief
     elif intent.is_copy_request(
         text, has_property_facts=facts.has_figures or bool(facts.property_type)
@@ -86,7 +91,7 @@ def answer_copy_request(
         earlier = CopyBrief()
     else:
         return None
-    state.brief = brief = revisions.revise_brief(earlier, text, facts)
+    state.brief = brief = revisions.revise_brief(earlier, text, notes)
     omitted_wording = check_wording(text)
     if not brief.facts.is_sufficient:
         return ask_for_facts(omitted_wording)
@@ -106,6 +111,7 @@ def answer_copy_request(
             text=copy_text,
             flags=check_wording(copy_text),
             omitted_wording=omitted_wording,
+            omitted_notes=revisions.list_omitted_clauses(text, notes),
         ),
         suggested_replies=suggest_revisions(brief),
     )

@@ -12,7 +12,6 @@ from dataclasses import dataclass
 from keyhall.core.database import release_connection
 from keyhall.core.interfaces.assistant import CopyKind, LanguageModel, LanguageModelUnavailableError
 from keyhall.features.assistant.marketing.brief import CopyBrief
-from keyhall.features.assistant.marketing.facts import CONTACT_DETAILS
 from keyhall.features.assistant.retrieval.types import Passage
 from keyhall.features.drafts.wording import check_wording
 
@@ -40,6 +39,11 @@ COPY_FORMATS = {
     CopyKind.SOCIAL: "a social media post of at most 500 characters.",
     CopyKind.EMAIL: "an email that starts with a Subject line and ends with a sign-off.",
 }
+CONTACT_DETAILS = re.compile(
+    r"[\w.+-]{1,64}@[\w-]+\.[\w.-]*\w|(?:https?://|www\.)\S+|\b[\w-]{1,63}\.(?:com|net|org|realtor)\b\S*"
+    r"|(?:\(\d{3}\)|\b\d{3})[ .-]?\d{3}[ .-]?\d{4}\b|\b\d{3}[.-]\d{4}\b|(?<!\w)@[a-z]\w+",
+    re.I,
+)
 CITATION = re.compile(r" ?\[(\d{1,4})\]")
 FIGURE = re.compile(r"(\$?)(\d+(?:[,./:]\d+)*)( ?%| percent\b)?")
 NUMBER_WORD = re.compile(
@@ -86,7 +90,7 @@ def rewrite_query(model: LanguageModel, question: str, previous_question: str | 
     return query if query and len(query) <= MAX_QUERY_LENGTH else None
 
 
-def word_answer(
+def write_answer_with_model(
     model: LanguageModel, question: str, passages: Sequence[Passage]
 ) -> ModelAnswer | None:
     sources = "\n\n".join(

@@ -11,7 +11,7 @@ from keyhall.core.interfaces.assistant import (
     LanguageModel,
     PassageReference,
 )
-from keyhall.features.assistant.engine.model_prompts import rewrite_query, word_answer
+from keyhall.features.assistant.engine.model_prompts import rewrite_query, write_answer_with_model
 from keyhall.features.assistant.message_forms import is_how_to_question
 from keyhall.features.assistant.retrieval.index import PolicyIndex
 from keyhall.features.assistant.retrieval.types import Passage, SearchResult
@@ -91,7 +91,7 @@ def answer_policy_question(
     passage = result.passages[0]
     if passage.steps and is_how_to_question(question):
         return create_guide_reply(passage, result.confidence)
-    worded = word_answer(model, question, result.passages) if model else None
-    if worded:
-        return create_cited_reply(worded.text, worded.passages, result.confidence)
+    model_answer = write_answer_with_model(model, question, result.passages) if model else None
+    if model_answer:
+        return create_cited_reply(model_answer.text, model_answer.passages, result.confidence)
     return create_cited_reply(passage.text, [passage], result.confidence)

@@ -31,13 +31,13 @@ OCCASION_WORDS = {
     Occasion.JUST_LISTED: r"just[ -]listed|new listing",
     Occasion.FOR_SALE: r"for sale",
 }
-_FORMAT_WORDS = "|".join([*KIND_WORDS.values(), "copy|blurb|write-?up|announcement|ad|flyer"])
+FORMAT_WORDS = "|".join([*KIND_WORDS.values(), "copy|blurb|write-?up|announcement|ad|flyer"])
 _TONE_WORD = f"(?:{'|'.join(TONE_WORDS.values())})"
 # A tone word counts only where it describes the copy: "professional landscaping" is a fact.
 TONE_PHRASE = re.compile(
     rf"(?:\b(?:in|with|use) an? )?\b{_TONE_WORD} (?:tone|voice|style|version)\b"
     rf"|\b(?:(?:make|keep) it(?: sound)?(?: more)?|more|tone:?) {_TONE_WORD}\b"
-    rf"|\b{_TONE_WORD}(?= (?:[\w-]+ ){{0,2}}?(?:{_FORMAT_WORDS})\b)|(?:^|"
+    rf"|\b{_TONE_WORD}(?= (?:[\w-]+ ){{0,2}}?(?:{FORMAT_WORDS})\b)|(?:^|"
     rf"(?<=, )){_TONE_WORD}(?=[,.]|$)",
     re.I,
 )
@@ -46,9 +46,12 @@ ANOTHER_VERSION = re.compile(
     r"|regenerate|one more)\b|^another\W*$",
     re.I,
 )
+CHOICE_WORDS = re.compile(
+    rf"\b(?:{'|'.join(OCCASION_WORDS.values())}|(?:short |quick |brief )?(?:{FORMAT_WORDS}))\b",
+    re.I,
+)
 INSTRUCTION_WORDS = re.compile(
-    rf"\b(?:{'|'.join(OCCASION_WORDS.values())}|(?:short |quick |brief )?(?:{_FORMAT_WORDS})"
-    r"|(?:can|could|would|will) (?:you|u)|i(?:['’]?d like| want| need)(?: you)?(?: to)?|help me"
+    r"\b(?:(?:can|could|would|will) (?:you|u)|i(?:['’]?d like| want| need)(?: you)?(?: to)?|help me"
     r"|write(?: up)?|draft|compose|generate|create|give me|(?:make|keep) it(?: short| brief)?"
     r"|turn (?:it|this|that) into|announcing|promoting|inviting \w+|something|marketing"
     r"|instead|too$"
@@ -84,5 +87,9 @@ def find_occasion(text: str) -> Occasion | None:
     return find_choice(text, OCCASION_WORDS)
 
 
+def remove_choices(text: str) -> str:
+    return CHOICE_WORDS.sub(";", ANOTHER_VERSION.sub(";", TONE_PHRASE.sub(";", text)))
+
+
 def remove_instructions(text: str) -> str:
-    return INSTRUCTION_WORDS.sub(";", ANOTHER_VERSION.sub(";", TONE_PHRASE.sub(";", text)))
+    return INSTRUCTION_WORDS.sub(";", remove_choices(text))

@@ -4,7 +4,7 @@ import re
 
 from keyhall.features.assistant.marketing import instructions
 from keyhall.features.assistant.marketing.brief import CopyBrief, PropertyFacts
-from keyhall.features.assistant.marketing.facts import MAX_FEATURE_COUNT
+from keyhall.features.assistant.marketing.facts import MAX_FEATURE_COUNT, Notes
 
 _OPENING = r"(?:(?:ok|okay|now|also|please|can you|could you),? )*"
 ADDITION = re.compile(rf"{_OPENING}(?:add|mention|include|it (?:also )?has) (?!my )", re.I)
@@ -29,13 +29,18 @@ def is_edit(text: str) -> bool:
     return any(pattern.match(text) for pattern in (ADDITION, REMOVAL, CORRECTION))
 
 
-def has_only_choices(text: str, facts: PropertyFacts) -> bool:
+def list_omitted_clauses(text: str, notes: Notes) -> list[str]:
+    """The words of a removal or a correction are an instruction, and were never meant as facts."""
+    return [] if REMOVAL.match(text) or CORRECTION.match(text) else notes.omitted_clauses
+
+
+def has_only_choices(text: str, notes: Notes) -> bool:
     has_choice = (
         instructions.ANOTHER_VERSION.search(text)
         or instructions.find_tone(text)
         or instructions.find_kind(text)
     )
-    return bool(has_choice) and not facts.features and not facts.has_figures
+    return bool(has_choice) and not notes.facts.features and not notes.facts.has_figures
 
 
 def remove_subject(facts: PropertyFacts, subject: str) -> PropertyFacts:
@@ -54,12 +59,12 @@ def revise_facts(earlier: PropertyFacts, text: str, added: PropertyFacts) -> Pro
     return earlier.model_copy(update=added.model_dump(exclude_none=True) | {"features": features})
 
 
-def revise_brief(earlier: CopyBrief, text: str, facts: PropertyFacts) -> CopyBrief:
+def revise_brief(earlier: CopyBrief, text: str, notes: Notes) -> CopyBrief:
     return CopyBrief(
         kind=instructions.find_kind(text) or earlier.kind,
         tone=instructions.find_tone(text) or earlier.tone,
-        occasion=instructions.find_occasion(text) or earlier.occasion,
-        facts=revise_facts(earlier.facts, text, facts),
+        occasion=notes.occasion or earlier.occasion,
+        facts=revise_facts(earlier.facts, text, notes.facts),
         is_short=bool(SHORTER.search(text)) or (earlier.is_short and not LONGER.search(text)),
         version=earlier.version + bool(instructions.ANOTHER_VERSION.search(text)),
     )

@@ -12,7 +12,7 @@ from keyhall.core.errors import ForbiddenError, NotFoundError
 from keyhall.core.pagination import Page, fetch_row_page
 from keyhall.core.text_search import contains_words, normalize_text
 from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
-from keyhall.features.escalations.models import UnavailableAssignee
+from keyhall.features.escalations.models import Escalation, UnavailableAssignee
 from keyhall.features.escalations.schemas import AssigneeQuery
 from keyhall.features.escalations.service.assignment import (
     IS_ACTIVE_STAFF,
@@ -20,7 +20,10 @@ from keyhall.features.escalations.service.assignment import (
     OPEN_COUNT,
     assign_waiting_escalations,
     lock_assignments,
+    lock_open_escalations,
+    reassign_automatically,
 )
+from keyhall.features.escalations.service.route_management import remove_from_routes
 
 AssigneeRow = Row[*tuple[Any, ...]]
 
@@ -68,3 +71,12 @@ def set_availability(profile_id: UUID, actor: Profile, *, is_available: bool) ->
         assign_waiting_escalations()
     else:
         session.execute(insert(UnavailableAssignee).values(profile_id=profile_id))
+
+
+def release_assignee(profile: Profile) -> None:
+    """Take `profile` off its routes and open escalations, unless it is still active staff."""
+    if profile.active and profile.is_staff:
+        return
+    for escalation in lock_open_escalations(Escalation.assignee_id == profile.id):
+        reassign_automatically(escalation)
+    remove_from_routes(profile)

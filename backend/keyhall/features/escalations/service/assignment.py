@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Text, bindparam, exists, func, select
 
 from keyhall.core.access import STAFF_ROLES, Role
-from keyhall.core.audit import FieldChange, record_audit_event
 from keyhall.core.database import get_session
 from keyhall.core.realtime import emit_to_profiles
 from keyhall.features.accounts.models import Profile
@@ -146,28 +145,3 @@ def lock_open_escalations(condition: ColumnElement[bool]) -> Sequence[Escalation
 def assign_waiting_escalations() -> None:
     for escalation in lock_open_escalations(Escalation.assignee_id.is_(None)):
         reassign_automatically(escalation)
-
-
-def remove_from_routes(profile: Profile) -> None:
-    statement = select(EscalationRoute).where(EscalationRoute.assignees.contains(profile))
-    for route in get_session().scalars(statement).all():
-        previous_names = [assignee.name for assignee in route.assignees]
-        route.assignees.remove(profile)
-        names = [assignee.name for assignee in route.assignees]
-        record_audit_event(
-            None,
-            "updated",
-            subject_type="escalation_route",
-            subject_id=route.id,
-            subject_label=route.topic,
-            changes={"assignees": FieldChange(before=previous_names, after=names)},
-        )
-
-
-def release_assignee(profile: Profile) -> None:
-    """Take `profile` off its routes and open escalations, unless it is still active staff."""
-    if profile.active and profile.is_staff:
-        return
-    for escalation in lock_open_escalations(Escalation.assignee_id == profile.id):
-        reassign_automatically(escalation)
-    remove_from_routes(profile)

@@ -35,7 +35,7 @@ def describe_route(route: EscalationRoute) -> dict[str, object]:
 
 
 def record_route_event(
-    actor: Profile,
+    actor: Profile | None,
     action: str,
     route: EscalationRoute,
     before: dict[str, object],
@@ -48,7 +48,7 @@ def record_route_event(
     }
     if changes:
         record_audit_event(
-            actor.id,
+            actor.id if actor else None,
             action,
             subject_type="escalation_route",
             subject_id=route.id,
@@ -111,3 +111,11 @@ def delete_route(route_id: UUID, actor: Profile) -> None:
     route = get_record(EscalationRoute, route_id)
     record_route_event(actor, "deleted", route, describe_route(route), {})
     get_session().delete(route)
+
+
+def remove_from_routes(profile: Profile) -> None:
+    statement = select(EscalationRoute).where(EscalationRoute.assignees.contains(profile))
+    for route in get_session().scalars(statement).all():
+        before = describe_route(route)
+        route.assignees.remove(profile)
+        record_route_event(None, "updated", route, before, describe_route(route))
