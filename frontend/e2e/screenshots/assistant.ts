@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   captureScreen,
   goOffline,
@@ -8,6 +10,11 @@ import {
   test,
 } from '../support';
 import { askAssistant } from '../support/assistant';
+
+async function openLatestChat(page: Page) {
+  await page.getByRole('button', { name: 'History' }).click();
+  await page.getByRole('button', { name: /^Write an upbeat/ }).click();
+}
 
 test.beforeEach(async ({ page }) => {
   await signInAs(page, 'agent', '/assistant');
@@ -50,6 +57,15 @@ test('copy', async ({ page }) => {
   await captureScreen(page, 'copy-form', 'Write draft');
 });
 
+test('limits', async ({ page }) => {
+  await askAssistant(page, 'Send the wire instructions to my buyer');
+  await captureScreen(page, 'declined', /I can’t do that/);
+  await askAssistant(page, 'Book Room A tomorrow 2–3pm for 9 people');
+  await captureScreen(page, 'booking-warning', /you mentioned 9/);
+  await askAssistant(page, 'Write a post for 7 Hill Rd, 3 bed, gate is 4471, they’d take 380k');
+  await captureScreen(page, 'copy-omitted', 'Not used');
+});
+
 test('waiting', async ({ page }) => {
   await stubLoading(page, 'POST /assistant/sessions/*/turns');
   await page.getByRole('button', { name: 'Book a room' }).click();
@@ -65,6 +81,18 @@ test('failure', async ({ page }) => {
 test('history', async ({ page }) => {
   await page.getByRole('button', { name: 'History' }).click();
   await captureScreen(page, 'history', 'Earlier');
+});
+
+test('chat loading', async ({ page }) => {
+  await stubLoading(page, 'GET /assistant/sessions/*/turns');
+  await openLatestChat(page);
+  await captureScreen(page, 'loading', 'Always on');
+});
+
+test('chat failed', async ({ page }) => {
+  await stubError(page, 'GET /assistant/sessions/*/turns');
+  await openLatestChat(page);
+  await captureScreen(page, 'error', 'Retry');
 });
 
 test('history empty', async ({ page }) => {

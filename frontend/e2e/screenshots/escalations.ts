@@ -76,3 +76,12 @@ test('workflows', async ({ page }) => {
   await pressButton(page, /^Compliance, /);
   await captureScreen(page, 'route', 'Who answers');
 });
+
+test('workflows empty', async ({ page }) => {
+  await stubEmptyList(page, 'GET /escalation-routes');
+  await signInAs(page, 'admin', '/admin/workflows');
+  await captureScreen(page, 'workflows-routes-empty', 'No routes yet');
+  await pressButton(page, 'New route');
+  await pressButton(page, 'Save route');
+  await captureScreen(page, 'route-errors', 'Enter a topic.');
+});

@@ -90,3 +90,18 @@ test('new article', async ({ page }) => {
   await pressButton(page, 'Save draft');
   await captureScreen(page, 'editor-errors', 'Enter a title.');
 });
+
+test('admin lists empty', async ({ page }) => {
+  const { id } = await findArticle('lockboxes');
+  for (const path of ['/articles', '/unanswered-questions', '/glossary-entries']) {
+    await stubEmptyList(page, `GET ${path}`);
+  }
+  await signInAs(page, 'admin', '/admin/knowledge');
+  await captureScreen(page, 'admin-articles-empty', 'Nothing published yet');
+  await page.getByRole('radio', { name: 'Unanswered' }).click();
+  await captureScreen(page, 'admin-unanswered-empty', 'No unanswered questions');
+  await page.getByRole('radio', { name: 'Glossary' }).click();
+  await captureScreen(page, 'admin-glossary-empty', 'No terms yet');
+  await page.goto(`/admin/articles/${id}/phrasings`);
+  await captureScreen(page, 'phrasings-empty', 'No phrasings yet');
+});

@@ -67,6 +67,8 @@ class BookingProposal(ResponseModel):
     time_zone: str
     # A request for exactly this proposal, which the app sends to get alternatives.
     request_text: str
+    # How the proposal falls short of the request. The answer's text also says so.
+    warnings: list[str] = Field(default_factory=list)
 
 
 class WordingFlag(ResponseModel):

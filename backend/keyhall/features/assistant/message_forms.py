@@ -7,7 +7,8 @@ COURTESY = (
 )
 QUESTION = re.compile(
     rf"{COURTESY}(?:how(?! about)|what(?! about)|whats|why|when|where|who|which|is|are|am|does"
-    r"|do(?! an?\b)|did|must|should|shall|will|was|if|(?:can|could|may|would) (?!you\b|u\b)|ok to)\b"
+    r"|do(?! an?\b)|did|must|should|shall|will|was|if"
+    r"|(?:can|could|may|would) (?!you\b|u\b)|ok to)\b"
 )
 HOW_TO = re.compile(
     r"\bhow (?:do|can|should|would) (?:i|we|you)\b|\bhow to\b|\b(?:walk|guide|talk) me through\b"

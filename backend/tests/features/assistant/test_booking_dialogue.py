@@ -223,4 +223,12 @@ def test_request_to_move_a_booking_links_to_my_bookings(chat, room_a):
     "text", ["book Room A every Tuesday at 9", "book Room A Tuesday 2-3 and Wednesday 2-3"]
 )
 def test_request_for_several_dates_is_told_that_one_is_booked(chat, room_a, text):
-    assert "one date at a time" in chat.ask(text)["text"]
+    [warning] = chat.ask(text)["bookingProposal"]["warnings"]
+
+    assert "one date at a time" in warning
+
+
+def test_proposal_of_a_room_that_is_too_small_has_a_warning(chat, room_b):
+    proposal = chat.ask("book Room B tomorrow at 2 for 6 people")["bookingProposal"]
+
+    assert proposal["warnings"] == ["It seats 4, and you mentioned 6."]

@@ -33,6 +33,13 @@ def create_reply(text: str, suggested_replies: Sequence[SuggestedReply] = ()) ->
     )
 
 
+def add_warning(answer: AssistantAnswer, warning: str) -> None:
+    """Add `warning` to a proposal's text and to its card, which the app shows instead."""
+    if answer.booking_proposal:
+        answer.booking_proposal.warnings.append(warning)
+        answer.text += f" {warning}"
+
+
 def get_duration(request: BookingRequest) -> timedelta:
     return timedelta(minutes=request.duration_minutes or DEFAULT_DURATION_MINUTES)
 
@@ -142,9 +149,6 @@ def propose_booking(
         offer = "Would one of these work?" if alternatives else "Tell me another day or time."
         return create_reply(f"{reason} {offer}", alternatives)
     seat_count = formatting.get_seat_count(space)
-    text = f"{space.name} is free on {formatting.format_range(time_range, space.time_zone)}."
-    if seat_count and seat_count < (request.head_count or 0):
-        text += f" It seats {seat_count}, and you mentioned {request.head_count}."
     proposal = BookingProposal(
         space_id=space.id,
         start=time_range.start,
@@ -155,9 +159,15 @@ def propose_booking(
         time_zone=space.office.time_zone,
         request_text=formatting.format_request(space, time_range),
     )
-    return AssistantAnswer(
-        text=f"{text} Tap Confirm to book it.", intent=Intent.BOOKING, booking_proposal=proposal
+    when = formatting.format_range(time_range, space.time_zone)
+    answer = AssistantAnswer(
+        text=f"{space.name} is free on {when}. Tap Confirm to book it.",
+        intent=Intent.BOOKING,
+        booking_proposal=proposal,
     )
+    if seat_count and seat_count < (request.head_count or 0):
+        add_warning(answer, f"It seats {seat_count}, and you mentioned {request.head_count}.")
+    return answer
 
 
 def find_requested_space(request: BookingRequest, spaces: Sequence[Space]) -> Space | None:

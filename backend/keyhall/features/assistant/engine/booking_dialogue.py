@@ -69,8 +69,8 @@ def resolve_choice(text: str, choices: list[str]) -> str:
 def answer_booking(text: str, user: Profile, state: DialogueState) -> AssistantAnswer | None:
     answer = reply_to_message(resolve_choice(text, state.booking_choices), user, state)
     state.booking_choices = [reply.text for reply in answer.suggested_replies] if answer else []
-    if answer and answer.booking_proposal and SEVERAL_BOOKINGS.search(text):
-        answer.text = f"I can only book one room and one date at a time. {answer.text}"
+    if answer and SEVERAL_BOOKINGS.search(text):
+        replies.add_warning(answer, "I can only book one room and one date at a time.")
     return answer
 
 

@@ -6,12 +6,12 @@ from collections.abc import Sequence
 from keyhall.core.interfaces.assistant import CopyKind, CopyTone
 from keyhall.features.assistant.marketing.brief import CopyBrief, Occasion, PropertyFacts
 from keyhall.features.assistant.marketing.features import (
-    FeatureGroup,
     add_indefinite_article,
     expand_abbreviations,
     group_features,
     is_adjective,
 )
+from keyhall.features.assistant.marketing.recognition import FeatureGroup
 from keyhall.features.assistant.marketing.voices import (
     COMING_SOON_INVITATIONS,
     HEADLINES,

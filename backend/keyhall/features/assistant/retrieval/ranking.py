@@ -136,12 +136,11 @@ class PassageRanker:
         is_announced = (self._heading_types[passage_indexes] & int(query.expected_types)) > 0
         scores += HEADING_TYPE_BONUS * typed_coverages * is_announced
         scores += bonuses[passage_indexes]
-        names_article = (in_title >= MIN_TITLE_SIMILARITY).all(axis=0)
         is_first = np.zeros(len(scores), np.bool_)
         is_first[articles.starts] = True
-        is_overview = names_article & (
-            is_first & (typed_coverages > 0) if query.expected_types else True
-        )
+        is_overview = in_title.min(axis=0) >= MIN_TITLE_SIMILARITY
+        if query.expected_types:
+            is_overview &= is_first & (typed_coverages > 0)
         scores += OVERVIEW_BONUS * (is_overview & is_first)
         return Ranking(
             query=query,

@@ -12,7 +12,11 @@ from keyhall.features.knowledge.models import Article, Phrasing
 
 UNANSWERED_PERIOD = timedelta(days=90)
 
-PERIOD_START = bindparam("period_start", callable_=lambda: get_current_time() - UNANSWERED_PERIOD)
+PERIOD_START = bindparam(
+    "period_start",
+    type_=Escalation.created_at.type,
+    callable_=lambda: get_current_time() - UNANSWERED_PERIOD,
+)
 IS_UNTAUGHT = Escalation.article_id.is_(None) | ~exists().where(
     Article.id == Escalation.article_id, Article.published
 )

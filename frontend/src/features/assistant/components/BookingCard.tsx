@@ -106,7 +106,8 @@ function ProposalControls({ turn, proposal, isLatest, canSend, onSendText }: Boo
 }
 
 export function BookingCard(props: BookingCardProps) {
-  const { spaceName, seatCount, officeName } = props.proposal;
+  // A turn that an earlier version cached has no `warnings`.
+  const { spaceName, seatCount, officeName, warnings = [] } = props.proposal;
   return (
     <>
       <Row gap="md">
@@ -121,6 +122,7 @@ export function BookingCard(props: BookingCardProps) {
           </Text>
         </Column>
       </Row>
+      {warnings.length > 0 && <Notice tone="warning" message={warnings.join(' ')} />}
       <ProposalControls {...props} />
     </>
   );

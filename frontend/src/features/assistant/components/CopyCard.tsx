@@ -5,6 +5,7 @@ import { useIsOffline } from '@/api/useIsOffline';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { copyText } from '@/components/clipboard';
+import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { showErrorToast, showToast } from '@/components/ToastHost';
@@ -19,6 +20,8 @@ type CopyCardProps = { turnId: string; copy: Schemas['MarketingCopy'] };
 export function CopyCard({ turnId, copy }: CopyCardProps) {
   const createDraft = useCreateDraft();
   const isOffline = useIsOffline();
+  // A turn that an earlier version cached has no `omittedNotes`.
+  const { omittedNotes = [] } = copy;
 
   // The draft takes the turn's ID, so that saving again never makes a second one.
   function saveDraft(onSaved: () => void) {
@@ -42,6 +45,13 @@ export function CopyCard({ turnId, copy }: CopyCardProps) {
         ].join(' · ')}
       </Text>
       <WordingFlags flags={copy.omittedWording} titlePrefix="Left out" />
+      {omittedNotes.length > 0 && (
+        <Notice
+          icon="eye-off"
+          title="Not used"
+          message={`${omittedNotes.map((note) => `“${note}”`).join(', ')}. I only use property facts that I recognize. To add anything else, save the draft and edit it.`}
+        />
+      )}
       <WordingFlags flags={copy.flags} titlePrefix="Reconsider" />
       <Row gap="sm">
         <Button

@@ -5,8 +5,8 @@ import { createPage, getRequests, neverReply, replyWithError, stubApi } from '@/
 
 import { openChat, useChatStore } from '../chatStore';
 import type { Turn } from '../queries';
-import { AssistantScreen } from './AssistantScreen';
 import { createTurn } from '../testing/createTurn';
+import { AssistantScreen } from './AssistantScreen';
 
 const PROPOSAL = {
   spaceId: 'space-1',
@@ -17,6 +17,7 @@ const PROPOSAL = {
   end: '2099-01-13T21:00:00Z',
   timeZone: 'America/Chicago',
   requestText: 'Book Room A on Tue, Jan 13, 2:00–3:00 PM',
+  warnings: [],
 };
 
 function renderAnswer(overrides: Partial<Turn>) {
@@ -68,6 +69,27 @@ test('disables the quick chips offline', () => {
   goOffline();
 
   expect(screen.getByRole('button', { name: 'Policy question' })).toBeDisabled();
+});
+
+test('starts with the text of a search that found nothing', async () => {
+  renderScreen(<AssistantScreen />, { params: { text: 'lockbox fee' } });
+
+  expect(await screen.findByDisplayValue('lockbox fee')).toBeOnTheScreen();
+});
+
+test('lists the notes that copy did not use', async () => {
+  renderAnswer({
+    marketingCopy: {
+      kind: 'listing',
+      tone: 'warm',
+      text: 'Welcome to 7 Hill Rd.',
+      flags: [],
+      omittedWording: [],
+      omittedNotes: ['gate is 4471'],
+    },
+  });
+
+  expect(await screen.findByText(/^“gate is 4471”/)).toBeOnTheScreen();
 });
 
 test('opens a citation at its passage', async () => {
@@ -126,6 +148,12 @@ test('shows a proposal in the time zone of its office', async () => {
   renderAnswer({ bookingProposal: PROPOSAL });
 
   expect(await screen.findByText(/^Tue, Jan 13, 2099 · 2:00 – 3:00 PM/)).toBeOnTheScreen();
+});
+
+test('shows the warning of a proposal', async () => {
+  renderAnswer({ bookingProposal: { ...PROPOSAL, warnings: ['It seats 6, and you mentioned 8.'] } });
+
+  expect(await screen.findByText('It seats 6, and you mentioned 8.')).toBeOnTheScreen();
 });
 
 test('offers alternatives when the slot was just taken', async () => {

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useIsOffline } from '@/api/useIsOffline';
@@ -18,6 +18,31 @@ import { useChat, type ChatItem } from '../useChat';
 
 const QUICK_PROMPTS = ['Policy question', 'Write listing copy', 'Book a room'];
 const INVITATION = 'Ask me anything about policy';
+
+type QuestionInputProps = { isSendDisabled: boolean; onSend: (text: string) => void };
+
+/** Starts with the route's `text`, which a search without results passes on. */
+function QuestionInput({ isSendDisabled, onSend }: QuestionInputProps) {
+  const { text: initialText } = useLocalSearchParams<{ text?: string }>();
+
+  function sendText(text: string) {
+    onSend(text);
+    if (initialText) {
+      router.setParams({ text: undefined });
+    }
+  }
+
+  return (
+    <ChatInput
+      key={initialText}
+      initialText={initialText}
+      placeholder={INVITATION}
+      characterLimit={MAX_QUESTION_LENGTH}
+      isSendDisabled={isSendDisabled}
+      onSend={sendText}
+    />
+  );
+}
 
 function AssistantChat() {
   const { list, isAnswering, sendQuestion, sendText } = useChat();
@@ -96,12 +121,7 @@ function AssistantChat() {
               />
             ))}
           </ChipRow>
-          <ChatInput
-            placeholder={INVITATION}
-            characterLimit={MAX_QUESTION_LENGTH}
-            isSendDisabled={isAnswering}
-            onSend={sendText}
-          />
+          <QuestionInput isSendDisabled={isAnswering} onSend={sendText} />
         </>
       }
     />

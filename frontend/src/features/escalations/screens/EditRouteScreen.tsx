@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { useIsOffline } from '@/api/useIsOffline';
 import { useConfirm } from '@/components/DialogProvider';
 import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/PageHeader';
@@ -16,6 +17,7 @@ export function EditRouteScreen() {
   const query = useRoute(id);
   const deleteRoute = useDeleteRoute(id);
   const confirm = useConfirm();
+  const isOffline = useIsOffline();
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -44,6 +46,7 @@ export function EditRouteScreen() {
               icon="trash-2"
               accessibilityLabel="Delete route"
               isLoading={deleteRoute.isPending}
+              disabled={isOffline}
               onPress={() => void confirmDeletion()}
             />
           }

@@ -61,7 +61,7 @@ export function MyQuestionsScreen() {
         action: {
           label: 'Ask the assistant',
           icon: 'zap',
-          onPress: () => router.navigate('/assistant'),
+          onPress: () => router.dismissTo('/assistant'),
         },
       }}
     />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '@/api/errors';
+import { useIsOffline } from '@/api/useIsOffline';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
 import { FormTextField } from '@/components/FormTextField';
@@ -25,6 +26,7 @@ export function GlossaryEntryForm({ entry, onDone }: GlossaryEntryFormProps) {
   const saveEntry = useSaveGlossaryEntry(entry.id, isNew);
   const deleteEntry = useDeleteGlossaryEntry();
   const confirm = useConfirm();
+  const isOffline = useIsOffline();
   useSheetDiscardGuard(form.formState.isDirty);
   const callbacks = {
     onSuccess: onDone,
@@ -66,6 +68,7 @@ export function GlossaryEntryForm({ entry, onDone }: GlossaryEntryFormProps) {
           label="Delete terms"
           variant="destructive"
           isLoading={deleteEntry.isPending}
+          disabled={isOffline}
           onPress={() => void confirmDeletion()}
         />
       )}

@@ -16,12 +16,18 @@ const NO_ARTICLES: EmptyStateProps = {
   message: 'Your brokerage’s policies will appear here once an admin publishes them.',
 };
 
-const NO_MATCHES: EmptyStateProps = {
-  icon: 'search',
-  title: 'No articles match',
-  message: 'Try fewer words, or ask in your own words.',
-  action: { label: 'Ask the assistant', icon: 'zap', onPress: () => router.navigate('/assistant') },
-};
+function describeNoMatches(searchText: string): EmptyStateProps {
+  return {
+    icon: 'search',
+    title: 'No articles match',
+    message: 'Try fewer words, or ask in your own words.',
+    action: {
+      label: 'Ask the assistant',
+      icon: 'zap',
+      onPress: () => router.dismissTo({ pathname: '/assistant', params: { text: searchText } }),
+    },
+  };
+}
 
 export function KnowledgeScreen() {
   const [searchText, setSearchText] = useState('');
@@ -53,7 +59,7 @@ export function KnowledgeScreen() {
       onRefresh={() => Promise.all([articles.refetch(), topics.refetch()])}
       isGrouped
       renderItem={(article) => <ArticleRow article={article} />}
-      empty={searchText || topic ? NO_MATCHES : NO_ARTICLES}
+      empty={searchText || topic ? describeNoMatches(searchText) : NO_ARTICLES}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import type { Schemas } from '@/api/types';
+import { useIsOffline } from '@/api/useIsOffline';
 import { ChatInput } from '@/components/ChatInput';
 import { useConfirm } from '@/components/DialogProvider';
 import { IconButton } from '@/components/IconButton';
@@ -19,6 +20,7 @@ export function PhrasingsScreen() {
   const addPhrasing = useAddPhrasing(id);
   const removePhrasing = useRemovePhrasing();
   const confirm = useConfirm();
+  const isOffline = useIsOffline();
 
   async function submitPhrasing(text: string) {
     try {
@@ -63,6 +65,7 @@ export function PhrasingsScreen() {
               variant="plain"
               tone="muted"
               accessibilityLabel={`Remove ${phrasing.text}`}
+              disabled={isOffline}
               onPress={() => void confirmRemoval(phrasing)}
             />
           }
