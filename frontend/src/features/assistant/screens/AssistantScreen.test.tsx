@@ -151,7 +151,9 @@ test('shows a proposal in the time zone of its office', async () => {
 });
 
 test('shows the warning of a proposal', async () => {
-  renderAnswer({ bookingProposal: { ...PROPOSAL, warnings: ['It seats 6, and you mentioned 8.'] } });
+  renderAnswer({
+    bookingProposal: { ...PROPOSAL, warnings: ['It seats 6, and you mentioned 8.'] },
+  });
 
   expect(await screen.findByText('It seats 6, and you mentioned 8.')).toBeOnTheScreen();
 });
