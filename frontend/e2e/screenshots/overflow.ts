@@ -48,6 +48,13 @@ const SCREENS: { name: string; role: Role; path: string; listPath?: string }[] =
   { name: 'users', role: 'admin', path: '/admin/users' },
   { name: 'spaces', role: 'admin', path: '/admin/spaces' },
   { name: 'space', role: 'admin', path: '/admin/spaces', listPath: '/spaces' },
+  { name: 'user', role: 'admin', path: '/admin/users', listPath: '/profiles' },
+  { name: 'offices', role: 'admin', path: '/admin/offices' },
+  { name: 'license', role: 'agent', path: '/licenses', listPath: '/licenses' },
+  { name: 'record', role: 'agent', path: '/records/me' },
+  { name: 'license-roster', role: 'staff', path: '/compliance' },
+  { name: 'must-read', role: 'staff', path: '/compliance/must-reads', listPath: '/must-reads' },
+  { name: 'toolbox', role: 'agent', path: '/toolbox' },
   { name: 'courses', role: 'admin', path: '/admin/courses' },
   { name: 'analytics', role: 'admin', path: '/admin/analytics' },
 ];
