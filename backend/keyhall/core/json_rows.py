@@ -7,7 +7,7 @@ A statement's columns are labelled like the fields of its model; other columns a
 from collections.abc import Sequence
 from typing import Any, Generic, TypeVar
 
-from sqlalchemy import ScalarSelect, Select, Subquery, Text, cast, func, select
+from sqlalchemy import Connection, ScalarSelect, Select, Subquery, Text, cast, func, select
 
 from keyhall.core.database import get_session
 from keyhall.core.pagination import Page, PageQuery, RowPager
@@ -25,6 +25,18 @@ def select_json(rows: Subquery) -> Select[str]:
     return select(cast(func.row_to_json(rows.table_valued()), Text))
 
 
+def get_flushed_connection() -> Connection:
+    """JSON needs no ORM loading, which adds half again to the cost of executing a statement."""
+    session = get_session()
+    session.flush()
+    return session.connection()
+
+
+class ConnectionPager(RowPager):
+    def get_executor(self) -> Connection:
+        return get_flushed_connection()
+
+
 class JsonLoader(Generic[ModelType]):
     """Loads the one row of a statement."""
 
@@ -33,7 +45,7 @@ class JsonLoader(Generic[ModelType]):
         self.statement = select_json(statement.subquery())
 
     def find_item(self, **parameters: object) -> ModelType | None:
-        document = get_session().scalar(self.statement, parameters)
+        document = get_flushed_connection().scalar(self.statement, parameters)
         return None if document is None else self.model.model_validate_json(document)
 
 
@@ -51,7 +63,7 @@ class JsonPager(Generic[ModelType]):
         self.model = model
         rows = statement.subquery()
         sort_columns = [rows.c[name] for name in sort_names]
-        self.row_pager = RowPager(select_json(rows), sort_columns, descending=descending)
+        self.row_pager = ConnectionPager(select_json(rows), sort_columns, descending=descending)
 
     def fetch_page(self, query: PageQuery, **parameters: object) -> Page[ModelType]:
         page = self.row_pager.fetch_page(query, **parameters)

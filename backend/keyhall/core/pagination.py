@@ -10,8 +10,8 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
-from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy import ColumnElement, Connection, Integer, Row, Select, bindparam, tuple_
+from sqlalchemy.orm import QueryableAttribute, Session
 
 from keyhall.core.database import get_session
 from keyhall.core.errors import InvalidInputError
@@ -107,6 +107,9 @@ class RowPager:
             sort_key < position if self.descending else sort_key > position
         )
 
+    def get_executor(self) -> Session | Connection:
+        return get_session()
+
     def fetch_page(self, query: PageQuery, **parameters: object) -> Page[Row[*tuple[Any, ...]]]:
         statement = self.select_first_page
         parameters[PAGE_ROW_COUNT.key] = query.limit + 1
@@ -114,7 +117,7 @@ class RowPager:
             statement = self.select_next_page
             position = decode_cursor(query.cursor, self.sort_columns)
             parameters.update(zip(self.cursor_names, position, strict=True))
-        rows = get_session().execute(statement, parameters).all()
+        rows = self.get_executor().execute(statement, parameters).all()
         if len(rows) <= query.limit:
             return Page(rows, None)
         return Page(rows[:-1], encode_cursor(rows[-2][-len(self.sort_columns) :]))
