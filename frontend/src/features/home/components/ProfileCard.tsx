@@ -25,7 +25,7 @@ export function ProfileCard({ profile }: { profile: Profile }) {
             {profile.title || profile.email}
           </Text>
         </Column>
-        <Icon name="edit-2" tone="muted" />
+        <Icon name="edit-2" tone="primary" />
       </Row>
       <Row gap="sm" wrap>
         <Badge label={ROLE_LABELS[profile.role]} tone="primary" icon="key" />

@@ -50,7 +50,8 @@ export function NotificationsScreen() {
       actions={
         unreadCount > 0 && (
           <TextLink
-            label="Mark all as read"
+            label="Mark read"
+            accessibilityLabel="Mark all as read"
             disabled={isOffline || markRead.isPending}
             onPress={markAllRead}
           />
