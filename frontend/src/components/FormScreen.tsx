@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
@@ -10,7 +9,8 @@ import { playHaptic } from './haptics';
 import { Notice } from './Notice';
 import type { ScreenFrameProps } from './Screen';
 import { ScrollScreen } from './ScrollScreen';
-import { useDiscardGuard, type SaveStatus } from './useDiscardGuard';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useSaveStatus, type SaveMutation } from './useSaveStatus';
 
 type FormScreenProps<Values extends FieldValues, Output> = Omit<
   ScreenFrameProps,
@@ -18,7 +18,7 @@ type FormScreenProps<Values extends FieldValues, Output> = Omit<
 > & {
   form: UseFormReturn<Values, unknown, Output>;
   /** The TanStack mutation that `onSubmit` starts. */
-  mutation: { isPending: boolean; error: Error | null; submittedAt?: number };
+  mutation: SaveMutation & { error: Error | null };
   onSubmit: (values: Output) => void;
   submitLabel: string;
   /** The feature's text for its own error codes. */
@@ -41,23 +41,15 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
   ...frameProps
 }: FormScreenProps<Values, Output>) {
-  const queryClient = useQueryClient();
   const { isDirty, errors, isSubmitted } = useFormState({ control: form.control });
   const hasErrors = isSubmitted && Object.keys(errors).length > 0;
   // True from a valid submit until its failure or the user's next edit.
   const isInputSubmittedRef = useRef(false);
 
-  function getSaveStatus(): SaveStatus {
-    if (!mutation.isPending) {
-      return isInputSubmittedRef.current ? 'saved' : 'unsaved';
-    }
-    // `mutation` is from the last render, so it is still pending when its `onSuccess` navigates.
-    const pendingCount = queryClient.isMutating({
-      predicate: ({ state }) => state.submittedAt === mutation.submittedAt,
-    });
-    return pendingCount > 0 ? 'saving' : 'saved';
-  }
-  useDiscardGuard(hasDiscardGuard && isDirty, getSaveStatus);
+  const getSaveStatus = useSaveStatus(mutation);
+  useDiscardGuard(hasDiscardGuard && isDirty, () =>
+    isInputSubmittedRef.current && !mutation.isPending ? 'saved' : getSaveStatus(),
+  );
 
   useEffect(
     () =>

@@ -4,6 +4,8 @@ import { createId } from '@/api/createId';
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import { finishForm } from '@/components/finishForm';
 import { playHaptic } from '@/components/haptics';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useSaveStatus } from '@/components/useSaveStatus';
 
 import { BOOKING_ERROR_MESSAGES } from './errorMessages';
 import { formatDatedSlotRange } from './labels';
@@ -21,6 +23,7 @@ export function useSlotSelection(
     () => initialRange && { ...initialRange, id: createId() },
   );
   const createBooking = useCreateBooking();
+  useDiscardGuard(createBooking.isPending, useSaveStatus(createBooking));
 
   function selectRange(range: SlotRange | undefined) {
     if (!createBooking.isPending) {

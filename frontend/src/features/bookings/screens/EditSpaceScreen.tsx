@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { QueryFormLoader } from '@/components/QueryFormLoader';
 import { showErrorToast } from '@/components/ToastHost';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useSaveStatus } from '@/components/useSaveStatus';
 
 import { AffectedBookingsSheet } from '../components/AffectedBookingsSheet';
 import { SpaceFields } from '../components/SpaceFields';
@@ -46,7 +47,8 @@ function SpaceEditor({ space }: { space: SpaceDetail }) {
   const isPending = previewBookings.isPending || updateSpace.isPending;
 
   // FormScreen's own guard ends at submit, but closing the review leaves the input unsaved.
-  useDiscardGuard(isDirty, () => (isSavedRef.current ? 'saved' : 'unsaved'));
+  const getSaveStatus = useSaveStatus(updateSpace);
+  useDiscardGuard(isDirty, () => (isSavedRef.current ? 'saved' : getSaveStatus()));
 
   function saveChanges(changes: SpaceChanges, affectedBookingCount: number) {
     setReview(undefined);

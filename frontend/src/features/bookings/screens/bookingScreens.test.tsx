@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { goOffline, renderScreen } from '@/testing/renderScreen';
-import { createPage, getRequests, replyWithError, stubApi } from '@/testing/stubApi';
+import { createPage, getRequests, neverReply, replyWithError, stubApi } from '@/testing/stubApi';
 
 import { EditSpaceScreen } from './EditSpaceScreen';
 import { MyBookingsScreen } from './MyBookingsScreen';
@@ -71,6 +71,18 @@ describe('TimelineScreen', () => {
     await waitFor(() => expect(getRequests('POST /bookings')).toHaveLength(2));
     const [first, second] = getRequests('POST /bookings');
     expect(second?.body).toEqual(first?.body);
+  });
+
+  test('stays open until the server has answered', async () => {
+    stubApi({ 'POST /bookings': neverReply });
+    renderTimeline();
+    await pressSlot('10:00 AM to 10:30 AM');
+    await pressButton('Confirm booking');
+    await screen.findByLabelText('Loading');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Still saving. One moment.')).toBeOnTheScreen();
   });
 
   test('a conflict offers the nearest free time and selects it', async () => {
