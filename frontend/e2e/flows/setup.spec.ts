@@ -71,7 +71,7 @@ test('a first course, failed and then passed, reaches the analytics', async ({ p
   await page.getByRole('textbox', { name: 'Title' }).fill('Lockbox rules');
   await pressButton(page, 'Create course');
   await pressButton(page, 'Add module');
-  await pressButton(page, 'Quiz');
+  await pressButton(page, /^Quiz,/);
   await page.getByRole('textbox', { name: 'Title' }).fill('Check');
   await page.getByRole('textbox', { name: 'Question 1' }).fill('Who may have the code?');
   await page.getByRole('textbox', { name: 'Answer 1' }).fill('Anyone');

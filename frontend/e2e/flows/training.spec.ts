@@ -123,7 +123,7 @@ test('an admin builds, publishes and assigns a course', async ({ page }) => {
   const link = await admin.post(`${(await createVideoModule(admin)).mediaUrl}/link`);
   async function addModule(kind: string, title: string, fillFields: () => Promise<unknown>) {
     await pressButton(page, 'Add module');
-    await pressButton(page, kind);
+    await pressButton(page, new RegExp(`^${kind},`));
     await page.getByRole('textbox', { name: 'Title' }).fill(title);
     await fillFields();
     await pressButton(page, 'Save module');

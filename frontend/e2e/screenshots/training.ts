@@ -121,7 +121,7 @@ test('admin courses without content', async ({ page }) => {
   await captureScreen(page, 'admin-roster-empty', 'Publish the course');
   await pressButton(page, 'Back');
   await pressButton(page, 'Add module');
-  await pressButton(page, 'Quiz');
+  await pressButton(page, /^Quiz,/);
   await pressButton(page, 'Save module');
   await captureScreen(page, 'admin-quiz-invalid', 'Enter the question.');
 });
@@ -146,4 +146,14 @@ test('lessons that fail to load', async ({ page }) => {
   await captureScreen(page, 'video-error', 'The video couldn’t play');
   await pressButton(page, 'Next: Wire fraud check');
   await captureScreen(page, 'quiz-error', 'Couldn’t load this');
+});
+
+test('quiz with long texts', async ({ page }) => {
+  const sentence = 'The seller’s attorney emails new wiring instructions on the eve of closing. ';
+  const question = { prompt: sentence.repeat(3), options: [sentence.repeat(3), sentence, 'No'] };
+  await stubResponse(page, 'GET /assignments/*/quizzes/*', { revision: 1, questions: [question] });
+  await signInAs(page, 'agent', '/training');
+  await pressButton(page, /Next: Wire fraud check$/);
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'quiz-long', 'Submit answers');
 });

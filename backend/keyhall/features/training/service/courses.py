@@ -72,7 +72,7 @@ def list_modules(course: Course) -> list[Module]:
 
 def find_publish_problem(modules: Sequence[Module]) -> str | None:
     if not modules:
-        return "A published course needs at least one module."
+        return "A course needs at least one module to be published."
     for module in modules:
         if module.kind == ModuleKind.QUIZ and not module.question_count:
             return f"“{module.title}” needs at least one question."

@@ -13,7 +13,7 @@ type ChartCardProps = {
   titleVariant?: 'label' | 'headline';
   subtitle?: string;
   action: ComponentProps<typeof TextLink>;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 export function ChartCard({

@@ -19,6 +19,10 @@ test('compares weekly active users with the week before', async () => {
   expect(await screen.findByLabelText('Weekly active, 9, +3 vs last week')).toBeOnTheScreen();
 });
 
+test('offers to add a room in place of an empty chart', async () => {
+  expect(await screen.findByText('Add a room')).toBeOnTheScreen();
+});
+
 test('touching the chart shows the value of that day', async () => {
   const plot = await screen.findByTestId('trend-plot');
 

@@ -20,6 +20,10 @@ import { usePeriod } from '../usePeriod';
 type ReportProps = { report: Schemas['AnalyticsReport'] };
 
 function UtilisationCard({ report: { rooms, utilisationPercent, trend } }: ReportProps) {
+  if (rooms.length === 0) {
+    const action = { label: 'Add a room', onPress: () => router.push('/admin/spaces') };
+    return <ChartCard title="Room utilisation" subtitle="No rooms yet" action={action} />;
+  }
   const days = trend.length;
   const bars = rooms.map((room) => ({
     id: room.id,
@@ -30,25 +34,26 @@ function UtilisationCard({ report: { rooms, utilisationPercent, trend } }: Repor
   return (
     <ChartCard
       title="Room utilisation"
-      subtitle={
-        rooms.length > 0 ? `${formatPercent(utilisationPercent)} across all rooms` : 'No rooms yet'
-      }
+      subtitle={`${formatPercent(utilisationPercent)} across all rooms`}
       action={{
         label: 'See all',
         accessibilityLabel: 'See all rooms',
         onPress: () => router.push(`/admin/analytics/rooms?days=${days}`),
       }}
     >
-      {bars.length > 0 && <PercentBarChart bars={bars} />}
+      <PercentBarChart bars={bars} />
     </ChartCard>
   );
 }
 
 function CompletionCard({ report: { courses, trend } }: ReportProps) {
+  if (courses.length === 0) {
+    const action = { label: 'Add a course', onPress: () => router.push('/admin/courses') };
+    return <ChartCard title="Training completion" subtitle="No published courses yet" action={action} />;
+  }
   return (
     <ChartCard
       title="Training completion"
-      subtitle={courses.length > 0 ? undefined : 'No published courses yet'}
       action={{
         label: 'See all',
         accessibilityLabel: 'See all courses',

@@ -60,7 +60,7 @@ export function StreamForm({ stream, mutation, onSubmit }: StreamFormProps) {
           control={control}
           name="liveUrl"
           label="Live URL"
-          hint="The link from your streaming server that ends in .m3u8. You can add it later."
+          hint="Needed to go live: the link from your streaming server that ends in .m3u8."
         />
       )}
     </FormScreen>

@@ -8,12 +8,13 @@ import { getWatchedPercent } from '../labels';
 import type { LearnerModule } from '../queries';
 
 export function WatchProgressCard({ module }: { module: LearnerModule }) {
-  const percent = getWatchedPercent(module);
+  // `watchedSec` is rounded down, so even a video played to its end can be below 100%.
+  const percent = module.done ? 100 : getWatchedPercent(module);
   return (
     <Card>
       <Row gap="md">
         <Text variant="heading" flex isTabular>
-          {`${percent}% watched`}
+          {module.done ? 'Watched' : `${percent}% watched`}
         </Text>
         {module.done && <Badge label="Done" icon="check" tone="success" />}
       </Row>

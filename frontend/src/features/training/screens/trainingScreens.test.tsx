@@ -113,6 +113,12 @@ test('a done video keeps its Pause button while it plays', async () => {
   expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });
 
+test('a done video shows no partial percentage', async () => {
+  renderModule(createModule({ done: true, watchedSec: 99 }));
+
+  expect(await screen.findByText('Watched')).toBeOnTheScreen();
+});
+
 test('the password in a video link is sent as a header', async () => {
   renderModule(createModule({ mediaUrl: 'https://learner:secret@videos.example/lesson.mp4' }));
 
