@@ -56,6 +56,11 @@ const SCREENS: { name: string; role: Role; path: string; listPath?: string }[] =
   { name: 'must-read', role: 'staff', path: '/compliance/must-reads', listPath: '/must-reads' },
   { name: 'toolbox', role: 'agent', path: '/toolbox' },
   { name: 'courses', role: 'admin', path: '/admin/courses' },
+  { name: 'admin-course', role: 'admin', path: '/admin/courses', listPath: '/courses' },
+  { name: 'recording', role: 'agent', path: '/streams', listPath: '/streams' },
+  { name: 'admin-streams', role: 'admin', path: '/admin/streams' },
+  { name: 'overdue-training', role: 'admin', path: '/admin/analytics/overdue' },
+  { name: 'room-utilisation', role: 'admin', path: '/admin/analytics/rooms' },
   { name: 'analytics', role: 'admin', path: '/admin/analytics' },
 ];
 

@@ -19,7 +19,10 @@ export const CATEGORIES: Record<Category, { label: string; icon: IconName }> = {
   general: { label: 'General', icon: 'book-open' },
 };
 
-export const MODULE_KINDS: Record<ModuleKind, { label: string; description: string; icon: IconName }> = {
+export const MODULE_KINDS: Record<
+  ModuleKind,
+  { label: string; description: string; icon: IconName }
+> = {
   video: { label: 'Video', description: 'Done when 90% is watched', icon: 'play' },
   document: { label: 'Document', description: 'A PDF, done at its last page', icon: 'file-text' },
   quiz: { label: 'Quiz', description: 'Multiple choice, with a pass mark', icon: 'help-circle' },

@@ -49,7 +49,9 @@ function UtilisationCard({ report: { rooms, utilisationPercent, trend } }: Repor
 function CompletionCard({ report: { courses, trend } }: ReportProps) {
   if (courses.length === 0) {
     const action = { label: 'Add a course', onPress: () => router.push('/admin/courses') };
-    return <ChartCard title="Training completion" subtitle="No published courses yet" action={action} />;
+    return (
+      <ChartCard title="Training completion" subtitle="No published courses yet" action={action} />
+    );
   }
   return (
     <ChartCard

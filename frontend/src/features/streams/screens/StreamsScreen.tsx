@@ -34,10 +34,7 @@ export function StreamsScreen() {
     <ListScreen
       title="Live & archive"
       toolbar={
-        <DebouncedSearchField
-          placeholder="Search titles, tags, transcripts"
-          onSearch={setSearchText}
-        />
+        <DebouncedSearchField placeholder="Search titles, transcripts" onSearch={setSearchText} />
       }
       header={
         searchText === '' && (

@@ -13,6 +13,7 @@ import { Row } from '@/components/Row';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useSaveStatus, type SaveMutation } from '@/components/useSaveStatus';
 import { getPercent } from '@/lib/percent';
 
 import { TRAINING_ERROR_MESSAGES } from '../errorMessages';
@@ -20,7 +21,7 @@ import { getLessonHeader, type LessonProps } from '../lesson';
 
 type QuizQuestionsProps = LessonProps & {
   quiz: Schemas['Quiz'];
-  submission: { isPending: boolean; error: Error | null };
+  submission: SaveMutation & { error: Error | null };
   onSubmit: (answers: number[], attemptId: string) => void;
   onRestart: () => void;
 };
@@ -38,7 +39,7 @@ export function QuizQuestions({
     answers: [],
   }));
   const [questionIndex, setQuestionIndex] = useState(0);
-  useDiscardGuard(answers.length > 0 && !submission.isPending);
+  useDiscardGuard(answers.length > 0, useSaveStatus(submission));
 
   const question = questions[questionIndex];
   const isLastQuestion = questionIndex === questions.length - 1;

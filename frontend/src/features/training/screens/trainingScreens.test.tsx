@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { getAccountStorageKey } from '@/api/accountStorage';
 import { getLatestPlayer } from '@/testing/fakeVideo';
 import { renderScreen } from '@/testing/renderScreen';
-import { createPage, getRequests, replyWithError, stubApi } from '@/testing/stubApi';
+import { createPage, getRequests, neverReply, replyWithError, stubApi } from '@/testing/stubApi';
 
 import { AssignmentScreen } from './AssignmentScreen';
 import { ModuleScreen } from './ModuleScreen';
@@ -190,6 +190,17 @@ test('a failed quiz leads back to its course', async () => {
   await pressButton('Review the course');
 
   expect(getPath()).toBe('/assignments/a1');
+});
+
+test('a quiz stays open while its answers are being sent', async () => {
+  renderModule(quizModule);
+  stubApi({ 'PUT /progress': neverReply });
+  await answerQuiz();
+  await waitFor(() => expect(getReports()).toHaveLength(1));
+
+  act(() => router.replace('/'));
+
+  expect(await screen.findByText('Still saving. One moment.')).toBeOnTheScreen();
 });
 
 test('a failed submission is repeated with the same attempt ID and answers', async () => {
