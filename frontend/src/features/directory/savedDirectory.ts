@@ -64,6 +64,11 @@ async function readDirectory(profileId: string) {
   return { index: indexProfiles(profiles), savedAt: await readSavedAt(profileId) };
 }
 
+async function reloadSavedDirectory(queryClient: QueryClient, profileId: string): Promise<void> {
+  const directory = await readDirectory(profileId);
+  queryClient.setQueryData(SAVED_DIRECTORY_QUERY_KEY, directory);
+}
+
 /** Downloads the directory at launch and on return to the app, once the copy has aged. */
 export function useSavedDirectorySync(): void {
   const profile = useCurrentProfile();
@@ -76,7 +81,7 @@ export function useSavedDirectorySync(): void {
         // A sign-out aborts the query and wipes the storage, which must then stay empty.
         if (!signal.aborted) {
           await writeDirectory(profile.id, profiles);
-          await queryClient.invalidateQueries({ queryKey: SAVED_DIRECTORY_QUERY_KEY });
+          await reloadSavedDirectory(queryClient, profile.id);
         }
       }
       return null;
@@ -99,7 +104,7 @@ export async function updateSavedProfile(
       await AsyncStorage.setItem(key, JSON.stringify(updatedProfiles));
     }
   }
-  await queryClient.invalidateQueries({ queryKey: SAVED_DIRECTORY_QUERY_KEY });
+  await reloadSavedDirectory(queryClient, accountId);
 }
 
 /** `savedAt` is 0 before the first download. */
@@ -108,9 +113,8 @@ export function useSavedDirectory() {
   return useQuery({
     queryKey: SAVED_DIRECTORY_QUERY_KEY,
     queryFn: () => readDirectory(id),
-    staleTime: Infinity,
-    refetchOnReconnect: false,
-    refetchOnWindowFocus: false,
+    // Each socket connection invalidates every query, and this one parses up to 2 MB.
+    staleTime: 'static',
     structuralSharing: false,
   }).data;
 }
