@@ -32,14 +32,21 @@ const PROBLEMS: { value: LicenseProblem; label: string; emptyTitle: string }[] =
   { value: 'unverified', label: 'To verify', emptyTitle: 'Everything is verified' },
 ];
 
+function getLicenseBadge(license: Schemas['LicenseSummary']): { label: string; tone: Accent } {
+  const name = license.title.replace(/ (real estate license|insurance)$/, '');
+  const label = `${name} · ${getStatusLabel(license)}`;
+  const tone = STATUS_TONES[license.status];
+  if (license.verifiedAt) {
+    return { label, tone };
+  }
+  return license.status === 'valid'
+    ? { label: `${name} · Not verified`, tone: 'neutral' }
+    : { label: `${label} · Not verified`, tone };
+}
+
 function listBadges({ licenses, missingKinds }: Holder): { label: string; tone: Accent }[] {
   return [
-    ...licenses.map((license) => {
-      const name = license.title.replace(/ (real estate license|insurance)$/, '');
-      return license.status === 'valid' && !license.verifiedAt
-        ? { label: `${name} · Not verified`, tone: 'neutral' as const }
-        : { label: `${name} · ${getStatusLabel(license)}`, tone: STATUS_TONES[license.status] };
-    }),
+    ...licenses.map(getLicenseBadge),
     ...missingKinds.map((kind) => ({
       label: kind === 'insurance' ? 'No E&O' : 'No license',
       tone: 'error' as const,
@@ -92,6 +99,7 @@ export function LicenseRoster({ toolbar }: { toolbar: ReactNode }) {
             options={[{ value: undefined, label: 'Everyone' }, ...problemOptions]}
             value={problem}
             onChange={setProblem}
+            wrap
           />
           <ChipRow>
             <GroupChips filters={groups} onChange={setGroups} />

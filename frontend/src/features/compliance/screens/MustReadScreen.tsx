@@ -25,7 +25,7 @@ function ReaderRow({ profile, confirmedAt, revision }: Schemas['MustReadReader']
       title={profile.name}
       subtitle={
         confirmedAt
-          ? `${formatDateTime(confirmedAt)} · revision ${revision}`
+          ? `${formatDateTime(confirmedAt, profile.timeZone)} · revision ${revision}`
           : describeGroups(profile)
       }
       leading={<Avatar name={profile.name} photoUrl={profile.photoUrl} />}

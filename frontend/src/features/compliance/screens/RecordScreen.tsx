@@ -72,7 +72,11 @@ export function RecordScreen() {
           <ConfirmationRow confirmation={entry} timeZone={timeZone} />
         )
       }
-      empty={{ icon: 'clipboard', title: 'No courses or confirmations yet' }}
+      empty={{
+        icon: 'clipboard',
+        title: 'No courses or confirmations yet',
+        message: 'Assigned courses and confirmed must-reads are recorded here.',
+      }}
     />
   );
 }

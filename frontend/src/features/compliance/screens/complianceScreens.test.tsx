@@ -1,70 +1,70 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { MustReadPanel } from '@/features/confirmations/components/MustReadPanel';
-import { createLicenseSchema } from '@/features/licenses/licenseForm';
+import type { Schemas } from '@/api/types';
+import { createLicense } from '@/features/licenses/testing/createLicense';
+import { createProfile } from '@/testing/createProfile';
 import { renderScreen } from '@/testing/renderScreen';
-import { getRequests, replyWithError, stubApi } from '@/testing/stubApi';
+import { createPage, getRequests, stubApi, type StubbedRequest } from '@/testing/stubApi';
 
-import { countReaders } from '../readerCounts';
+import { ComplianceScreen } from './ComplianceScreen';
+import { RecordScreen } from './RecordScreen';
 
-test('countReaders applies both filters', () => {
-  const groups = [
-    { officeId: 'a', teamId: 'x', readerCount: 5, confirmedCount: 2 },
-    { officeId: 'a', teamId: null, readerCount: 4, confirmedCount: 0 },
-    { officeId: 'b', teamId: 'x', readerCount: 1, confirmedCount: 0 },
-  ];
+const STAFF_VIEW = { profile: { id: 'staff', role: 'staff' } } as const;
 
-  expect(countReaders(groups, { officeId: 'a', teamId: 'x' }, false)).toBe(3);
+function createHolder(values: Partial<Schemas['LicenseHolder']> = {}): Schemas['LicenseHolder'] {
+  return { profile: createProfile(), licenses: [], missingKinds: [], ...values };
+}
+
+function stubRoster(reply: unknown) {
+  stubApi({
+    'GET /offices': createPage([]),
+    'GET /teams': createPage([]),
+    'GET /license-roster': reply,
+    'GET /license-roster/counts': { expired: 0, expiring: 1, missing: 0, unverified: 1 },
+  });
+}
+
+function stubRecord(holder: Schemas['LicenseHolder']) {
+  stubApi({
+    'GET /records/profile-1': holder,
+    'GET /records/profile-1/courses': createPage([]),
+    'GET /records/profile-1/confirmations': createPage([]),
+  });
+}
+
+test('the roster marks an expiring license that is not verified', async () => {
+  const license = createLicense({ status: 'expiring', daysUntilExpiry: 12 });
+  stubRoster(createPage([createHolder({ licenses: [license] })]));
+
+  renderScreen(<ComplianceScreen />, STAFF_VIEW);
+
+  expect(await screen.findByText('TX · 12 days left · Not verified')).toBeOnTheScreen();
 });
 
-test('only a real estate license needs a state', () => {
-  const values = {
-    state: null,
-    insurer: 'Harbor',
-    number: '007',
-    expiresOn: '2030-01-01',
-    proofUrl: null,
-  };
+test('a problem chip filters the roster', async () => {
+  stubRoster(({ query }: StubbedRequest) => createPage(query.problem ? [] : [createHolder()]));
+  renderScreen(<ComplianceScreen />, STAFF_VIEW);
 
-  expect(createLicenseSchema('insurance').safeParse(values).success).toBe(true);
-  expect(createLicenseSchema('real_estate').safeParse(values).success).toBe(false);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Expired 0' }));
+
+  await screen.findByText('Nothing has expired');
+  expect(getRequests('GET /license-roster').at(-1)?.query.problem).toBe('expired');
 });
 
-describe('MustReadPanel', () => {
-  const ROUTE = 'PUT /must-reads/1/confirmation';
+test('a missing entry in the own record opens its form', async () => {
+  stubRecord(createHolder({ missingKinds: ['insurance'] }));
+  const { getPath } = renderScreen(<RecordScreen />, { params: { profileId: 'me' } });
 
-  function renderPanel() {
-    const callbacks = { onChange: jest.fn(), onRefresh: jest.fn() };
-    const state = { requiredRevision: 1, isRequester: false, confirmedAt: null };
-    renderScreen(
-      <MustReadPanel
-        subject={{ id: '1', revision: 2 }}
-        state={state}
-        canRenew={false}
-        {...callbacks}
-      />,
-    );
-    return callbacks;
-  }
+  fireEvent.press(await screen.findByRole('button', { name: /^E&O insurance/ }));
 
-  test('confirms the revision on screen', async () => {
-    stubApi({
-      [ROUTE]: { requiredRevision: 1, isRequester: false, confirmedAt: '2027-01-12T15:00:00Z' },
-    });
-    const { onChange } = renderPanel();
+  expect(getPath()).toBe('/licenses/new?kind=insurance');
+});
 
-    fireEvent.press(await screen.findByRole('button', { name: 'I have read this' }));
+test('staff cannot add an entry to the record of someone else', async () => {
+  stubRecord(createHolder({ missingKinds: ['insurance'] }));
+  renderScreen(<RecordScreen />, { ...STAFF_VIEW, params: { profileId: 'profile-1' } });
 
-    await waitFor(() => expect(onChange).toHaveBeenCalled());
-    expect(getRequests(ROUTE)[0]?.body).toEqual({ revision: 2 });
-  });
+  await screen.findByText('Not recorded');
 
-  test('reloads the text when it was edited meanwhile', async () => {
-    stubApi({ [ROUTE]: replyWithError(409, 'revision_outdated') });
-    const { onRefresh } = renderPanel();
-
-    fireEvent.press(await screen.findByRole('button', { name: 'I have read this' }));
-
-    await waitFor(() => expect(onRefresh).toHaveBeenCalled());
-  });
+  expect(screen.queryByRole('button', { name: /^E&O insurance/ })).toBeNull();
 });

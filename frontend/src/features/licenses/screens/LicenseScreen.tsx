@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { isAdmin, isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
+import { finishForm } from '@/components/finishForm';
 import { IconButton } from '@/components/IconButton';
-import { navigateBack } from '@/components/PageHeader';
 import { QueryScreen } from '@/components/QueryScreen';
 import { showErrorToast, showToast } from '@/components/ToastHost';
 
@@ -25,7 +25,7 @@ function RemoveButton({ license }: { license: License }) {
     });
     if (isConfirmed) {
       removeLicense.mutate(license.id, {
-        onSuccess: navigateBack,
+        onSuccess: () => finishForm('Removed'),
         onError: (error) => showErrorToast(error),
       });
     }
