@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import {
@@ -5,15 +7,17 @@ import {
   blockApi,
   changeNotificationPermission,
   chooseFile,
+  createApiSession,
   expect,
   getAccount,
   pressButton,
   signInAs,
+  stubResponse,
   test,
   waitForCachedText,
   type Account,
 } from '../support';
-import { createAccount, createEmail, verifyEmail } from '../support/people';
+import { chooseRoster, createAccount, createEmail, verifyEmail } from '../support/people';
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
@@ -110,17 +114,60 @@ test('the directory is searchable on a cold start without the API', async ({ pag
   await expect(page.getByRole('button', { name: 'Call' })).toBeVisible();
 });
 
+test('a directory of 5,000 people is searchable on a cold start without the API', async ({
+  page,
+}) => {
+  const { profile } = await createApiSession('agent');
+  const items = Array.from({ length: 5_000 }, (_, index) => ({
+    ...profile,
+    id: randomUUID(),
+    name: `Colleague ${index}`,
+    photoUrl: null,
+  }));
+  await stubResponse(page, 'GET /profiles', { items, nextCursor: null });
+  await signInAs(page, 'agent', '/settings');
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('Colleague 4999'));
+
+  await blockApi(page);
+  await page.goto('/directory');
+  await page.getByRole('searchbox').fill('colleague 4999');
+
+  await expect(page.getByRole('button', { name: /^Colleague/ })).toHaveText([/Colleague 4999/]);
+});
+
+test('Message on a profile opens a conversation that reaches that person', async ({ page }) => {
+  const recipient = await createApiSession(await createAccount(page, 'Milo Reachable'));
+  await signInAs(page, 'agent', `/directory/${recipient.profile.id}`);
+
+  await pressButton(page, 'Message');
+  await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Is the lockbox back?');
+  await pressButton(page, 'Send');
+
+  await expect
+    .poll(() => recipient.get('/conversations'))
+    .toMatchObject({ items: [{ lastMessage: { text: 'Is the lockbox back?' } }] });
+});
+
+test('an office that a roster names is added from its preview', async ({ page }) => {
+  const admin = await signInAs(page, 'admin', '/admin/users/import');
+  await chooseRoster(page, `Email,Office\n${createEmail()},Zilker\n`);
+
+  await pressButton(page, /^Add Zilker/);
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'Invite 1 person' })).toBeEnabled();
+  const { items } = await admin.get('/offices');
+  const office = items.find(({ name }: { name: string }) => name === 'Zilker');
+  await admin.delete(`/offices/${office.id}`);
+});
+
 test('an admin previews a roster, imports it and revokes an invitation', async ({ page }) => {
   const email = createEmail();
   const roster = `\ufeffRoster\r\n\r\nNAME;EMAIL\r\nUna Import;${email}\r\nNo Address;nowhere\r\n`;
   await signInAs(page, 'admin', '/admin/users');
   await pressButton(page, 'Import roster');
 
-  await chooseFile(page, () => pressButton(page, 'Choose a CSV file'), {
-    name: 'roster.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(roster),
-  });
+  await chooseRoster(page, roster);
   await expect(page.getByText('Row 5')).toBeVisible();
   await pressButton(page, 'Invite 1 person');
   await pressButton(page, 'Send invitations');

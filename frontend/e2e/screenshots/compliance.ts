@@ -28,6 +28,8 @@ test('licenses', async ({ page }) => {
   await page.goto('/licenses/new');
   await pressButton(page, 'Save');
   await captureScreen(page, 'license-errors', 'Choose the state.');
+  await page.goto('/licenses/new?kind=insurance');
+  await captureScreen(page, 'insurance-form', 'Policy number');
   await signInAs(page, 'staff', '/licenses');
   await captureScreen(page, 'licenses-empty', 'No licenses yet');
 });
@@ -49,10 +51,21 @@ test('rosters', async ({ page }) => {
   await captureScreen(page, 'license-roster', 'Aaliyah Brooks');
   await page.getByRole('radio', { name: /^Missing/ }).click();
   await captureScreen(page, 'license-roster-missing', 'No license');
+  await pressButton(page, /^Hannah Feldman/);
+  await captureScreen(page, 'record-of-agent', 'Not recorded');
+  await pressButton(page, /^TX real estate license/);
+  await captureScreen(page, 'license-to-verify', 'Mark as verified');
+  await page.goto('/compliance');
   await page.getByText('Must-reads').click();
   await captureScreen(page, 'must-reads', 'outstanding');
   await pressButton(page, /^The new buyer agreement/);
   await captureScreen(page, 'must-read-report', 'Jordan Ellis');
+  await page.getByRole('radio', { name: /^Confirmed/ }).click();
+  await captureScreen(page, 'must-read-confirmed', /revision 1$/);
+  await stubEmptyList(page, 'GET /must-reads');
+  await page.goto('/compliance');
+  await page.getByText('Must-reads').click();
+  await captureScreen(page, 'must-reads-empty', 'No must-reads yet');
 });
 
 test('audit log', async ({ page }) => {

@@ -1,9 +1,7 @@
-import type { Page } from '@playwright/test';
-
+import { BROWSER_KEYS } from '../../dev/browserKeys';
 import {
   answerNotificationPrompt,
   captureScreen,
-  chooseFile,
   createApiSession,
   goOffline,
   pressButton,
@@ -13,7 +11,16 @@ import {
   test,
   waitForCachedText,
 } from '../support';
-import { createAccount, createEmail, readMailedCode } from '../support/people';
+import { EMPTY_API_URL, startEmptyApi } from '../support/emptyApi';
+import { createStorageState } from '../support/environment';
+import {
+  chooseRoster,
+  createAccount,
+  createEmail,
+  NEW_PASSWORD,
+  readMailedCode,
+  verifyEmail,
+} from '../support/people';
 
 const ROSTER = `Name,Email,Role,Office,Team,License no.
 Imani Walker,imani.walker@larkspur.example,Agent,Downtown,Relocation,0614
@@ -22,11 +29,6 @@ Lucía Ortega,lucia.ortega@larkspur,Agent,Downtown,Residential,0921
 Sam Whitaker,sam.whitaker@larkspur.example,Agent,Lakeway,Residential,0348
 Jordan Ellis,jordan.ellis@larkspur.example,Agent,Downtown,Residential,0152
 `;
-
-function chooseRoster(page: Page, content: string) {
-  const file = { name: 'Spring roster.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-  return chooseFile(page, () => pressButton(page, 'Choose a CSV file'), file);
-}
 
 test('account setup', async ({ page }) => {
   const email = createEmail();
@@ -51,6 +53,9 @@ test('directory', async ({ page }) => {
   await page.getByLabel('Team: All teams').click();
   await captureScreen(page, 'directory-team-filter', 'Leadership');
   await pressButton(page, 'Close');
+  await page.getByRole('checkbox', { name: 'Deactivated' }).click();
+  await captureScreen(page, 'directory-deactivated', 'No one to show');
+  await page.getByRole('checkbox', { name: 'Deactivated' }).click();
   await page.getByRole('searchbox').first().fill('zzz');
   await captureScreen(page, 'directory-no-matches', 'No one found');
   await waitForCachedText(page, 'marian.kovac');
@@ -128,13 +133,57 @@ test('offices and teams', async ({ page }) => {
   await signInAs(page, 'admin', '/admin/offices');
   await captureScreen(page, 'offices', /\d+ people/);
   await pressButton(page, /^Foothills/);
-  await pressButton(page, 'Delete office');
-  await pressButton(page, 'Delete');
-  await captureScreen(page, 'office-in-use', 'still belong to this office');
+  await captureScreen(page, 'office', 'once it is empty');
   await pressButton(page, 'Time zone');
   await captureScreen(page, 'office-time-zone', 'Eastern time');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'Teams' }).click();
   await captureScreen(page, 'teams', 'Residential');
+});
+
+test.describe('a new brokerage', () => {
+  const adminEmail = 'olive@oak.example';
+  let stopApi: (() => Promise<void>) | undefined;
+
+  test.use({ storageState: createStorageState({ [BROWSER_KEYS.apiUrl]: EMPTY_API_URL }) });
+  test.beforeAll(async () => {
+    stopApi = await startEmptyApi(adminEmail);
+  });
+  test.afterAll(() => stopApi?.());
+
+  test('empty lists and the first roster', async ({ page }) => {
+    test.slow();
+    await page.goto('/set-up-account');
+    await verifyEmail(page, adminEmail, { apiUrl: EMPTY_API_URL });
+    await page.getByLabel('Full name').fill('Olive Owner');
+    await page.getByLabel('New password').fill(NEW_PASSWORD);
+    await pressButton(page, 'Create my account');
+    await page.getByRole('tab', { name: 'Admin' }).waitFor();
+
+    for (const [name, path, visibleText] of [
+      ['directory', '/directory', 'Olive Owner'],
+      ['offices', '/admin/offices', 'No offices yet'],
+      ['invitations', '/admin/users?status=invited', 'No open invitations'],
+      ['invite', '/admin/users/invite', 'Send invitation'],
+      ['license-roster', '/compliance', 'No agents here'],
+      ['record', '/records/me', 'No courses or confirmations yet'],
+      ['resources', '/admin/resources', 'No resources yet'],
+    ] as const) {
+      await page.goto(path);
+      await captureScreen(page, `new-${name}`, visibleText);
+    }
+
+    await page.goto('/admin/users?status=invited');
+    await pressButton(page, 'Import roster');
+    await chooseRoster(page, ROSTER);
+    await captureScreen(page, 'new-roster-offices', 'Offices to add first');
+    await pressButton(page, /^Add Downtown/);
+    await captureScreen(page, 'new-office', 'This is my office');
+    await pressButton(page, 'Save');
+    await captureScreen(page, 'new-roster-ready', 'Invite 2 people');
+    await pressButton(page, 'Invite 2 people');
+    await pressButton(page, 'Send invitations');
+    await captureScreen(page, 'new-invited', 'Invited 2 people');
+  });
 });

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { createApiSession, getRecordedMail, type Account, type Role } from './accounts';
+import { pressButton } from './controls';
+import { chooseFile } from './device';
 import { API_URL } from './environment';
 
 export const NEW_PASSWORD = 'a new long password';
@@ -49,4 +51,9 @@ export async function createAccount(page: Page, name: string, role: Role = 'agen
     failOnStatusCode: true,
   });
   return account;
+}
+
+export function chooseRoster(page: Page, content: string) {
+  const file = { name: 'Spring roster.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+  return chooseFile(page, () => pressButton(page, 'Choose a CSV file'), file);
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api, unwrapResponse } from '@/api/client';
 import { createUploadFetch } from '@/api/files';
@@ -16,6 +16,7 @@ export type Invitation = Schemas['Invitation'];
 export type RosterReport = Schemas['RosterReport'];
 
 const INVITATIONS_QUERY_KEY = ['invitations'] as const;
+const ROSTER_PREVIEW_QUERY_KEY = ['roster-preview'] as const;
 // The signed-in profile holds the names of its office and team, and the office's time zone.
 const AFFECTED_QUERY_KEYS = [
   CURRENT_PROFILE_QUERY_KEY,
@@ -71,13 +72,20 @@ export function useRevokeInvitation() {
   );
 }
 
-export function usePreviewRoster() {
+export function useRosterPreview(file: LocalFile | undefined) {
   const { fileUploader } = useServices();
-  return useMutation({
-    mutationFn: (file: LocalFile) =>
-      unwrapResponse(
-        api.POST('/roster/preview', { fetch: createUploadFetch(fileUploader, { file }) }),
-      ),
+  return useQuery({
+    queryKey: [...ROSTER_PREVIEW_QUERY_KEY, file],
+    queryFn: file
+      ? ({ signal }) =>
+          unwrapResponse(
+            api.POST('/roster/preview', {
+              fetch: createUploadFetch(fileUploader, { file, signal }),
+            }),
+          )
+      : skipToken,
+    refetchOnWindowFocus: false,
+    gcTime: 0,
   });
 }
 
@@ -102,10 +110,13 @@ type OfficeValues = { name: string; timeZone: string; joinsOffice: boolean };
 /** `joinsOffice` also moves the signed-in admin to the office. */
 export function useSaveOffice(id: string, isNew: boolean) {
   const updateOwnProfile = useUpdateProfile(useCurrentProfile().id);
+  const queryClient = useQueryClient();
   return useAdminMutation(async ({ joinsOffice, ...values }: OfficeValues) => {
     await (isNew
       ? unwrapResponse(api.POST('/offices', { body: { ...values, id } }))
       : unwrapResponse(api.PATCH('/offices/{id}', { params: { path: { id } }, body: values })));
+    // A roster that is open below this form may have been waiting for the office.
+    void queryClient.invalidateQueries({ queryKey: ROSTER_PREVIEW_QUERY_KEY });
     if (joinsOffice) {
       await updateOwnProfile.mutateAsync({ officeId: id });
     }

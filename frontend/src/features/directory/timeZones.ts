@@ -18,6 +18,12 @@ export function getTimeZoneLabel(timeZone: string): string {
   return COMMON_TIME_ZONE_LABELS[timeZone] ?? `${getCityName(timeZone)} time`;
 }
 
+function describeTimeZone(timeZone: string): string {
+  return timeZone in COMMON_TIME_ZONE_LABELS
+    ? getCityName(timeZone)
+    : timeZone.replaceAll('_', ' ').split('/').reverse().join(', ');
+}
+
 /** The common zones, then `currentName`, then the other cities among the IANA `names`. */
 export function buildTimeZoneOptions(
   currentName: string,
@@ -28,6 +34,6 @@ export function buildTimeZoneOptions(
   return [...uniqueNames].map((name) => ({
     value: name,
     label: getTimeZoneLabel(name),
-    description: name.replaceAll('_', ' ').split('/').reverse().join(', '),
+    description: describeTimeZone(name),
   }));
 }

@@ -14,6 +14,26 @@ export const NO_MATCHES: EmptyStateProps = {
   message: 'Check the spelling, or try a title, team or office.',
 };
 
+const NO_FILTER_MATCHES: EmptyStateProps = {
+  icon: 'filter',
+  title: 'No one to show',
+  message: 'No one is in this part of the directory.',
+};
+
+const NO_COLLEAGUES: EmptyStateProps = {
+  icon: 'users',
+  title: 'No colleagues yet',
+  message: 'People appear here once they have set up their accounts.',
+};
+
+function getEmptyState(query: string, filters: PeopleFilters = {}): EmptyStateProps {
+  if (query) {
+    return NO_MATCHES;
+  }
+  const isFiltered = Object.values(filters).some((value) => value !== undefined);
+  return isFiltered ? NO_FILTER_MATCHES : NO_COLLEAGUES;
+}
+
 export type PersonPickerProps = {
   onSelect: (profile: Profile) => void;
   /** Makes the rows checkboxes; `onSelect` then toggles one. */
@@ -29,5 +49,5 @@ export function usePersonPicker({ excludedIds, filters }: PersonPickerProps) {
     () => list.items.filter(({ id }) => !excludedIds?.includes(id)),
     [list.items, excludedIds],
   );
-  return { list: { ...list, items }, setQuery };
+  return { list: { ...list, items }, setQuery, empty: getEmptyState(query, filters) };
 }

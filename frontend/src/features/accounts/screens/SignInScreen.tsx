@@ -41,7 +41,7 @@ export function SignInScreen() {
   );
 
   return (
-    <ScrollScreen isCentered gap="lg">
+    <ScrollScreen isCentered gap="xl">
       <Column align="center" gap="md">
         <BrandMark />
         <Column gap="sm">

@@ -3,13 +3,14 @@ import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
 import { finishForm } from '@/components/finishForm';
 import { Notice } from '@/components/Notice';
+import { formatPeopleCount } from '@/lib/text';
 
-import { useDeleteGroup } from '../adminQueries';
+import { useDeleteGroup, usePeopleCounts } from '../adminQueries';
 import type { Team } from '../groups';
 
 const IN_USE_MESSAGES = {
-  office: 'People (deactivated ones too), invitations or spaces still belong to this office.',
-  team: 'People (deactivated ones too), invitations or courses still refer to this team.',
+  office: 'Deactivated people, invitations or spaces still belong to this office.',
+  team: 'Deactivated people or invitations still belong to this team.',
 };
 
 type DeleteGroupButtonProps = {
@@ -22,11 +23,14 @@ type DeleteGroupButtonProps = {
 export function DeleteGroupButton({ kind, group, onConfirm }: DeleteGroupButtonProps) {
   const deleteGroup = useDeleteGroup(kind);
   const confirm = useConfirm();
+  const counts = usePeopleCounts().data;
+  const countsById = kind === 'office' ? counts?.countsByOfficeId : counts?.countsByTeamId;
+  const memberCount = countsById?.[group.id] ?? 0;
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: `Delete ${group.name}?`,
-      message: `Only an empty ${kind} can be deleted.`,
+      message: 'This can’t be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -36,6 +40,14 @@ export function DeleteGroupButton({ kind, group, onConfirm }: DeleteGroupButtonP
     }
   }
 
+  if (memberCount > 0) {
+    return (
+      <Notice
+        icon="users"
+        message={`This ${kind} has ${formatPeopleCount(memberCount)}. It can be deleted once it is empty.`}
+      />
+    );
+  }
   return (
     <>
       <Button

@@ -1,3 +1,4 @@
+import { isStaffOrAdmin, useCurrentProfile } from '@/api/session';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { FilterSelectChip } from '@/components/FilterSelectChip';
@@ -37,6 +38,8 @@ export function GroupChips({ filters, onChange }: GroupFiltersProps) {
 }
 
 export function GroupFilters({ filters, onChange }: GroupFiltersProps) {
+  const canListDeactivated = isStaffOrAdmin(useCurrentProfile());
+  const listsDeactivated = filters.active === false;
   return (
     <ChipRow>
       <GroupChips filters={filters} onChange={onChange} />
@@ -46,6 +49,14 @@ export function GroupFilters({ filters, onChange }: GroupFiltersProps) {
         isSelected={filters.staffOnly ?? false}
         onPress={() => onChange({ ...filters, staffOnly: filters.staffOnly ? undefined : true })}
       />
+      {canListDeactivated && (
+        <Chip
+          label="Deactivated"
+          icon="user-x"
+          isSelected={listsDeactivated}
+          onPress={() => onChange({ ...filters, active: listsDeactivated ? undefined : false })}
+        />
+      )}
     </ChipRow>
   );
 }

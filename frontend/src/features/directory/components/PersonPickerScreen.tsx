@@ -4,12 +4,7 @@ import { DebouncedSearchField } from '@/components/DebouncedSearchField';
 import { ListScreen } from '@/components/ListScreen';
 import type { ScreenFrameProps } from '@/components/Screen';
 
-import {
-  NO_MATCHES,
-  SEARCH_PLACEHOLDER,
-  usePersonPicker,
-  type PersonPickerProps,
-} from '../usePersonPicker';
+import { SEARCH_PLACEHOLDER, usePersonPicker, type PersonPickerProps } from '../usePersonPicker';
 import { PersonRow } from './PersonRow';
 
 type PersonPickerScreenProps = PersonPickerProps & ScreenFrameProps & { header?: ReactNode };
@@ -23,7 +18,7 @@ export function PersonPickerScreen({
   toolbar,
   ...screenProps
 }: PersonPickerScreenProps) {
-  const { list, setQuery } = usePersonPicker({ onSelect, excludedIds, filters });
+  const { list, setQuery, empty } = usePersonPicker({ onSelect, excludedIds, filters });
   return (
     <ListScreen
       {...screenProps}
@@ -35,7 +30,7 @@ export function PersonPickerScreen({
       }
       list={list}
       isGrouped
-      empty={NO_MATCHES}
+      empty={empty}
       renderItem={(profile) => (
         <PersonRow
           profile={profile}

@@ -5,12 +5,7 @@ import { ListPlaceholder } from '@/components/ListPlaceholder';
 import { Sheet, type SheetProps } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 
-import {
-  NO_MATCHES,
-  SEARCH_PLACEHOLDER,
-  usePersonPicker,
-  type PersonPickerProps,
-} from '../usePersonPicker';
+import { SEARCH_PLACEHOLDER, usePersonPicker, type PersonPickerProps } from '../usePersonPicker';
 import { PersonRow } from './PersonRow';
 
 // A sheet does not virtualize its rows.
@@ -29,7 +24,7 @@ export function PersonSheet({ isOpen, title, subtitle, ...pickerProps }: PersonS
 
 function PersonSheetContent(props: PersonPickerProps & Pick<SheetProps, 'onClose'>) {
   const { onSelect, onClose, selectedIds } = props;
-  const { list, setQuery } = usePersonPicker(props);
+  const { list, setQuery, empty } = usePersonPicker(props);
   return (
     <>
       <DebouncedSearchField placeholder={SEARCH_PLACEHOLDER} onSearch={setQuery} />
@@ -58,7 +53,7 @@ function PersonSheetContent(props: PersonPickerProps & Pick<SheetProps, 'onClose
         ))}
       </ListGroup>
       {list.items.length === 0 && (
-        <ListPlaceholder list={list} empty={NO_MATCHES} skeletonVariant="rows" />
+        <ListPlaceholder list={list} empty={empty} skeletonVariant="rows" />
       )}
       {(list.hasNextPage || list.items.length > MAX_ROW_COUNT) && (
         <Text variant="caption" tone="muted" align="center">

@@ -9,13 +9,13 @@ import { Column } from '@/components/Column';
 import { openExternalUrl } from '@/components/externalLinks';
 import { KeyValueRow } from '@/components/KeyValueRow';
 import { ListGroup } from '@/components/ListGroup';
-import { ListItem } from '@/components/ListItem';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { ROLE_LABELS } from '@/features/accounts/roles';
 import { formatClockTime } from '@/lib/dates';
 
 import { getEmailUrl, getPhoneUrl } from '../people';
+import { RecordLink } from './RecordLink';
 
 function ContactButtons({ profile: { id, phone, email } }: { profile: Profile }) {
   return (
@@ -94,16 +94,7 @@ export function ProfileDetails({ profile }: { profile: Profile }) {
         {profile.phone ? <KeyValueRow label="Phone" value={profile.phone} /> : null}
         <KeyValueRow label="Email" value={profile.email} />
       </ListGroup>
-      {(isOwn || isStaffOrAdmin(viewer)) && (
-        <ListGroup>
-          <ListItem
-            icon="clipboard"
-            title="Compliance record"
-            subtitle="Training, confirmations and licenses"
-            onPress={() => router.push(`/records/${profile.id}`)}
-          />
-        </ListGroup>
-      )}
+      {(isOwn || isStaffOrAdmin(viewer)) && <RecordLink profileId={profile.id} />}
     </>
   );
 }

@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
+
 import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/DialogProvider';
 import { finishForm } from '@/components/finishForm';
+import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { ListScreen } from '@/components/ListScreen';
 import { Notice } from '@/components/Notice';
@@ -14,8 +17,27 @@ import type { LocalFile } from '@/services/types';
 import { useImportRoster, type RosterReport } from '../adminQueries';
 import { listRosterRows } from '../rosterRows';
 
+// A wrong column can name thousands of offices. The next ones show as these are added.
+const MAX_LISTED_OFFICE_COUNT = 5;
+
+function MissingOffices({ names }: { names: readonly string[] }) {
+  return (
+    <ListGroup title="Offices to add first">
+      {names.slice(0, MAX_LISTED_OFFICE_COUNT).map((name) => (
+        <ListItem
+          key={name}
+          icon="plus"
+          title={`Add ${name}`}
+          subtitle="Choose its time zone"
+          onPress={() => router.push({ pathname: '/admin/offices/new', params: { name } })}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
 function RosterSummary({ report }: { report: RosterReport }) {
-  const { invitees, invalidRows, newTeams, ignoredColumns } = report;
+  const { invitees, invalidRows, newTeams, missingOffices, ignoredColumns } = report;
   const adminCount = invitees.filter(({ role }) => role === 'admin').length;
   const notes = [
     newTeams.length > 0 && `New teams: ${newTeams.join(', ')}`,
@@ -36,6 +58,7 @@ function RosterSummary({ report }: { report: RosterReport }) {
         />
       )}
       {notes.length > 0 && <Notice message={notes.join('\n')} />}
+      <MissingOffices names={missingOffices} />
     </>
   );
 }

@@ -16,6 +16,7 @@ const GROUP_KINDS = {
     addLabel: 'Add an office',
     emptyTitle: 'No offices yet',
     emptyMessage: 'An office sets the time zone for its people, rooms and due dates.',
+    emptyActionLabel: 'Add the first office',
     countsKey: 'countsByOfficeId',
   },
   teams: {
@@ -23,6 +24,7 @@ const GROUP_KINDS = {
     addLabel: 'Add a team',
     emptyTitle: 'No teams yet',
     emptyMessage: 'Teams group people in the directory and for training.',
+    emptyActionLabel: 'Add the first team',
     countsKey: 'countsByTeamId',
   },
 } as const;
@@ -36,8 +38,10 @@ export function GroupsScreen() {
   const [kind, setKind] = useState<keyof typeof GROUP_KINDS>('offices');
   const query = { offices: useOffices(), teams: useTeams() }[kind];
   const counts = usePeopleCounts();
-  const { icon, addLabel, emptyTitle, emptyMessage, countsKey } = GROUP_KINDS[kind];
+  const { icon, addLabel, emptyTitle, emptyMessage, emptyActionLabel, countsKey } =
+    GROUP_KINDS[kind];
   const groups: (Team & { timeZone?: string })[] = query.data ?? [];
+  const openNewGroup = () => router.push(`/admin/${kind}/new`);
 
   return (
     <ListScreen
@@ -50,14 +54,16 @@ export function GroupsScreen() {
           onChange={setKind}
         />
       }
-      floatingAction={{
-        accessibilityLabel: addLabel,
-        onPress: () => router.push(`/admin/${kind}/new`),
-      }}
+      floatingAction={{ accessibilityLabel: addLabel, onPress: openNewGroup }}
       list={{ ...query, items: groups }}
       onRefresh={() => Promise.all([query.refetch(), counts.refetch()])}
       isGrouped
-      empty={{ icon, title: emptyTitle, message: emptyMessage }}
+      empty={{
+        icon,
+        title: emptyTitle,
+        message: emptyMessage,
+        action: { label: emptyActionLabel, icon: 'plus', onPress: openNewGroup },
+      }}
       renderItem={({ id, name, timeZone }) => (
         <ListItem
           icon={icon}

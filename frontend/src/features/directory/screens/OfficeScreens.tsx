@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -20,7 +21,7 @@ import { buildTimeZoneOptions } from '../timeZones';
 
 const officeSchema = z.object({ name: nameSchema, timeZone: z.string(), joinsOffice: z.boolean() });
 
-function OfficeForm({ office }: { office?: Office }) {
+function OfficeForm({ office, initialName }: { office?: Office; initialName: string }) {
   const [id] = useState(office?.id ?? createId);
   const profile = useCurrentProfile();
   const canJoinOffice = !office && !profile.officeId;
@@ -32,7 +33,7 @@ function OfficeForm({ office }: { office?: Office }) {
   );
   const form = useForm({
     resolver: zodResolver(officeSchema),
-    defaultValues: { name: office?.name ?? '', timeZone, joinsOffice: canJoinOffice },
+    defaultValues: { name: initialName, timeZone, joinsOffice: canJoinOffice },
   });
   const saveOffice = useSaveOffice(id, !office);
 
@@ -68,13 +69,14 @@ function OfficeForm({ office }: { office?: Office }) {
 }
 
 export function NewOfficeScreen() {
-  return <OfficeForm />;
+  const { name = '' } = useLocalSearchParams<{ name?: string }>();
+  return <OfficeForm initialName={name} />;
 }
 
 export function EditOfficeScreen() {
   return (
     <GroupLoader title="Edit office" query={useOffices()}>
-      {(office) => <OfficeForm office={office} />}
+      {(office) => <OfficeForm office={office} initialName={office.name} />}
     </GroupLoader>
   );
 }

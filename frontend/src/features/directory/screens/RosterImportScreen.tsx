@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { reportError } from '@/api/config';
 import { getErrorMessage } from '@/api/errors';
 import { useShareFile } from '@/api/files';
@@ -9,8 +11,9 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { showToast } from '@/components/ToastHost';
 import { StepIntro } from '@/features/accounts/components/StepIntro';
 import { pickFile } from '@/features/media/pickers';
+import type { LocalFile } from '@/services/types';
 
-import { usePreviewRoster } from '../adminQueries';
+import { useRosterPreview } from '../adminQueries';
 import { RosterPreview } from '../components/RosterPreview';
 
 const TEMPLATE_FILE = {
@@ -29,17 +32,17 @@ function showFileError(error: unknown) {
 }
 
 export function RosterImportScreen() {
-  const previewRoster = usePreviewRoster();
+  const [file, setFile] = useState<LocalFile>();
+  const preview = useRosterPreview(file);
   const shareFile = useShareFile();
 
   function chooseFile() {
     // Android labels CSV files with several MIME types, so a filter would hide some of them.
-    pickFile().then((file) => file && previewRoster.mutate(file), showFileError);
+    pickFile().then((pickedFile) => pickedFile && setFile(pickedFile), showFileError);
   }
 
-  if (previewRoster.isSuccess) {
-    const { variables, data } = previewRoster;
-    return <RosterPreview file={variables} report={data} onChooseFile={chooseFile} />;
+  if (file && preview.data) {
+    return <RosterPreview file={file} report={preview.data} onChooseFile={chooseFile} />;
   }
   return (
     <ScrollScreen
@@ -47,17 +50,17 @@ export function RosterImportScreen() {
       gap="lg"
       footer={
         <>
-          {previewRoster.error && (
+          {preview.error && (
             <Notice
               tone="error"
-              title={previewRoster.variables.fileName}
-              message={getErrorMessage(previewRoster.error, ERROR_MESSAGES)}
+              title={file?.fileName}
+              message={getErrorMessage(preview.error, ERROR_MESSAGES)}
             />
           )}
           <Button
             label="Choose a CSV file"
             icon="upload"
-            isLoading={previewRoster.isPending}
+            isLoading={preview.isFetching}
             requiresConnection
             onPress={chooseFile}
           />

@@ -21,6 +21,7 @@ import { formatDate } from '@/lib/dates';
 import { AccessFields } from '../components/AccessFields';
 import { ActivationButton } from '../components/ActivationButton';
 import { ContactFields } from '../components/ContactFields';
+import { RecordLink } from '../components/RecordLink';
 import { accessSchema, contactSchema, pickChangedValues } from '../profileForm';
 import { PROFILE_ERROR_MESSAGES, useProfileQuery, useUpdateProfile } from '../queries';
 
@@ -59,7 +60,7 @@ function UserForm({ profile }: { profile: Profile }) {
     return confirm({
       title: 'Give up your admin role?',
       message: 'You lose the Admin tab at once. Only another admin can give it back.',
-      confirmLabel: 'Give up',
+      confirmLabel: 'Change my role',
       isDestructive: true,
     });
   }
@@ -86,6 +87,7 @@ function UserForm({ profile }: { profile: Profile }) {
         <AccessFields />
         <SectionHeader title="Directory details" />
         <ContactFields />
+        <RecordLink profileId={profile.id} />
       </FormScreen>
     </FormProvider>
   );

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getAccountStorageKey } from '@/api/accountStorage';
 import { createProfile } from '@/testing/createProfile';
@@ -42,11 +42,12 @@ async function renderSavedDirectory() {
   );
   await waitFor(() => expect(view.queryClient.isFetching()).toBe(0));
   await screen.findByText(marian.name);
+  return view;
 }
 
 async function searchForZoe() {
   fireEvent.changeText(screen.getByRole('searchbox'), 'ZOË');
-  await waitFor(() => expect(screen.queryByText(marian.name)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(marian.name)).not.toBeOnTheScreen());
 }
 
 test('searches every page of the saved directory while offline', async () => {
@@ -76,6 +77,49 @@ test('does not download a recently saved directory again', async () => {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
   expect(getRequests('GET /profiles')).toEqual([]);
+});
+
+test('a reconnection does not read the saved directory again', async () => {
+  const { queryClient } = await renderSavedDirectory();
+  const savedDirectory = queryClient.getQueryData(['saved-directory']);
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(queryClient.getQueryData(['saved-directory'])).toBe(savedDirectory);
+});
+
+test('saves the own office when the brokerage exceeds the saved directory', async () => {
+  const others = Array.from({ length: 5_000 }, (_, index) =>
+    createProfile({ id: `other-${index}`, officeId: 'office-2' }),
+  );
+  stubApi({
+    'GET /profiles': ({ query }: StubbedRequest) =>
+      query.officeId ? createPage([zoe]) : createPage(others, 'next'),
+  });
+
+  const { queryClient } = renderScreen(<SavedDirectorySync />);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  const firstChunkKey = getAccountStorageKey(createProfile().id, 'directory:0');
+  expect(await AsyncStorage.getItem(firstChunkKey)).toContain(zoe.name);
+});
+
+test('staff find a deactivated person in the directory', async () => {
+  stubApi({
+    'GET /profiles': ({ query }: StubbedRequest) =>
+      createPage(query.active === 'false' ? [{ ...zoe, active: false }] : [marian]),
+  });
+  renderScreen(<DirectoryScreen />, { profile: { role: 'staff' } });
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Deactivated' }));
+
+  expect(await screen.findByText(zoe.name)).toBeOnTheScreen();
+});
+
+test('agents have no filter for deactivated people', async () => {
+  await renderSavedDirectory();
+
+  expect(screen.queryByRole('checkbox', { name: 'Deactivated' })).toBeNull();
 });
 
 test('Message opens the conversation with that person', async () => {
