@@ -138,7 +138,7 @@ test('an admin builds, publishes and assigns a course', async ({ page }) => {
     await expect(page.getByText('Length: 0:04')).toBeVisible();
   });
   await addModule('Video', 'Linked', async () => {
-    await page.getByText('Use a link').click();
+    await page.getByRole('radio', { name: 'Use a link' }).click();
     await page.getByRole('textbox', { name: 'Video link' }).fill(`${API_URL}${link.url}`);
     await expect(page.getByText('Length: 0:04')).toBeVisible();
   });
