@@ -17,6 +17,20 @@ test('an agent finds an article that an admin publishes', async ({ page, secondP
   await expect(secondPage.getByText('guppies', { exact: true })).toBeVisible();
 });
 
+test('a search without results continues in the assistant', async ({ page }) => {
+  await signInAs(page, 'agent', '/knowledge');
+  await page.getByPlaceholder('Search articles').fill('wat is my split on leases');
+
+  await page.getByRole('button', { name: 'Ask the assistant' }).click();
+
+  await expect(page.getByLabel('Ask me anything about policy')).toHaveValue(
+    'wat is my split on leases',
+  );
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(page.getByLabel('Ask me anything about policy')).toHaveValue('');
+  await expect(page.getByRole('checkbox', { name: 'Not helpful' })).toBeVisible();
+});
+
 test('a citation opens a long article at its passage', async ({ page }) => {
   const passage = 'The terrarium is misted on Fridays.';
   const paddingText = 'Ferns need indirect light.\n\n'.repeat(60);

@@ -120,6 +120,8 @@ def test_private_note_is_not_a_fact(note):
         "need 380k",
         "between us, 380k",
         "private: 380k",
+        "380k - don't go lower",
+        "garage 447112",
         "new roof $15k",
     ],
 )

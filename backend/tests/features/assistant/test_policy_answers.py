@@ -37,6 +37,12 @@ def test_citation_locates_the_quoted_passage(chat, article):
     assert SPLITS_BODY[citation["start"] : citation["end"]] == answer["text"]
 
 
+def test_list_item_is_quoted_without_its_bullet(chat):
+    create_article(body="## Cases\n- Leases are split 90/10.\n- Company leads are split 50/50.")
+
+    assert chat.ask("what is the split on leases?")["text"] == "Leases are split 90/10."
+
+
 def test_follow_up_uses_the_previous_question(chat, article):
     chat.ask("what is the commission split for new agents?")
     chat.ask("thanks")

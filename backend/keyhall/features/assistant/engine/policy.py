@@ -20,6 +20,8 @@ MAX_RELATED_ARTICLE_COUNT = 3
 # Below this confidence the closest articles share only stray words with the question.
 MIN_RELATED_CONFIDENCE = 0.03
 NO_ANSWER_TEXT = "I couldn’t find an answer to that in our published articles."
+# A list item that is quoted alone reads as a sentence.
+LONE_BULLET = re.compile(r"^[-*] (?=.*\Z)")
 FIRST_STEP = re.compile(r"^\s*\d+[.)]\s", re.M)
 
 
@@ -94,4 +96,4 @@ def answer_policy_question(
     model_answer = write_answer_with_model(model, question, result.passages) if model else None
     if model_answer:
         return create_cited_reply(model_answer.text, model_answer.passages, result.confidence)
-    return create_cited_reply(passage.text, [passage], result.confidence)
+    return create_cited_reply(LONE_BULLET.sub("", passage.text), [passage], result.confidence)

@@ -95,9 +95,9 @@ def parse_amount(match: re.Match[str]) -> Decimal:
 def format_price(match: re.Match[str]) -> str | None:
     """Return None if the number that `PRICE` matched is no price."""
     amount = parse_amount(match)
-    is_money = (
-        match["currency"] or match["scale"] or match["period"] or amount >= MIN_UNMARKED_PRICE
-    )
+    # A round number is a price; 447112 may be a code.
+    is_round = amount >= MIN_UNMARKED_PRICE and amount % 100 == 0
+    is_money = match["currency"] or match["scale"] or match["period"] or is_round
     if not is_money or amount < MIN_PRICE:
         return None
     return f"${amount:,.0f}" + (" per month" if match["period"] else "")

@@ -106,6 +106,9 @@ def split_recognized_start(clause: str) -> tuple[str, str]:
     ends = {match.start() for match in PHRASE_BREAK.finditer(clause)}
     ends |= {match.end() for match in list_field_matches(clause)}
     end = next((end for end in sorted(ends, reverse=True) if is_recognized(clause[:end])), 0)
+    # In "380k (their floor)" the remark is about the amount.
+    if is_unlabelled_amount(clause[:end]) and RISK_MARKER not in clause:
+        return "", clause
     return clause[:end], clause[end:]
 
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, bindparam, exists, func, select
+from sqlalchemy import ColumnElement, Text, bindparam, exists, func, or_, select
 
 from keyhall.core.access import STAFF_ROLES, Role
 from keyhall.core.database import get_session
@@ -27,7 +27,8 @@ from keyhall.features.notifications.service.sending import (
     notify_profiles,
 )
 
-IS_ACTIVE_STAFF = Profile.active & Profile.role.in_(sorted(STAFF_ROLES))
+# With IN, SQLAlchemy would expand the list at every execution.
+IS_ACTIVE_STAFF = Profile.active & or_(*(Profile.role == role for role in sorted(STAFF_ROLES)))
 IS_AVAILABLE = ~exists().where(UnavailableAssignee.profile_id == Profile.id)
 OPEN_COUNT = select(func.count()).where(Escalation.assignee_id == Profile.id, IS_OPEN)
 

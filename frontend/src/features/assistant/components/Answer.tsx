@@ -15,9 +15,6 @@ import { BookingCard } from './BookingCard';
 import { CopyCard } from './CopyCard';
 import { GuideCard } from './GuideCard';
 
-// A list item that is quoted alone reads as a sentence.
-const LONE_BULLET_PATTERN = /^[-*] (?=.*$)/;
-
 type AnswerProps = {
   turn: Turn;
   isLatest: boolean;
@@ -36,7 +33,7 @@ function AnswerContent(props: AnswerProps) {
   if (turn.guide) {
     return <GuideCard guide={turn.guide} isCited={turn.citations.length > 0} />;
   }
-  return <Markdown text={turn.text.replace(LONE_BULLET_PATTERN, '')} />;
+  return <Markdown text={turn.text} />;
 }
 
 export const Answer = memo(function Answer(props: AnswerProps) {

@@ -92,6 +92,16 @@ test('lists the notes that copy did not use', async () => {
   expect(await screen.findByText(/^“gate is 4471”/)).toBeOnTheScreen();
 });
 
+test('offers a new chat when an earlier one fails to load', async () => {
+  stubApi({ 'GET /assistant/sessions/session-1/turns': replyWithError(404, 'not_found') });
+  renderScreen(<AssistantScreen />);
+  act(() => openChat('session-1'));
+
+  await pressButton('New chat');
+
+  expect(await screen.findByText('Ask me anything about policy')).toBeOnTheScreen();
+});
+
 test('opens a citation at its passage', async () => {
   const { getPath } = renderAnswer({
     citations: [{ articleId: 'article-1', title: 'Commission splits', start: 5, end: 40 }],

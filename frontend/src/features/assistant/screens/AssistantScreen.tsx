@@ -47,6 +47,7 @@ function QuestionInput({ isSendDisabled, onSend }: QuestionInputProps) {
 function AssistantChat() {
   const { list, isAnswering, sendQuestion, sendText } = useChat();
   const canSend = !useIsOffline() && !isAnswering;
+  const hasTurns = useChatStore((chat) => chat.hasTurns);
   const listRef = useRef<FlashListRef<ChatItem>>(null);
   const latestItem = list.items.at(-1);
 
@@ -91,7 +92,7 @@ function AssistantChat() {
           <IconButton
             icon="edit"
             accessibilityLabel="New chat"
-            disabled={list.items.length === 0}
+            disabled={!hasTurns && list.items.length === 0}
             onPress={startNewChat}
           />
         </>

@@ -9,6 +9,10 @@ import { capitalize } from '@/lib/text';
 
 import { useRoutes } from '../workflowQueries';
 
+function openRouteForm() {
+  router.push('/admin/routes/new');
+}
+
 export function RouteList(frameProps: ScreenFrameProps) {
   const routes = useRoutes();
   return (
@@ -39,11 +43,9 @@ export function RouteList(frameProps: ScreenFrameProps) {
         icon: 'git-branch',
         title: 'No routes yet',
         message: 'Add one to send a topic’s questions to the people who know it.',
+        action: { label: 'Add a route', onPress: openRouteForm },
       }}
-      floatingAction={{
-        accessibilityLabel: 'New route',
-        onPress: () => router.push('/admin/routes/new'),
-      }}
+      floatingAction={{ accessibilityLabel: 'New route', onPress: openRouteForm }}
     />
   );
 }

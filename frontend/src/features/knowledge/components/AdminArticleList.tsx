@@ -19,11 +19,16 @@ const STATUS_OPTIONS = [
   { value: 'archived', label: 'Archived' },
 ] as const;
 
+function openEditor() {
+  router.push('/admin/articles/new');
+}
+
 const EMPTY_STATES: Record<ArticleStatus, EmptyStateProps> = {
   published: {
     icon: 'book-open',
     title: 'Nothing published yet',
     message: 'The assistant answers policy questions only from published articles.',
+    action: { label: 'Write an article', onPress: openEditor },
   },
   draft: {
     icon: 'edit-3',
@@ -56,10 +61,7 @@ export function AdminArticleList(frameProps: ScreenFrameProps) {
         />
       )}
       empty={searchText ? { icon: 'search', title: 'No articles match' } : EMPTY_STATES[status]}
-      floatingAction={{
-        accessibilityLabel: 'New article',
-        onPress: () => router.push('/admin/articles/new'),
-      }}
+      floatingAction={{ accessibilityLabel: 'New article', onPress: openEditor }}
     />
   );
 }

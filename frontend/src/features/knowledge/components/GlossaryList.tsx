@@ -13,6 +13,7 @@ import { GlossaryEntryForm } from './GlossaryEntryForm';
 export function GlossaryList(frameProps: ScreenFrameProps) {
   const glossary = useGlossary();
   const [editedEntry, setEditedEntry] = useState<GlossaryEntry>();
+  const openNewEntry = () => setEditedEntry({ id: createId(), terms: [] });
   const closeSheet = () => setEditedEntry(undefined);
 
   return (
@@ -38,12 +39,10 @@ export function GlossaryList(frameProps: ScreenFrameProps) {
         empty={{
           icon: 'repeat',
           title: 'No terms yet',
-          message: 'For example: transaction coordinator, TC.',
+          message: 'For example, tell it that “TC” means “transaction coordinator”.',
+          action: { label: 'Add the first terms', onPress: openNewEntry },
         }}
-        floatingAction={{
-          accessibilityLabel: 'Add terms',
-          onPress: () => setEditedEntry({ id: createId(), terms: [] }),
-        }}
+        floatingAction={{ accessibilityLabel: 'Add terms', onPress: openNewEntry }}
       />
       {editedEntry && (
         <Sheet title="Glossary terms" isOpen onClose={closeSheet}>
