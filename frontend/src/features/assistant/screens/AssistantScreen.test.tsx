@@ -5,8 +5,8 @@ import { createPage, getRequests, neverReply, replyWithError, stubApi } from '@/
 
 import { openChat, useChatStore } from '../chatStore';
 import type { Turn } from '../queries';
-import { createTurn } from '../testing/createTurn';
 import { AssistantScreen } from './AssistantScreen';
+import { createTurn } from '../testing/createTurn';
 
 const PROPOSAL = {
   spaceId: 'space-1',
