@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from keyhall.core.pagination import encode_cursor
 from keyhall.features.messages.models import Conversation
 from tests.features.accounts.factories import create_profile
 from tests.features.messages.factories import mark_read, send_message, start_conversation
@@ -91,6 +92,24 @@ def test_list_query_count(agent_client, staff, conversation_path, path, query_co
         response = agent_client.get(path.format(conversation=conversation_path))
 
     assert len(response.json["items"]) >= 2
+
+
+@pytest.mark.parametrize("limit", [1, 2, 4, 5, 6])
+def test_pages_hold_each_message_once(agent_client, conversation_path, limit):
+    for _ in range(5):
+        send_message(agent_client, conversation_path)
+
+    messages = list_all_items(agent_client, f"{conversation_path}/messages", limit=limit)
+
+    assert [message["sequence"] for message in messages] == [5, 4, 3, 2, 1]
+
+
+@pytest.mark.parametrize("sequence", [-(2**31), 10**30, "one"])
+def test_cursor_outside_integer_range_is_refused(agent_client, conversation_path, sequence):
+    send_message(agent_client, conversation_path)
+    query = {"cursor": encode_cursor([sequence])}
+
+    assert agent_client.get(f"{conversation_path}/messages", query_string=query).status_code == 422
 
 
 def test_admin_cannot_use_conversation_of_others(agent_client, admin_client, conversation_path):

@@ -3,13 +3,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, bindparam, case, select
+from sqlalchemy import ColumnElement, Integer, Row, bindparam, case, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Bundle, aliased
 
 from keyhall.core.database import get_session
 from keyhall.core.json_rows import JsonLoader, JsonPager, nest_row
-from keyhall.core.pagination import Page, PageQuery, fetch_row_page
+from keyhall.core.pagination import PAGE_ROW_COUNT, Page, PageQuery, decode_cursor, fetch_row_page
 from keyhall.core.text_search import contains_words, matches_prefixes, normalize_text
 from keyhall.features.accounts.models import PERSON_SUMMARY_COLUMNS, Profile
 from keyhall.features.messages import schemas
@@ -63,14 +63,21 @@ SELECT_CONVERSATIONS = (
 )
 
 CONVERSATION_ID = bindparam("conversation_id", type_=Conversation.id.type)
-SELECT_MEMBERSHIP = select(ConversationMember.read_sequence).where(
-    ConversationMember.conversation_id == CONVERSATION_ID, IS_OWN_MEMBERSHIP
+SELECT_LAST_SEQUENCE = (
+    select(Conversation.last_sequence)
+    .join(ConversationMember, ConversationMember.conversation_id == Conversation.id)
+    .where(Conversation.id == CONVERSATION_ID, IS_OWN_MEMBERSHIP)
 )
 CONVERSATION_LOADER = JsonLoader(
     schemas.Conversation, SELECT_CONVERSATIONS.where(Conversation.id == CONVERSATION_ID)
 )
 SELECT_THREAD = SELECT_MESSAGES.where(Message.conversation_id == CONVERSATION_ID)
-MESSAGE_PAGER = JsonPager(schemas.Message, SELECT_THREAD, ["sequence"], descending=True)
+# Sequences have no gaps, so a page is a known range. Without its lower bound PostgreSQL, which
+# expects a short thread, reads and sorts all of a long one.
+IS_ON_PAGE = Message.sequence >= bindparam("end_sequence", type_=Integer) - PAGE_ROW_COUNT
+MESSAGE_PAGER = JsonPager(
+    schemas.Message, SELECT_THREAD.where(IS_ON_PAGE), ["sequence"], descending=True
+)
 MESSAGE_LOADER = JsonLoader(
     schemas.Message, SELECT_THREAD.where(Message.id == bindparam("message_id"))
 )
@@ -113,9 +120,15 @@ def list_messages(
     conversation_id: UUID, profile: Profile, query: PageQuery
 ) -> Page[schemas.Message]:
     parameters = {"conversation_id": conversation_id, "profile_id": profile.id}
-    if get_session().execute(SELECT_MEMBERSHIP, parameters).first() is None:
+    last_sequence = get_session().scalar(SELECT_LAST_SEQUENCE, parameters)
+    if last_sequence is None:
         raise ConversationNotFoundError(conversation_id)
-    return MESSAGE_PAGER.fetch_page(query, conversation_id=conversation_id)
+    end_sequence = (
+        decode_cursor(query.cursor, [Message.sequence])[0] if query.cursor else last_sequence + 1
+    )
+    return MESSAGE_PAGER.fetch_page(
+        query, conversation_id=conversation_id, end_sequence=end_sequence
+    )
 
 
 def search_messages(
