@@ -26,11 +26,11 @@ test('a misspelled name finds the person', async ({ page }) => {
   await expect(page).toHaveURL(/\/directory\//);
 });
 
-test('a search without results leads to the assistant', async ({ page }) => {
+test('a search without results carries its text to the assistant', async ({ page }) => {
   await signInAs(page, 'agent', '/');
   await page.getByRole('button', { name: 'Search', exact: true }).click();
   await page.getByPlaceholder('Search Keyhall').fill('xylophone');
   await page.getByRole('button', { name: 'Ask the assistant' }).click();
 
-  await expect(page).toHaveURL(/\/assistant\b/);
+  await expect(page.getByPlaceholder('Ask me anything about policy')).toHaveValue('xylophone');
 });

@@ -98,6 +98,7 @@ test('long poll', async ({ page }) => {
     pollClosesAt: '2100-03-14T23:00:00Z',
   });
   await signInAs(page, 'agent', `/posts/${post.id}`);
+  await captureScreen(page, 'post-unanswered-poll', '0 votes');
   await page.getByRole('radio', { name: /^Free parking/ }).click();
   await captureScreen(page, 'post-long-poll', '1 vote');
   await session.delete(`/posts/${post.id}`);

@@ -20,8 +20,10 @@ export function ProfileCard({ profile }: { profile: Profile }) {
       <Row gap="lg">
         <Avatar name={profile.name} photoUrl={profile.photoUrl} size="lg" />
         <Column flex gap="xxs">
-          <Text variant="heading">{profile.name}</Text>
-          <Text variant="caption" tone="neutral">
+          <Text variant="heading" numberOfLines={2}>
+            {profile.name}
+          </Text>
+          <Text variant="caption" tone="neutral" numberOfLines={2}>
             {profile.title || profile.email}
           </Text>
         </Column>
