@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { goOffline, renderScreen } from '@/testing/renderScreen';
 import { createPage, getRequests, neverReply, replyWithError, stubApi } from '@/testing/stubApi';
 
+import { BookingsScreen } from './BookingsScreen';
 import { EditSpaceScreen } from './EditSpaceScreen';
 import { MyBookingsScreen } from './MyBookingsScreen';
 import { NewSpaceScreen } from './NewSpaceScreen';
@@ -20,6 +21,25 @@ import {
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
+
+describe('BookingsScreen', () => {
+  test("a tile opens its space's timeline for the day on display", async () => {
+    stubApi({ 'GET /spaces/schedule': createDaySchedule() });
+    const { getPath } = renderScreen(<BookingsScreen />);
+
+    await pressButton(/^Room A, 6 seats, Free/);
+
+    expect(getPath()).toBe(`/bookings/spaces/space-1?officeId=${OFFICE.id}&day=${DAY}`);
+  });
+
+  test('an agent is not offered to add a space to an empty office', async () => {
+    stubApi({ 'GET /spaces/schedule': { ...createDaySchedule(), spaces: [] } });
+    renderScreen(<BookingsScreen />);
+
+    expect(await screen.findByText('Nothing to book yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add a space' })).toBeNull();
+  });
+});
 
 describe('TimelineScreen', () => {
   function renderTimeline() {
