@@ -13,7 +13,7 @@ export const signInSchema = z.object({
   password: z.string().min(1, 'Enter your password.'),
 });
 
-export type SignInValues = z.infer<typeof signInSchema>;
+type SignInValues = z.infer<typeof signInSchema>;
 
 export const SIGN_IN_ERROR_MESSAGES: MessagesByCode = {
   invalid_credentials: 'That email and password don’t match.',

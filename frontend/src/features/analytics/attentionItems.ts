@@ -10,7 +10,7 @@ import { formatNumber } from './labels';
 
 type Dashboard = Schemas['AdminDashboard'];
 
-export type AttentionItem = {
+type AttentionItem = {
   title: string;
   subtitle: string;
   icon: IconName;

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/api/types';
 
-export type TrendMetric = {
+type TrendMetric = {
   field: Exclude<keyof Schemas['AnalyticsDay'], 'day'>;
   label: string;
   description: string;

@@ -7,7 +7,7 @@ import { COMPLIANCE_QUERY_KEY } from '@/features/confirmations/queries';
 
 export type GroupFilter = { officeId?: string; teamId?: string };
 export type LicenseProblem = keyof Schemas['LicenseRosterCounts'];
-export type LicenseFilter = GroupFilter & { problem?: LicenseProblem };
+type LicenseFilter = GroupFilter & { problem?: LicenseProblem };
 export type AuditFilter = {
   category?: Schemas['AuditCategory'];
   actorId?: string;

@@ -29,7 +29,7 @@ type RecordItem = Schemas['TodayItem'];
 
 export type TodayItem = RecordItem | MissingLicenseItem;
 
-export interface TodayLine {
+interface TodayLine {
   sectionTitle: string;
   icon: IconName;
   tone: Accent;

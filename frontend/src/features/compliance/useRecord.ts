@@ -5,7 +5,7 @@ import { usePagedList, type PagedList } from '@/api/paging';
 import type { Schemas } from '@/api/types';
 import { COMPLIANCE_QUERY_KEY } from '@/features/confirmations/queries';
 
-export type RecordEntry = Schemas['RecordedCourse'] | Schemas['RecordedConfirmation'];
+type RecordEntry = Schemas['RecordedCourse'] | Schemas['RecordedConfirmation'];
 
 export function isCourse(entry: RecordEntry): entry is Schemas['RecordedCourse'] {
   return 'courseTitle' in entry;

@@ -22,7 +22,7 @@ export interface PeopleFilters {
   active?: boolean;
 }
 
-export interface IndexedProfile {
+interface IndexedProfile {
   profile: Profile;
   searchText: string;
 }

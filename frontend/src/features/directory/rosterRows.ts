@@ -5,7 +5,7 @@ import type { Accent } from '@/theme/tokens';
 
 import type { RosterReport } from './adminQueries';
 
-export interface RosterRow {
+interface RosterRow {
   id: string;
   section: string;
   icon: IconName;

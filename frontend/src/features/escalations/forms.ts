@@ -11,7 +11,7 @@ import { createTextSchema } from '@/lib/textSchema';
 
 export const MAX_REPLY_LENGTH = 3500;
 
-export const questionSchema = z.object({
+const questionSchema = z.object({
   question: createTextSchema('Enter the question.', MAX_PHRASING_LENGTH),
 });
 

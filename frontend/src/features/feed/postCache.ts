@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 
 export type Post = Schemas['Post'];
 
-export const POSTS_QUERY_KEY = ['posts'] as const;
+const POSTS_QUERY_KEY = ['posts'] as const;
 export const FEED_QUERY_KEY = [...POSTS_QUERY_KEY, 'feed'] as const;
 
 /** Also the prefix of the keys of the post's comments, attendees and revisions. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema } from '@/lib/textSchema';
 
-export const MAX_TITLE_LENGTH = 200;
+const MAX_TITLE_LENGTH = 200;
 export const MAX_PHRASING_LENGTH = 2000;
 const MAX_BODY_LENGTH = 100_000;
 const MAX_TERM_LENGTH = 100;

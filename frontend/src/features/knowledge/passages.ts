@@ -1,4 +1,4 @@
-export interface SplitBody {
+interface SplitBody {
   before: string;
   passage: string;
   after: string;

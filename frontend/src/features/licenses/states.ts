@@ -57,7 +57,7 @@ export const STATE_NAMES = {
   WY: 'Wyoming',
 } as const satisfies Record<NonNullable<Schemas['License']['state']>, string>;
 
-export type StateCode = keyof typeof STATE_NAMES;
+type StateCode = keyof typeof STATE_NAMES;
 
 export function isStateCode(value: unknown): value is StateCode {
   return typeof value === 'string' && value in STATE_NAMES;

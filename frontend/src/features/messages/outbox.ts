@@ -19,7 +19,7 @@ type OutboxState = {
   isRestored: boolean;
 };
 
-export type Outbox = StoreApi<OutboxState>;
+type Outbox = StoreApi<OutboxState>;
 
 /** The store of what the user has written but not yet sent. It survives a restart. */
 export const useOutbox = createAccountStoreHook<OutboxState>(

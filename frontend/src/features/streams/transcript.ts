@@ -2,7 +2,7 @@ import { countMatchedWords, splitWords } from '@/lib/wordSearch';
 
 import type { TranscriptLine } from './queries';
 
-export type IndexedLine = { line: TranscriptLine; words: string[] };
+type IndexedLine = { line: TranscriptLine; words: string[] };
 
 export function indexLines(lines: TranscriptLine[]): IndexedLine[] {
   return lines.map((line) => ({ line, words: splitWords(`${line.speaker ?? ''} ${line.text}`) }));

@@ -4,7 +4,7 @@ import { countDaysUntil, formatShortDate, formatUpcomingDay } from '@/lib/dates'
 import { formatCount } from '@/lib/text';
 import type { Accent } from '@/theme/tokens';
 
-export type Category = Schemas['AssignedCourse']['category'];
+type Category = Schemas['AssignedCourse']['category'];
 export type ModuleKind = Schemas['ModuleSummary']['kind'];
 type AssignmentState = Pick<
   Schemas['AssignmentSummary'],
