@@ -68,9 +68,15 @@ def acquire_transaction_lock(key: str) -> None:
     get_session().execute(ACQUIRE_LOCK, {"key": key})
 
 
-def mark_response_as_replayed(response: Response) -> Response:
+def add_replay_header(response: Response) -> Response:
     response.headers[REPLAY_HEADER] = "true"
     return response
+
+
+def mark_response_as_replayed() -> None:
+    """Tell the caller that it gets an earlier result, and that its other fields were ignored."""
+    if has_request_context():
+        after_this_request(add_replay_header)
 
 
 def find_repeated_create(
@@ -81,8 +87,7 @@ def find_repeated_create(
 ) -> EntityType | None:
     """Return the row that an earlier request of `creator_id` created under `record_id`.
 
-    The lock makes a retry wait for a first request that is still running. The response gets
-    REPLAY_HEADER, because the retry's other fields are ignored.
+    The lock makes a retry wait for a first request that is still running.
     """
     acquire_transaction_lock(str(record_id))
     record = find_record(model, record_id)
@@ -90,6 +95,5 @@ def find_repeated_create(
         return None
     if getattr(record, creator_column.key) != creator_id:
         raise IdInUseError(f"{model.__name__} id={record_id} was created by another profile")
-    if has_request_context():
-        after_this_request(mark_response_as_replayed)
+    mark_response_as_replayed()
     return record

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from keyhall.core.clock import get_current_time
+from keyhall.core.records import REPLAY_HEADER
 from keyhall.features.training.models import QuizAttempt
 from tests.features.training.factories import (
     answer_quiz,
@@ -124,6 +125,16 @@ def test_repeated_attempt_id_is_stored_once(agent_client, assignment, quiz):
     second = answer_quiz(agent_client, assignment, quiz, 2, attemptId=attempt_id)
 
     assert second.json == first.json
+
+
+def test_repeated_attempt_is_marked_as_replayed(agent_client, assignment, quiz):
+    attempt_id = str(uuid4())
+
+    responses = [
+        answer_quiz(agent_client, assignment, quiz, 2, attemptId=attempt_id) for _ in range(2)
+    ]
+
+    assert [REPLAY_HEADER in response.headers for response in responses] == [False, True]
 
 
 def test_repeated_attempt_returns_first_result_after_quiz_edit(agent_client, assignment, quiz):

@@ -5,6 +5,7 @@ from datetime import datetime
 from keyhall.core.clock import get_current_time
 from keyhall.core.database import get_session
 from keyhall.core.errors import ApiError, InvalidInputError, NotFoundError
+from keyhall.core.records import mark_response_as_replayed
 from keyhall.features.accounts.models import Profile
 from keyhall.features.training import grading, schemas
 from keyhall.features.training.errors import ModuleChangedError
@@ -131,5 +132,6 @@ def record_progress(learner: Profile, report: schemas.ProgressRequest) -> schema
         repeated_attempt = attempts.find_attempt(assignment, report.attempt_id)
         if repeated_attempt is None:
             raise
+        mark_response_as_replayed()
         modules = completion.load_learner_modules(assignment)
         return build_result(assignment, modules, repeated_attempt)
