@@ -157,6 +157,7 @@ def test_unknown_words_of_the_opening_cost_no_fact(opening):
         ("owner's suite, seller financing", ["owner's suite", "seller financing"]),
         ("HOA $350/mo, 5 min to Whole Foods", ["HOA $350/mo", "5 min to Whole Foods"]),
         ("10 ft ceilings, roof replaced in 2021", ["10 ft ceilings", "roof replaced in 2021"]),
+        ("whole house generator, horse property", ["whole house generator", "horse property"]),
         ("well and septic needed", ["well and septic needed"]),
     ],
 )
@@ -253,6 +254,50 @@ def test_unrecognized_notes_are_reported(chat):
     copy = request_copy(chat, f"Write listing copy for {FACTS_TEXT}, gate is 4471, zen tea house")
 
     assert copy["omittedNotes"] == ["gate is 4471", "zen tea house"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("add a lotus pond", "a fenced yard and a lotus pond"),
+        ("mention the geodesic dome please", "Geodesic dome."),
+        ('add "200 ft zip line"', "200 ft zip line."),
+    ],
+)
+def test_explicit_addition_may_use_unlisted_words(chat, text, expected):
+    chat.ask(f"Write listing copy for {FACTS_TEXT}")
+
+    assert expected in request_copy(chat, text)["text"]
+
+
+@pytest.mark.parametrize(
+    ("text", "unexpected"),
+    [
+        ("add a yurt perfect for kids", "kids"),
+        ("add a pool and the gate code is 4471", "4471"),
+        ("add a pool, they are divorcing", "divorcing"),
+        ("add more sizzle and a pool", "sizzle"),
+    ],
+)
+def test_addition_brings_no_risk_or_remark_with_it(chat, text, unexpected):
+    chat.ask(f"Write listing copy for {FACTS_TEXT}")
+
+    assert unexpected not in chat.ask(text)["text"]
+
+
+def test_each_omitted_feature_is_added_by_its_suggested_reply(chat):
+    answer = chat.ask(f"Write listing copy for {FACTS_TEXT}, lotus pond, geodesic dome")
+
+    for _ in range(2):
+        answer = chat.ask(answer["suggestedReplies"][0]["text"])
+
+    assert "lotus pond. Geodesic dome." in answer["marketingCopy"]["text"]
+
+
+def test_omitted_note_with_a_number_is_not_offered(chat):
+    answer = chat.ask(f"Write listing copy for {FACTS_TEXT}, gate is 4471")
+
+    assert answer["suggestedReplies"][0]["label"] == "Another version"
 
 
 def test_missing_facts_are_asked_for(chat):

@@ -72,8 +72,10 @@ def test_replying_teammate_becomes_assignee(create_client, teammate, escalation)
     assert detail["assigneeId"] == detail["assignee"]["id"] == str(teammate.id)
 
 
-def test_reply_query_count(staff_client, escalation):
-    with assert_max_queries(10):
+def test_reply_query_count_in_an_existing_conversation(staff_client, escalation, agent, staff):
+    send_reply(staff_client, create_escalation(agent, staff))
+
+    with assert_max_queries(7):
         assert send_reply(staff_client, escalation).status_code == 200
 
 

@@ -14,7 +14,7 @@ from keyhall.core.interfaces.assistant import (
 from keyhall.features.accounts.models import Profile
 from keyhall.features.assistant.engine.model_prompts import write_copy_with_model
 from keyhall.features.assistant.engine.state import DialogueState
-from keyhall.features.assistant.marketing import intent, revisions
+from keyhall.features.assistant.marketing import additions, intent, revisions
 from keyhall.features.assistant.marketing.brief import CopyBrief
 from keyhall.features.assistant.marketing.facts import Notes, read_notes
 from keyhall.features.assistant.marketing.signature import list_signature_lines
@@ -32,8 +32,7 @@ KIND_REPLIES = {
 }
 UNCHANGED_TEXT = (
     "I can write another version, change the tone or format, shorten it, or add, change and remove "
-    "facts that I recognize, as in “add a screened porch”. For anything else, save the draft and "
-    "edit it."
+    "facts, as in “add a screened porch”. For anything else, save the draft and edit it."
 )
 
 
@@ -84,20 +83,25 @@ def answer_copy_request(
     notes = read_notes(text)
     facts = notes.facts
     if state.brief and is_revision(text, notes, state.brief):
-        earlier = state.brief
+        earlier, notes = state.brief, additions.apply_explicit_addition(text, notes)
     elif intent.is_copy_request(
         text, has_property_facts=facts.has_figures or bool(facts.property_type)
     ):
-        earlier = CopyBrief()
+        earlier, state.addable_notes = CopyBrief(), []
     else:
         return None
     state.brief = brief = revisions.revise_brief(earlier, text, notes)
     omitted_wording = check_wording(text)
+    omitted_notes = revisions.list_omitted_clauses(text, notes)
+    state.addable_notes = additions.list_addable_notes(
+        state.addable_notes + omitted_notes, brief.facts.features
+    )
+    replies = additions.suggest_additions(state.addable_notes) + suggest_revisions(brief)
     if not brief.facts.is_sufficient:
         return ask_for_facts(omitted_wording)
     if brief == earlier and not omitted_wording:
         return AssistantAnswer(
-            text=UNCHANGED_TEXT, intent=Intent.MARKETING, suggested_replies=suggest_revisions(brief)
+            text=UNCHANGED_TEXT, intent=Intent.MARKETING, suggested_replies=replies
         )
 
     body = (write_copy_with_model(model, brief) if model else None) or write_body(brief)
@@ -111,7 +115,7 @@ def answer_copy_request(
             text=copy_text,
             flags=check_wording(copy_text),
             omitted_wording=omitted_wording,
-            omitted_notes=revisions.list_omitted_clauses(text, notes),
+            omitted_notes=omitted_notes,
         ),
-        suggested_replies=suggest_revisions(brief),
+        suggested_replies=replies,
     )

@@ -14,3 +14,5 @@ class DialogueState(BaseModel):
     # A question came after the last booking message; a second one ends the booking dialogue.
     is_booking_interrupted: bool = False
     brief: CopyBrief | None = None
+    # Notes that were left out of the copy and may be added. Unlike `brief`, no model sees them.
+    addable_notes: list[str] = []

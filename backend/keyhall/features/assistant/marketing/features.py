@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 
 from keyhall.features.assistant.marketing.recognition import (
+    CLAUSE_VERB,
     NOUN_GROUPS,
     FeatureGroup,
     classify_feature,
@@ -18,7 +19,8 @@ QUANTIFIER = re.compile(
 )
 COUNTED_NOUN = re.compile(r"\d[\d,.]* (?!car|acre|sq|stall|stor|foot|ft)", re.I)
 POSTMODIFIER = re.compile(
-    r" (?:with|in|on|of|for|off|from|to|and(?! [A-Z])|throughout|upstairs|downstairs)\b| ?\("
+    r" (?:with|in|on|of|for|off|from|to|over|near|and(?! [A-Z])"
+    r"|throughout|upstairs|downstairs)\b| ?\("
 )
 TRAILING_YEAR = re.compile(r"(?<!in)(?<!from) ((?:19|20)\d\d)$")
 VOWEL_SOUND = re.compile(r"(?!one|uni|uti|eu)[aeiou]|8|1[18]\b|hvac|hoa|rv\b", re.I)
@@ -80,11 +82,19 @@ def lowercase_common_word(feature: str) -> str:
     return first_word.lower() + feature[len(first_word) :] if is_common else feature
 
 
+def classify_by_last_word(feature: str) -> FeatureGroup:
+    """Group wording that the agent added. A sentence of its own suits any wording."""
+    group = classify_feature(feature.split()[-1])
+    if group in NOUN_GROUPS and not CLAUSE_VERB.search(feature):
+        return group
+    return FeatureGroup.STATEMENT
+
+
 def group_features(features: Sequence[str]) -> dict[FeatureGroup, list[str]]:
     """Return phrases that are ready to be joined into a sentence of their group."""
     groups: dict[FeatureGroup, list[str]] = defaultdict(list)
     for feature in features:
-        group = classify_feature(feature) or FeatureGroup.OTHER
+        group = classify_feature(feature) or classify_by_last_word(feature)
         phrase = expand_abbreviations(lowercase_common_word(feature))
         groups[group].append(format_noun_phrase(phrase) if group in NOUN_GROUPS else phrase)
     return groups

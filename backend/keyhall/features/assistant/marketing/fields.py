@@ -41,7 +41,8 @@ FIELD_PATTERNS = {
     ),
     "year_built": re.compile(r"\bbuilt (?:in )?(?P<value>(?:18|19|20)\d\d)\b", re.I),
     "property_type": re.compile(
-        r"(?<!open )(?<!guest )(?<!pool )(?<!smart )(?<!art )(?<!carriage )\b(?P<value>"
+        r"(?<!open )(?<!guest )(?<!pool )(?<!smart )(?<!art )(?<!carriage )(?<!whole[ -])"
+        r"\b(?P<value>"
         r"(?:(?:brick|modern|historic|mid-century|craftsman"
         r"|victorian|colonial|ranch|single[ -](?:family|story|level)|two[ -]story|corner|waterfront"
         r"|lakefront|renovated|remodeled|updated|charming|cozy|spacious|top[ -]floor"

@@ -58,7 +58,7 @@ INSTRUCTION_WORDS = re.compile(
     r"|to (?:my|our|past) (?:past )?(?:clients|buyers|sphere|list|database|neighbors)|version"
     r"|hi|hey|hello|thanks|thank you|now(?= an? | do | make )|what about|how about|^"
     r"(?:make|need|do)"
-    r"|property(?! tax| line))\b",
+    r"|(?<!horse )property(?! tax| line))\b",
     re.I,
 )
 

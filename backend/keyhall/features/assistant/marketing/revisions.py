@@ -30,8 +30,10 @@ def is_edit(text: str) -> bool:
 
 
 def list_omitted_clauses(text: str, notes: Notes) -> list[str]:
-    """The words of a removal or a correction are an instruction, and were never meant as facts."""
-    return [] if REMOVAL.match(text) or CORRECTION.match(text) else notes.omitted_clauses
+    """Return them without the words that only instruct, and were never meant as facts."""
+    if REMOVAL.match(text) or CORRECTION.match(text):
+        return []
+    return [clause for clause in notes.omitted_clauses if not ADDITION.match(clause)]
 
 
 def has_only_choices(text: str, notes: Notes) -> bool:

@@ -23,6 +23,8 @@ from keyhall.features.assistant.marketing.recognition import (
 from keyhall.features.assistant.message_forms import COURTESY
 from keyhall.features.drafts.wording import replace_risky_wording
 
+# Each phrase of an unrecognized clause costs one more pass over it.
+MAX_PHRASE_COUNT = 10
 # Takes the position of risky wording, so that the rest of its clause is dropped with it.
 RISK_MARKER = "\N{OBJECT REPLACEMENT CHARACTER}"
 # Without its "no children", the rest of "no children, pets or smoking" would read as features.
@@ -105,7 +107,8 @@ def split_recognized_start(clause: str) -> tuple[str, str]:
         return clause, ""
     ends = {match.start() for match in PHRASE_BREAK.finditer(clause)}
     ends |= {match.end() for match in list_field_matches(clause)}
-    end = next((end for end in sorted(ends, reverse=True) if is_recognized(clause[:end])), 0)
+    longest_first = reversed(sorted(ends)[:MAX_PHRASE_COUNT])
+    end = next((end for end in longest_first if is_recognized(clause[:end])), 0)
     # In "380k (their floor)" the remark is about the amount.
     if is_unlabelled_amount(clause[:end]) and RISK_MARKER not in clause:
         return "", clause

@@ -49,7 +49,7 @@ export function CopyCard({ turnId, copy }: CopyCardProps) {
         <Notice
           icon="eye-off"
           title="Not used"
-          message={`${omittedNotes.map((note) => `“${note}”`).join(', ')}. I only use property facts that I recognize. To add anything else, save the draft and edit it.`}
+          message={`${omittedNotes.map((note) => `“${note}”`).join(', ')}. I only use property facts that I recognize. To include one, say “add” and its words.`}
         />
       )}
       <WordingFlags flags={copy.flags} titlePrefix="Reconsider" />
