@@ -49,6 +49,7 @@ class LicenseSummary(ResponseModel):
     id: UUID
     kind: LicenseKind
     title: str
+    state: StateCode | None
     number: str
     expires_on: date
     days_until_expiry: int
@@ -58,7 +59,6 @@ class LicenseSummary(ResponseModel):
 
 class License(LicenseSummary):
     profile: PersonSummary
-    state: StateCode | None
     insurer: str | None
     proof_url: str | None
     proof_kind: MediaKind | None

@@ -41,7 +41,7 @@ export function SignInScreen() {
   );
 
   return (
-    <ScrollScreen isCentered gap="xl">
+    <ScrollScreen isCentered gap="lg">
       <Column align="center" gap="md">
         <BrandMark />
         <Column gap="sm">

@@ -32,21 +32,24 @@ const PROBLEMS: { value: LicenseProblem; label: string; emptyTitle: string }[] =
   { value: 'unverified', label: 'To verify', emptyTitle: 'Everything is verified' },
 ];
 
-function getLicenseBadge(license: Schemas['LicenseSummary']): { label: string; tone: Accent } {
-  const name = license.title.replace(/ (real estate license|insurance)$/, '');
-  const label = `${name} · ${getStatusLabel(license)}`;
-  const tone = STATUS_TONES[license.status];
+type HolderBadge = { label: string; tone: Accent };
+
+function listLicenseBadges(license: Schemas['LicenseSummary']): HolderBadge[] {
+  const name = license.state ?? 'E&O';
+  const statusBadge: HolderBadge = {
+    label: `${name} · ${getStatusLabel(license)}`,
+    tone: STATUS_TONES[license.status],
+  };
   if (license.verifiedAt) {
-    return { label, tone };
+    return [statusBadge];
   }
-  return license.status === 'valid'
-    ? { label: `${name} · Not verified`, tone: 'neutral' }
-    : { label: `${label} · Not verified`, tone };
+  const unverifiedBadge: HolderBadge = { label: `${name} · Not verified`, tone: 'neutral' };
+  return license.status === 'valid' ? [unverifiedBadge] : [statusBadge, unverifiedBadge];
 }
 
-function listBadges({ licenses, missingKinds }: Holder): { label: string; tone: Accent }[] {
+function listBadges({ licenses, missingKinds }: Holder): HolderBadge[] {
   return [
-    ...licenses.map(getLicenseBadge),
+    ...licenses.flatMap(listLicenseBadges),
     ...missingKinds.map((kind) => ({
       label: kind === 'insurance' ? 'No E&O' : 'No license',
       tone: 'error' as const,

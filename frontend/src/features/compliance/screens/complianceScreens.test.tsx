@@ -38,7 +38,8 @@ test('the roster marks an expiring license that is not verified', async () => {
 
   renderScreen(<ComplianceScreen />, STAFF_VIEW);
 
-  expect(await screen.findByText('TX · 12 days left · Not verified')).toBeOnTheScreen();
+  expect(await screen.findByText('TX · 12 days left')).toBeOnTheScreen();
+  expect(screen.getByText('TX · Not verified')).toBeOnTheScreen();
 });
 
 test('a problem chip filters the roster', async () => {

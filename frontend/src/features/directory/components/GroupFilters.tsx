@@ -41,7 +41,8 @@ export function GroupFilters({ filters, onChange }: GroupFiltersProps) {
   const canListDeactivated = isStaffOrAdmin(useCurrentProfile());
   const listsDeactivated = filters.active === false;
   return (
-    <ChipRow>
+    // In a scrolling row, nothing would show that a fourth chip follows.
+    <ChipRow wrap={canListDeactivated}>
       <GroupChips filters={filters} onChange={onChange} />
       <Chip
         label="Staff"
