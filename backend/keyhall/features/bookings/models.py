@@ -13,6 +13,7 @@ from keyhall.features.bookings.slots import ALL_WEEKDAYS, OpeningHours, TimeRang
 
 # SQL text rather than a bound parameter, so that prepared statements match the partial indexes.
 IS_CONFIRMED = text("bookings.status = 'confirmed'")
+IS_UNREMINDED = text("bookings.status = 'confirmed' AND bookings.reminded_at IS NULL")
 
 
 class SpaceKind(StrEnum):
@@ -90,7 +91,8 @@ class Booking(Entity):
         ),
         Index(None, "space_id", "start", postgresql_include=["end"], postgresql_where=IS_CONFIRMED),
         Index(None, "user_id", "start", "id", postgresql_where=IS_CONFIRMED),
-        Index(None, "start", postgresql_where=IS_CONFIRMED),
+        # An index of all starts would be chosen for one space too, and scan every office's rows.
+        Index("ix_bookings_unreminded", "start", postgresql_where=IS_UNREMINDED),
     )
 
     space_id: Mapped[UUID] = mapped_column(ForeignKey("spaces.id"))

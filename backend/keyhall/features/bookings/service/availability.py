@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import DateTime, and_, bindparam, func, select
+from sqlalchemy import DateTime, and_, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from keyhall.core.clock import get_current_time, get_day_end, get_day_start
@@ -41,13 +41,9 @@ SELECT_SPACE = SELECT_SPACES_WITH_OFFICE.where(Space.id == bindparam("space_id")
 SELECT_ACTIVE_SPACES = SELECT_SPACES_WITH_OFFICE.where(
     Space.office_id == bindparam("office_id"), Space.active
 ).order_by(Space.name)
-# One index lookup for each space. PostgreSQL plans NOT EXISTS as a scan of every office's bookings.
-OVERLAP_COUNT = (
-    select(func.count())
-    .where(Booking.space_id == Space.id, IS_CONFIRMED_IN_RANGE)
-    .scalar_subquery()
+SELECT_UNBOOKED_SPACES = SELECT_ACTIVE_SPACES.where(
+    ~select(Booking.id).where(Booking.space_id == Space.id, IS_CONFIRMED_IN_RANGE).exists()
 )
-SELECT_UNBOOKED_SPACES = SELECT_ACTIVE_SPACES.where(OVERLAP_COUNT == 0)
 
 
 @dataclass(frozen=True)

@@ -7,7 +7,7 @@ from sqlalchemy.orm import joinedload
 
 from keyhall.core.clock import format_time_range, get_current_time
 from keyhall.core.database import get_session
-from keyhall.features.bookings.models import IS_CONFIRMED, Booking, Space
+from keyhall.features.bookings.models import IS_UNREMINDED, Booking, Space
 from keyhall.features.notifications.models import NotificationKind
 from keyhall.features.notifications.service.sending import NotificationContent, notify_profiles
 
@@ -39,11 +39,7 @@ def send_reminders() -> None:
     now = get_current_time()
     bookings = get_session().scalars(
         select(Booking)
-        .where(
-            IS_CONFIRMED,
-            Booking.start.between(now, now + REMINDER_LEAD_TIME),
-            Booking.reminded_at.is_(None),
-        )
+        .where(IS_UNREMINDED, Booking.start.between(now, now + REMINDER_LEAD_TIME))
         .options(joinedload(Booking.space).joinedload(Space.office))
         .with_for_update(of=Booking, key_share=True, skip_locked=True)
     )
