@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+import { SheetHost } from './SheetHost';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 type ConfirmRequest = { options: ConfirmOptions; resolve: (isConfirmed: boolean) => void };
@@ -25,7 +25,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
 
   return (
     <ConfirmContext value={confirm}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetHost>{children}</SheetHost>
       {request && <ConfirmDialog {...request.options} onClose={closeDialog} />}
     </ConfirmContext>
   );

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { renderScreen } from '@/testing/renderScreen';
 
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 import { useSheetDiscardGuard } from './useSheetDiscardGuard';
 
 const onClose = jest.fn();
@@ -27,6 +29,33 @@ function pressBackButton() {
   const listeners = addBackListener.mock.calls.map(([, listener]) => listener);
   return act(async () => listeners.reverse().some((listener) => listener()));
 }
+
+function ScreenWithSheet() {
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <>
+      <Text>Screen content</Text>
+      <Sheet isOpen={isOpen} title="Terms" onClose={() => setIsOpen(false)}>
+        <Text>Sheet content</Text>
+      </Sheet>
+    </>
+  );
+}
+
+test('hides the covered screen from screen readers', () => {
+  renderScreen(<ScreenWithSheet />);
+
+  expect(screen.getByText('Sheet content')).toBeOnTheScreen();
+  expect(screen.queryByText('Screen content')).toBeNull();
+});
+
+test('returns the screen to screen readers when it closes', async () => {
+  renderScreen(<ScreenWithSheet />);
+
+  await pressBackButton();
+
+  expect(screen.getByText('Screen content')).toBeOnTheScreen();
+});
 
 test('closes on the back button', async () => {
   renderSheet(false);

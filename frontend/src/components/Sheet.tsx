@@ -24,6 +24,7 @@ import { Column } from './Column';
 import { useConfirm } from './DialogProvider';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { useOpenSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 import { DISCARD_QUESTION } from './useDiscardGuard';
 import { SheetGuardContext } from './useSheetDiscardGuard';
@@ -59,6 +60,7 @@ function PresentedSheet({
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const confirm = useConfirm();
+  useOpenSheetRegistration();
 
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirm(DISCARD_QUESTION))) {

@@ -20,10 +20,18 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
+// The library's mock renders a sheet inside its screen, where the real one uses a portal.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { createElement } = require('react');
+  const { Portal } = require('react-native-paper');
+  const mock = require('@gorhom/bottom-sheet/mock');
+  class BottomSheetModal extends mock.BottomSheetModal {
+    render() {
+      return createElement(Portal, null, super.render());
+    }
+  }
+  return { __esModule: true, ...mock, BottomSheetModal, BottomSheetModalProvider: Portal.Host };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 // jest-expo's native module lacks this function.
 jest.mock('expo-haptics', () => ({
