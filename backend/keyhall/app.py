@@ -14,7 +14,7 @@ from keyhall.core.services import Services
 from keyhall.core.settings import Settings
 from keyhall.features import load_features
 
-API_VERSION = "1.0.0"
+API_VERSION = "1.1.0"
 # A route that takes a file raises `request.max_content_length`.
 MAX_REQUEST_BYTES = 1024 * 1024
 

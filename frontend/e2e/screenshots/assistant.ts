@@ -64,6 +64,8 @@ test('limits', async ({ page }) => {
   await captureScreen(page, 'booking-warning', /you mentioned 9/);
   await askAssistant(page, 'Write a post for 7 Hill Rd, 3 bed, gate is 4471, they’d take 380k');
   await captureScreen(page, 'copy-omitted', 'Not used');
+  await askAssistant(page, 'Write listing copy for 3 Mill Ln, 2 bed, pool, lotus pond, pet spa');
+  await captureScreen(page, 'copy-additions', 'Add “lotus pond”');
 });
 
 test('waiting', async ({ page }) => {

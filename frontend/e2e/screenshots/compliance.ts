@@ -13,7 +13,7 @@ test('today', async ({ page }) => {
   await captureScreen(page, 'today', 'Read and confirm');
   await signInAs(page, 'staff', '/today');
   await captureScreen(page, 'today-staff', 'Waiting for your answer');
-  await stubResponse(page, 'GET /today', { items: [] });
+  await stubResponse(page, 'GET /today', { items: [], missingLicenseKinds: [] });
   await signInAs(page, 'agent', '/today');
   await captureScreen(page, 'today-empty', 'all caught up');
 });

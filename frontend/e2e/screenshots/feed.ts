@@ -46,7 +46,7 @@ test('feed empty', async ({ page }) => {
 
 test('feed empty for an admin', async ({ page }) => {
   await stubEmptyList(page, 'GET /posts');
-  await stubResponse(page, 'GET /today', { items: [] });
+  await stubResponse(page, 'GET /today', { items: [], missingLicenseKinds: [] });
   await stubResponse(page, 'GET /streams/current', { stream: null });
   await signInAs(page, 'admin');
   await captureScreen(page, 'feed-empty-admin', 'Tap +');

@@ -33,7 +33,7 @@ def serialize_stream(stream: Stream) -> schemas.Stream:
     viewer = get_current_profile()
     response = schemas.Stream.model_validate(stream)
     response.playback_url = access.build_playback_url(stream, viewer, get_current_session_id())
-    # An admin edits the stored URL. Others never need it, and older apps play this field.
+    # An admin edits the stored URL. Anyone else gets one that plays.
     if not viewer.is_admin:
         response.live_url = response.playback_url
     return response

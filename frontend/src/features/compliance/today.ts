@@ -40,8 +40,7 @@ interface TodayLine {
   summary: string;
 }
 
-/** A response that an earlier app version cached has no `missingLicenseKinds`. */
-export function listTodayItems({ items, missingLicenseKinds = [] }: Schemas['Today']): TodayItem[] {
+export function listTodayItems({ items, missingLicenseKinds }: Schemas['Today']): TodayItem[] {
   const missingItems = missingLicenseKinds.map((licenseKind): MissingLicenseItem => ({
     kind: 'missing_license',
     id: licenseKind,

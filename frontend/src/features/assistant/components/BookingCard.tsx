@@ -106,8 +106,7 @@ function ProposalControls({ turn, proposal, isLatest, canSend, onSendText }: Boo
 }
 
 export function BookingCard(props: BookingCardProps) {
-  // A turn that an earlier version cached has no `warnings`.
-  const { spaceName, seatCount, officeName, warnings = [] } = props.proposal;
+  const { spaceName, seatCount, officeName, warnings } = props.proposal;
   return (
     <>
       <Row gap="md">

@@ -20,8 +20,7 @@ type CopyCardProps = { turnId: string; copy: Schemas['MarketingCopy'] };
 export function CopyCard({ turnId, copy }: CopyCardProps) {
   const createDraft = useCreateDraft();
   const isOffline = useIsOffline();
-  // A turn that an earlier version cached has no `omittedNotes`.
-  const { omittedNotes = [] } = copy;
+  const { omittedNotes } = copy;
 
   // The draft takes the turn's ID, so that saving again never makes a second one.
   function saveDraft(onSaved: () => void) {

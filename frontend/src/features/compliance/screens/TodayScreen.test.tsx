@@ -14,7 +14,8 @@ test('the Today card is absent when there is nothing to do', () => {
 });
 
 test('a Today line opens its action', async () => {
-  stubApi({ 'GET /today': { items: [createTodayItem({ kind: 'article', id: '7' })] } });
+  const items = [createTodayItem({ kind: 'article', id: '7' })];
+  stubApi({ 'GET /today': { items, missingLicenseKinds: [] } });
   const { getPath } = renderScreen(<TodayScreen />);
 
   fireEvent.press(await screen.findByRole('button', { name: /^Buyer agreement/ }));
