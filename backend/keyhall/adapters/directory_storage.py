@@ -3,7 +3,7 @@ import shutil
 from pathlib import Path
 from typing import IO
 
-from keyhall.core.threads import run_in_thread
+from keyhall.core.threads import ThreadQueue, run_in_thread
 
 
 def write_file(path: Path, content: IO[bytes]) -> None:
@@ -23,7 +23,7 @@ class DirectoryMediaStorage:
         return self.directory / key[:2] / key
 
     def save(self, key: str, content: IO[bytes]) -> None:
-        run_in_thread(lambda: write_file(self.get_path(key), content))
+        run_in_thread(ThreadQueue.DISK, lambda: write_file(self.get_path(key), content))
 
     def open(self, key: str) -> IO[bytes]:
         return self.get_path(key).open("rb")

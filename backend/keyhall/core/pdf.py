@@ -6,7 +6,7 @@ from typing import TYPE_CHECKING, Literal
 from flask import Response
 
 from keyhall.core.downloads import set_file_name
-from keyhall.core.threads import run_in_thread
+from keyhall.core.threads import ThreadQueue, run_in_thread
 
 if TYPE_CHECKING:
     from fpdf import FPDF
@@ -43,7 +43,7 @@ def render_pdf(
         draw(document)
         return bytes(document.output())
 
-    return run_in_thread(render_document)
+    return run_in_thread(ThreadQueue.PDF, render_document)
 
 
 def build_pdf_response(file_name: str, content: bytes) -> Response:

@@ -6,6 +6,7 @@ import time
 from uuid import uuid4
 
 from flask import Flask, Response, g, has_app_context, request
+from gevent.monkey import get_original
 from pythonjsonlogger.json import JsonFormatter
 
 from keyhall.core.metrics import record_request
@@ -26,7 +27,11 @@ def configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter(["levelname", "name", "message"], timestamp=True))
     handler.addFilter(add_request_id)
+    # Libraries also log from native threads, which can hang on a lock that gevent has patched.
+    handler.lock = get_original("_thread", "RLock")()
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    # It reports each step of embedding a font, with the letters of the document.
+    logging.getLogger("fontTools").setLevel(logging.WARNING)
 
 
 def init_request_logging(app: Flask) -> None:

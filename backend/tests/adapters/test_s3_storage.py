@@ -2,12 +2,16 @@ import io
 import os
 import random
 import sys
+import threading
 import tracemalloc
 
 import pytest
 import requests
 
 from keyhall.adapters.s3_storage import READ_BLOCK_BYTES, S3MediaStorage
+from keyhall.core.database import open_transaction
+from keyhall.core.pdf import render_pdf
+from keyhall.features.media.service.attachments import attach_document
 from keyhall.features.media.service.uploads import MAX_FILE_BYTES
 from tests.faults.processes import Process, find_free_port
 from tests.support.sockets import wait_until
@@ -86,6 +90,23 @@ def test_largest_file_is_never_held_whole(storage, agent_client, tmp_path):
 
     assert byte_count == MAX_FILE_BYTES
     assert peak_byte_count < MAX_FILE_BYTES / 5
+
+
+def test_attached_document_is_read_from_the_store_in_the_request_thread(
+    app, storage, admin, admin_client
+):
+    """Under gevent, a socket works only in the thread that opened it."""
+    content = render_pdf(lambda document: document.cell(text="Page"), title="Test", text="Page")
+    url = upload_file(admin_client, io.BytesIO(content)).json["url"]
+    thread_ids = set()
+    storage.client.meta.events.register(
+        "provide-client-params.s3.GetObject", lambda **_: thread_ids.add(threading.get_ident())
+    )
+
+    with open_transaction(app):
+        attach_document(url, admin)
+
+    assert thread_ids == {threading.get_ident()}
 
 
 def test_deleted_key_is_not_found(storage):

@@ -1,12 +1,14 @@
 import signal
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from functools import partial
 
 import pytest
 import requests
 
 from keyhall.features.notifications.service.sending import DELIVER_PUSHES_TASK
 from tests.faults.deployment import wait_until_ready
+from tests.support.concurrency import run_concurrently
 from tests.support.sockets import WAIT_TIMEOUT_SECONDS, wait_until
 
 pytestmark = pytest.mark.xdist_group("faults")
@@ -80,6 +82,17 @@ def test_deactivation_closes_sockets_on_both_processes(admin_user, conversation,
     admin_user.call("PATCH", f"/profiles/{conversation.recipient.id}", active=False)
 
     wait_until_closed(sockets)
+
+
+def test_concurrent_pdf_requests_are_all_answered(admin_user):
+    request_count = 12
+    url = f"{admin_user.api.url}/records/{admin_user.id}/pdf"
+    headers = {"Authorization": f"Bearer {admin_user.token}"}
+    request_pdf = partial(requests.get, url, headers=headers, timeout=WAIT_TIMEOUT_SECONDS)
+
+    responses = run_concurrently([request_pdf] * request_count)
+
+    assert [response.status_code for response in responses] == [200] * request_count
 
 
 def test_sockets_hold_no_database_connection(deployment, conversation, open_sockets):

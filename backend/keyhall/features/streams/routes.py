@@ -9,7 +9,7 @@ from keyhall.core.database import release_connection
 from keyhall.core.downloads import build_calendar_response
 from keyhall.core.openapi import describe_file_response
 from keyhall.core.records import get_record
-from keyhall.core.threads import run_in_thread
+from keyhall.core.threads import ThreadQueue, run_in_thread
 from keyhall.features.accounts.authentication import get_current_profile, get_current_session_id
 from keyhall.features.streams import schemas, transcript_text
 from keyhall.features.streams.captions import Caption
@@ -162,7 +162,12 @@ def get_transcript(id: UUID) -> schemas.Transcript:
 @blueprint.input(schemas.TranscriptTextRequest, arg_name="body")
 @blueprint.output(schemas.Stream)
 def paste_transcript(id: UUID, body: schemas.TranscriptTextRequest) -> schemas.Stream:
-    return save_transcript(id, run_in_thread(lambda: transcript_text.parse_transcript(body.text)))
+    return save_transcript(
+        id,
+        run_in_thread(
+            ThreadQueue.FILE_PARSING, lambda: transcript_text.parse_transcript(body.text)
+        ),
+    )
 
 
 @blueprint.post("/streams/<uuid:id>/transcript")
@@ -171,7 +176,9 @@ def paste_transcript(id: UUID, body: schemas.TranscriptTextRequest) -> schemas.S
 @blueprint.output(schemas.Stream)
 def upload_transcript(id: UUID, body: schemas.TranscriptFileRequest) -> schemas.Stream:
     content = body.file.read()
-    lines = run_in_thread(lambda: transcript_text.parse_transcript_file(content))
+    lines = run_in_thread(
+        ThreadQueue.FILE_PARSING, lambda: transcript_text.parse_transcript_file(content)
+    )
     return save_transcript(id, lines)
 
 

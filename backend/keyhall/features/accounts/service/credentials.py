@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import undefer
 
-from keyhall.core.database import get_session
+from keyhall.core.database import get_session, release_connection
 from keyhall.features.accounts.errors import InvalidCredentialsError, WrongPasswordError
 from keyhall.features.accounts.models import AuthSession, Profile
 from keyhall.features.accounts.service.admission import admit_profile
@@ -19,6 +19,7 @@ def verify_credentials(email: str, password: str) -> Profile:
     profile = get_session().scalar(
         select(Profile).where(Profile.email == email).options(undefer(Profile.password_hash))
     )
+    release_connection()
     is_match = verify_password(password, profile.password_hash if profile else None)
     if profile is None or not is_match:
         raise InvalidCredentialsError

@@ -1,6 +1,6 @@
 from passlib.context import CryptContext
 
-from keyhall.core.threads import run_in_thread
+from keyhall.core.threads import ThreadQueue, run_in_thread
 
 # OWASP's recommended Argon2id parameters.
 password_context = CryptContext(
@@ -9,9 +9,11 @@ password_context = CryptContext(
 
 
 def hash_password(password: str) -> str:
-    return run_in_thread(lambda: password_context.hash(password))
+    return run_in_thread(ThreadQueue.PASSWORD, lambda: password_context.hash(password))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
     """With no `password_hash` this takes as long, so timing does not reveal unknown accounts."""
-    return run_in_thread(lambda: password_context.verify(password, password_hash))
+    return run_in_thread(
+        ThreadQueue.PASSWORD, lambda: password_context.verify(password, password_hash)
+    )

@@ -5,7 +5,7 @@ from threading import Lock
 from uuid import UUID
 
 from keyhall.core.database import release_connection
-from keyhall.core.threads import run_in_thread
+from keyhall.core.threads import ThreadQueue, run_in_thread
 from keyhall.features.assistant.retrieval.index import PolicyIndex
 from keyhall.features.assistant.retrieval.types import ArticleDocument
 from keyhall.features.knowledge.service.corpus import (
@@ -49,4 +49,4 @@ def load_documents() -> list[ArticleDocument]:
 def build_index() -> PolicyIndex:
     documents, glossary = load_documents(), load_glossary_groups()
     release_connection()
-    return run_in_thread(lambda: PolicyIndex(documents, glossary))
+    return run_in_thread(ThreadQueue.POLICY_INDEX, lambda: PolicyIndex(documents, glossary))

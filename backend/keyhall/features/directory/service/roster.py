@@ -8,7 +8,7 @@ from sqlalchemy import select
 from keyhall.core.access import Role
 from keyhall.core.database import get_session
 from keyhall.core.records import acquire_transaction_lock
-from keyhall.core.threads import run_in_thread
+from keyhall.core.threads import ThreadQueue, run_in_thread
 from keyhall.features.accounts.models import Invitation, Office, Profile, Team
 from keyhall.features.accounts.schemas import (
     MAX_EMAIL_LENGTH,
@@ -167,7 +167,7 @@ def resolve_team_names(report: RosterReport) -> None:
 
 def review_roster(content: bytes) -> RosterReport:
     offices = load_groups_by_name(Office)
-    report = run_in_thread(lambda: parse_roster(content, offices))
+    report = run_in_thread(ThreadQueue.FILE_PARSING, lambda: parse_roster(content, offices))
     skip_known_emails(report)
     resolve_team_names(report)
     return report

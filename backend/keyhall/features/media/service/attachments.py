@@ -3,12 +3,15 @@
 The parsers are imported on first use: only admins' uploads need them, and most workers never do.
 """
 
+import shutil
+from collections.abc import Callable
+from tempfile import TemporaryFile
 from typing import IO, BinaryIO, cast
 
 from keyhall.core.errors import InvalidInputError
-from keyhall.core.threads import run_in_thread
+from keyhall.core.threads import ThreadQueue, run_in_thread
 from keyhall.features.accounts.models import Profile
-from keyhall.features.media.models import MediaAudience, MediaKind, is_upload_url
+from keyhall.features.media.models import Media, MediaAudience, MediaKind, is_upload_url
 from keyhall.features.media.schemas import MAX_DURATION_SEC
 from keyhall.features.media.service.access import attach_media, open_media
 
@@ -59,13 +62,20 @@ def read_page_count(content: IO[bytes]) -> int:
     return page_count
 
 
+def parse_media(media: Media, parse: Callable[[IO[bytes]], int]) -> int:
+    """Run `parse` on a local copy, because its thread cannot use the media store's sockets."""
+    with open_media(media) as content, TemporaryFile() as copy:
+        shutil.copyfileobj(content, copy)
+        copy.seek(0)
+        return run_in_thread(ThreadQueue.FILE_PARSING, lambda: parse(copy))
+
+
 def attach_video(url: str, actor: Profile) -> int:
     """Return the duration of the upload in seconds."""
     media = attach_media(url, actor, MediaAudience.EVERYONE)
     if media.content_type not in VIDEO_CONTENT_TYPES:
         raise UnreadableVideoError(f"content_type={media.content_type} is not MP4 or QuickTime")
-    with open_media(media) as content:
-        return run_in_thread(lambda: read_duration_sec(content))
+    return parse_media(media, read_duration_sec)
 
 
 def attach_document(url: str, actor: Profile) -> int:
@@ -75,5 +85,4 @@ def attach_document(url: str, actor: Profile) -> int:
     media = attach_media(url, actor, MediaAudience.EVERYONE)
     if media.kind != MediaKind.PDF:
         raise UnreadableDocumentError(f"kind={media.kind}, expected pdf")
-    with open_media(media) as content:
-        return run_in_thread(lambda: read_page_count(content))
+    return parse_media(media, read_page_count)

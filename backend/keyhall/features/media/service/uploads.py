@@ -10,7 +10,7 @@ import filetype
 from keyhall.core.errors import InvalidInputError, PayloadTooLargeError
 from keyhall.core.records import add_record, find_repeated_create
 from keyhall.core.services import get_services
-from keyhall.core.threads import run_in_thread
+from keyhall.core.threads import ThreadQueue, run_in_thread
 from keyhall.features.accounts.models import Profile
 from keyhall.features.media.models import IMAGE_FORMATS_BY_CONTENT_TYPE, Media, MediaKind
 
@@ -45,7 +45,7 @@ def store_image(media: Media, content: IO[bytes]) -> None:
     from keyhall.features.media.service.images import process_image
 
     uploaded_type = media.content_type
-    image = run_in_thread(lambda: process_image(content, uploaded_type))
+    image = run_in_thread(ThreadQueue.IMAGE, lambda: process_image(content, uploaded_type))
     media.content_type = image.content_type
     media.file_name = f"{PurePath(media.file_name).stem}.{image.extension}"
     media.byte_count = image.content.getbuffer().nbytes

@@ -1,6 +1,7 @@
 from typing import TYPE_CHECKING
 
 from keyhall.core.clock import format_day
+from keyhall.core.database import release_connection
 from keyhall.core.pdf import GOLD, GRAY, NAVY, render_pdf
 from keyhall.core.services import get_settings
 from keyhall.features.training.errors import AssignmentIncompleteError
@@ -61,6 +62,7 @@ def render_certificate(assignment: Assignment) -> bytes:
             draw_line(document, text, top=top, size=size, color=color)
 
     text = "".join(line[0] for line in lines)
+    release_connection()
     return render_pdf(
         draw_certificate, title=f"Certificate: {title}", text=text, orientation="landscape"
     )
