@@ -82,7 +82,7 @@ def test_index_is_built_without_a_database_connection(app, chat, article, monkey
     pool = app.extensions["database_engine"].pool
     connection_counts = []
 
-    def run_and_count(function):
+    def run_and_count(_queue, function):
         connection_counts.append(pool.checkedout())
         return function()
 
